@@ -1,0 +1,31 @@
+import { strings } from '../../strings';
+import { oldestFirst } from '../filters';
+import { isLargerThan, LIMITS, MAX_BACKUP_BYTES, Refusal } from '../limits';
+import { scoreOf } from '../stats';
+import { BACKUP_FORMAT, BACKUP_VERSION } from './schema';
+
+function gameRecord(game) {
+  const { events, untappedGoals, ...fields } = game;
+  return { ...fields, teamGoals: scoreOf(game).team };
+}
+
+export function buildBackup({ teams, goalies, seasons, games, preferences }, exportedAt) {
+  const sorted = oldestFirst(games);
+  const { benchmarkLevel, benchmarkGame } = preferences;
+  const text = JSON.stringify({
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    exportedAt,
+    preferences: { benchmarkLevel, benchmarkGame },
+    teams,
+    goalies,
+    seasons,
+    games: sorted.map(gameRecord),
+    events: sorted.flatMap((game) => game.events),
+  });
+  // A backup that could not be imported would only look like safety.
+  if (isLargerThan(text, MAX_BACKUP_BYTES)) {
+    throw new Refusal(strings.limits.backupToWrite(LIMITS.backupMegabytes));
+  }
+  return text;
+}

@@ -1,0 +1,88 @@
+/**
+ * The 11 plays. The grid, totals, GGS, CSV and Guide all read this table.
+ * `shot` says which side of Save % a play lands on, `ggs` is what it adds to the Goalie Game
+ * Score, and `tone` names its colour in the theme.
+ */
+export const EVENT_TYPES = {
+  save: {
+    label: 'Save',
+    plural: 'Saves',
+    shot: 'save',
+    ggs: 1,
+    icon: 'shield-check',
+    tone: 'save',
+  },
+  man_up_save: {
+    label: 'Man-Up Save',
+    plural: 'Man-Up Saves',
+    shot: 'save',
+    ggs: 1,
+    icon: 'shield-star',
+    tone: 'softSave',
+  },
+  goal_against: {
+    label: 'Goal Against',
+    plural: 'Goals Against',
+    shot: 'goal',
+    ggs: -1,
+    icon: 'close-octagon',
+    tone: 'goal',
+  },
+  should_save_goal: {
+    label: 'Should-Save Goal',
+    plural: 'Should-Save Goals',
+    shot: 'goal',
+    ggs: -2,
+    icon: 'alert-octagon',
+    tone: 'softGoal',
+  },
+  man_down_goal_against: {
+    label: 'Man-Down Goal Against',
+    plural: 'Man-Down Goals Against',
+    shot: 'goal',
+    ggs: -1,
+    icon: 'account-minus',
+    tone: 'softGoal',
+  },
+  clear: { label: 'Clear', plural: 'Clears', ggs: 1, icon: 'arrow-up-bold', tone: 'won' },
+  failed_clear: {
+    label: 'Failed Clear',
+    plural: 'Failed Clears',
+    ggs: -1,
+    icon: 'arrow-u-left-bottom-bold',
+    tone: 'lost',
+  },
+  ground_ball: {
+    label: 'Ground Ball',
+    plural: 'Ground Balls',
+    ggs: 1,
+    icon: 'circle-double',
+    tone: 'won',
+  },
+  caused_turnover: {
+    label: 'Caused Turnover',
+    plural: 'Caused Turnovers',
+    ggs: 1,
+    icon: 'hand-back-right',
+    tone: 'won',
+  },
+  turnover: {
+    label: 'Turnover',
+    plural: 'Turnovers',
+    ggs: -1,
+    icon: 'swap-horizontal-bold',
+    tone: 'lost',
+  },
+  team_goal: {
+    label: 'Team Goal',
+    plural: 'Team Goals',
+    ggs: 0,
+    icon: 'flag-checkered',
+    tone: 'team',
+  },
+};
+
+export const EVENT_TYPE_IDS = Object.keys(EVENT_TYPES);
+
+export const typesOfShot = (shot) =>
+  EVENT_TYPE_IDS.filter((type) => EVENT_TYPES[type].shot === shot);

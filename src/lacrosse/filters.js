@@ -1,0 +1,36 @@
+import { withinDays } from './dates';
+
+/** What two typed names share when a person would call them the same. */
+export const nameKey = (text) => text.trim().normalize().toLowerCase();
+
+/** The season filter's value for games in no season. No id can look like it. */
+export const NO_SEASON = '(none)';
+
+/** Filters combine; a blank one lets every game through. */
+export function filterGames(games, { goalieId, opponentId, seasonId, from, to, location, status }) {
+  const inRange = withinDays(from, to);
+  const locationKey = location && nameKey(location);
+  return games.filter(
+    (game) =>
+      (!goalieId || game.goalieIds.includes(goalieId)) &&
+      (!opponentId || game.opponentId === opponentId) &&
+      (!seasonId || (game.seasonId ?? NO_SEASON) === seasonId) &&
+      (!status || game.status === status) &&
+      (!locationKey || nameKey(game.location ?? '') === locationKey) &&
+      inRange(game.startedAt),
+  );
+}
+
+export const countFilters = ({ from, to, ...others }) =>
+  [from || to, ...Object.values(others)].filter(Boolean).length;
+
+export const compareText = (a, b) => Number(a > b) - Number(a < b);
+
+/** Stored instants are all UTC ISO, so they sort as text. */
+export const oldestFirst = (games) =>
+  [...games].sort((a, b) => compareText(a.startedAt, b.startedAt) || compareText(a.id, b.id));
+
+export function distinctLocations(games) {
+  const locations = games.map((game) => game.location).filter(Boolean);
+  return [...new Map(locations.map((location) => [nameKey(location), location])).values()].sort();
+}

@@ -1,0 +1,21 @@
+/** A record never holds a blank field, so it is equal to itself after a trip through JSON. */
+export function withoutBlanks(record) {
+  const kept = {};
+  for (const field in record) {
+    const value = record[field];
+    if (value !== undefined && value !== null && value !== '') kept[field] = value;
+  }
+  return kept;
+}
+
+export const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
+
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

@@ -1,0 +1,73 @@
+import { EVENT_TYPES, EVENT_TYPE_IDS, typesOfShot } from './eventTypes';
+
+const SAVE_TYPES = typesOfShot('save');
+const GOAL_TYPES = typesOfShot('goal');
+const NO_PLAYS = Object.fromEntries(EVENT_TYPE_IDS.map((type) => [type, 0]));
+
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
+/** To one decimal, or null for 0 of 0. Whole-number arithmetic makes exact halves round up. */
+export const percent = (part, whole) =>
+  whole === 0 ? null : Math.floor((2000 * part + whole) / (2 * whole)) / 10;
+
+export const formatPercent = (value) => (value === null ? '—' : `${value.toFixed(1)}%`);
+
+export const formatSigned = (value) => (value > 0 ? `+${value}` : String(value).replace('-', '−'));
+
+/** The lines that add up to the Goalie Game Score. */
+export const ggsItems = (counts) =>
+  EVENT_TYPE_IDS.filter((type) => counts[type] > 0 && EVENT_TYPES[type].ggs !== 0).map((type) => ({
+    type,
+    count: counts[type],
+    each: EVENT_TYPES[type].ggs,
+    points: counts[type] * EVENT_TYPES[type].ggs,
+  }));
+
+/** Every stat, from how often each type was tapped: `{ save: 3, goal_against: 1 }`. */
+export function statsFromCounts(someCounts) {
+  const counts = { ...NO_PLAYS, ...someCounts };
+  const saves = sum(SAVE_TYPES.map((type) => counts[type]));
+  const goalsAgainst = sum(GOAL_TYPES.map((type) => counts[type]));
+  const shots = saves + goalsAgainst;
+  const clearAttempts = counts.clear + counts.failed_clear;
+  return {
+    counts,
+    saves,
+    goalsAgainst,
+    shots,
+    clearAttempts,
+    savePct: percent(saves, shots),
+    clearPct: percent(counts.clear, clearAttempts),
+    ggs: sum(ggsItems(counts).map((item) => item.points)),
+  };
+}
+
+export function statsOf(events) {
+  const counts = { ...NO_PLAYS };
+  for (const event of events) counts[event.type] += 1;
+  return statsFromCounts(counts);
+}
+
+export const eventsOfGoalie = (game, goalieId) =>
+  game.events.filter((event) => event.goalieId === goalieId);
+
+export const goalieStats = (game, goalieId) => statsOf(eventsOfGoalie(game, goalieId));
+
+/** `untappedGoals` are team goals that an imported game states but has no events for. */
+export function scoreOf(game) {
+  const { counts, goalsAgainst } = statsOf(game.events);
+  return { team: counts.team_goal + (game.untappedGoals ?? 0), opponent: goalsAgainst };
+}
+
+export function formatScore(game) {
+  const { team, opponent } = scoreOf(game);
+  return `${team}–${opponent}`;
+}
+
+/** 'won', 'lost' or 'tied' for a final game, else 'in_progress'. */
+export function outcomeOf(game) {
+  if (game.status !== 'final') return game.status;
+  const { team, opponent } = scoreOf(game);
+  if (team === opponent) return 'tied';
+  return team > opponent ? 'won' : 'lost';
+}

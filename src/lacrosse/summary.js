@@ -1,0 +1,27 @@
+import { strings } from '../strings';
+import { formatDay } from './dates';
+import { formatPeriods, periodsInCage, playedIn } from './periods';
+import { goalieName, teamName } from './roster';
+import { formatPercent, formatScore, goalieStats, statsOf } from './stats';
+
+const say = strings.summary;
+
+const statLine = (stats) => say.line({ ...stats, savePct: formatPercent(stats.savePct) });
+
+/** One game, short enough for a text message. */
+export function buildSummary(game, roster) {
+  const goalieIds = game.goalieIds.filter((id) => playedIn(game, id));
+  const goalieLines = goalieIds.map((id) => {
+    const periods = formatPeriods(periodsInCage(game, id));
+    const who = periods ? `${goalieName(roster, id)} (${periods})` : goalieName(roster, id);
+    return `${who}: ${statLine(goalieStats(game, id))}`;
+  });
+  const lines = [
+    `${teamName(roster, game.teamId)} ${formatScore(game)} ${teamName(roster, game.opponentId)}`,
+    [say.final, formatDay(game.startedAt), game.location].filter(Boolean).join(' · '),
+    '',
+    ...goalieLines,
+    ...(goalieIds.length > 1 ? [`${say.total}: ${statLine(statsOf(game.events))}`] : []),
+  ];
+  return `${lines.join('\n')}\n`;
+}

@@ -1,0 +1,43 @@
+import { filterGames, oldestFirst } from './filters';
+import { playedIn } from './periods';
+import { eventsOfGoalie, formatPercent, goalieStats, statsOf } from './stats';
+
+export const MIN_TREND_POINTS = 2;
+
+/** Keyed by the stat they plot. `benchmark` names the figure behind the dashed line. */
+export const METRICS = {
+  savePct: { format: formatPercent, unit: '%', benchmark: 'savePctGood', ceiling: 100 },
+  ggs: { format: String, unit: '', benchmark: 'ggsGood' },
+  goalsAgainst: { format: String, unit: '' },
+  saves: { format: String, unit: '' },
+};
+
+/** One point per final game that the goalie played in, oldest first, and those games pooled. */
+export function trendOf(allGames, filters, metric) {
+  const { goalieId } = filters;
+  const games = oldestFirst(filterGames(allGames, { ...filters, status: 'final' })).filter((game) =>
+    playedIn(game, goalieId),
+  );
+  return {
+    gameCount: games.length,
+    pooled: statsOf(games.flatMap((game) => eventsOfGoalie(game, goalieId))),
+    points: games
+      .map((game) => ({ game, value: goalieStats(game, goalieId)[metric] }))
+      .filter((point) => point.value !== null),
+  };
+}
+
+const MAX_STEPS = 5;
+
+/** Round, whole-number axis marks that span every value, even when all are equal. */
+export function axisTicks(values, ceiling = Infinity) {
+  const lowest = Math.min(...values);
+  const highest = Math.max(...values);
+  const low = lowest >= 0 ? Math.max(0, lowest - 1) : lowest - 1;
+  const high = Math.min(ceiling, highest + 1);
+  const roughStep = Math.max(1, (high - low) / MAX_STEPS);
+  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
+  const step = [1, 2, 5, 10].map((factor) => factor * magnitude).find((size) => size >= roughStep);
+  const first = Math.floor(low / step);
+  return Array.from({ length: Math.ceil(high / step) - first + 1 }, (_, i) => (first + i) * step);
+}
