@@ -1,0 +1,24 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+const exportsFolder = () => new Directory(Paths.cache, 'exports');
+
+/** Opens the share sheet. It resolves alike for a share and a cancel, so never say "saved". */
+export async function shareFile({ name, text, mimeType, uti }) {
+  const file = new File(exportsFolder(), name);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType, UTI: uti, dialogTitle: name });
+}
+
+/** Exports stay in the cache after sharing, because the receiving app may read them later. */
+export function deleteExports() {
+  const folder = exportsFolder();
+  if (folder.exists) folder.delete();
+}
+
+/** The document picker's copy of a chosen file. */
+export function openPicked(asset) {
+  const file = new File(asset.uri);
+  return { size: file.size, text: () => file.text(), release: () => file.exists && file.delete() };
+}

@@ -1,0 +1,18 @@
+const DOWNLOAD_GRACE_MS = 60_000;
+
+export async function shareFile({ name, text, mimeType }) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: `${mimeType};charset=utf-8` }));
+  link.download = name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);
+}
+
+// A download is the user's own file; the app keeps no copy to delete.
+export function deleteExports() {}
+
+export const openPicked = ({ file, uri }) => ({
+  size: file.size,
+  text: () => file.text(),
+  release: () => URL.revokeObjectURL(uri),
+});

@@ -1,0 +1,6 @@
+// device.js is left out so that everything here also runs in plain Node.
+export * from './changes';
+export * from './database';
+export * from './explainFailure';
+export * from './queue';
+export { isGameValue } from './storedValues';

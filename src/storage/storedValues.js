@@ -1,0 +1,46 @@
+import { EVENT_TYPES, PERIODS } from '../lacrosse';
+
+// The named values in the store: one JSON array for each of these kinds, and one object per game.
+export const LIST_KINDS = ['teams', 'goalies', 'seasons', 'preferences'];
+
+const GAME_PREFIX = 'game/';
+export const gameValueName = (gameId) => GAME_PREFIX + gameId;
+export const isGameValue = (name) => name.startsWith(GAME_PREFIX);
+
+// These checks catch damage that would crash a screen or skew a total. They are lighter than the
+// backup's schema because they run on every event at every start.
+const hasTexts = (record, fields) => fields.every((field) => typeof record[field] === 'string');
+
+const TEXT_FIELDS = {
+  teams: ['id', 'name', 'kind'],
+  goalies: ['id', 'name'],
+  seasons: ['id', 'label', 'startDate', 'endDate'],
+  preferences: ['id'],
+  games: ['id', 'teamId', 'opponentId', 'startedAt', 'status', 'activeGoalieId'],
+};
+
+const isSoundGame = (game, name) =>
+  hasTexts(game, TEXT_FIELDS.games) &&
+  gameValueName(game.id) === name &&
+  PERIODS.includes(game.currentPeriod) &&
+  game.goalieIds.includes(game.activeGoalieId) &&
+  game.events.every(
+    (event) =>
+      typeof event.id === 'string' &&
+      event.gameId === game.id &&
+      EVENT_TYPES[event.type] !== undefined &&
+      PERIODS.includes(event.period),
+  );
+
+/** The value that `text` holds, or null when it is damaged. */
+export function parseValue(name, text) {
+  try {
+    const value = JSON.parse(text);
+    const isSound = isGameValue(name)
+      ? isSoundGame(value, name)
+      : value.every((record) => hasTexts(record, TEXT_FIELDS[name]));
+    return isSound ? value : null;
+  } catch {
+    return null;
+  }
+}
