@@ -1,0 +1,32 @@
+import { byId } from '../lacrosse';
+import { changeGame, gameIdOf } from '../storage';
+import { changesQueued, changesStored, gameDeleted, recordsLoaded } from './actions';
+
+function withChanges(games, changes) {
+  const gameChanges = changes.filter(gameIdOf);
+  if (gameChanges.length === 0) return games;
+  const next = { ...games };
+  for (const change of gameChanges) {
+    const id = gameIdOf(change);
+    const game = changeGame(next[id], change);
+    if (game) next[id] = game;
+  }
+  return next;
+}
+
+/** Games by id, each holding its events. A plain reducer: Immer would walk every event at start. */
+export function gamesReducer(games = {}, { type, payload }) {
+  switch (type) {
+    case recordsLoaded.type:
+      return withChanges(byId(payload.games), payload.waitingChanges ?? []);
+    case changesQueued.type:
+    case changesStored.type:
+      return withChanges(games, payload.changes);
+    case gameDeleted.type: {
+      const { [payload]: deleted, ...others } = games;
+      return others;
+    }
+    default:
+      return games;
+  }
+}

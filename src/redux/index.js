@@ -1,0 +1,11 @@
+export * from './exportThunks';
+export * from './gameThunks';
+export * from './importThunks';
+export * from './liveThunks';
+export * from './rosterThunks';
+export * from './selectors';
+export { deleteEverything, discardDamaged, reload } from './loading';
+export { noteShown, problemShown } from './messagesSlice';
+export { storeWaiting } from './saving';
+export { selectSideline, selectToast, toastCleared } from './sidelineSlice';
+export { createAppStore } from './store';

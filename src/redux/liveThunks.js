@@ -1,0 +1,136 @@
+import {
+  afterPeriodChange,
+  afterSwitch,
+  EVENT_TYPES,
+  LIMITS,
+  periodLabel,
+  PERIODS,
+} from '../lacrosse';
+import { patchingGame, putting, removing } from '../storage';
+import { strings } from '../strings';
+import { problemShown } from './messagesSlice';
+import { queueLiveStep } from './saving';
+import { selectGame, selectGoalieName } from './selectors';
+import { selectSideline } from './sidelineSlice';
+
+const say = strings.live.toast;
+const BOUNCE_MS = 500;
+
+const labelOf = (event) => EVENT_TYPES[event.type].label;
+const patch = (game, fields) =>
+  patchingGame(game.id, { ...fields, updatedAt: new Date().toISOString() });
+
+/**
+ * Makes a thunk from a function that describes one live step, or gives nothing to do nothing.
+ * The step is worked out from the state at the instant of the tap, so taps and undos cannot race.
+ * The thunk returns a promise of the write, or undefined if there was no step.
+ */
+const liveStep =
+  (describe, requiredStatus = 'in_progress') =>
+  (gameId, ...args) =>
+  (dispatch, getState, { newId }) => {
+    const state = getState();
+    const game = selectGame(state, gameId);
+    if (game?.status !== requiredStatus) return undefined;
+    const sideline = selectSideline(state, gameId);
+    const step = describe({ game, sideline, state, dispatch, newId }, ...args);
+    return step ? dispatch(queueLiveStep({ gameId, ...step })) : undefined;
+  };
+
+export const recordPlay = liveStep(({ game, sideline: { lastTap }, dispatch, newId }, type) => {
+  if (game.events.length >= LIMITS.eventsPerGame) {
+    const body = strings.limits.eventsPerGame(LIMITS.eventsPerGame);
+    dispatch(problemShown({ title: strings.live.gameFull, body }));
+    return null;
+  }
+  const event = {
+    id: newId(),
+    gameId: game.id,
+    goalieId: game.activeGoalieId,
+    period: game.currentPeriod,
+    createdAt: new Date().toISOString(),
+    type,
+  };
+  const at = performance.now();
+  const repeats = lastTap?.type === type && at - lastTap.at <= BOUNCE_MS ? lastTap.repeats + 1 : 1;
+  return {
+    changes: [putting('events', event)],
+    step: { kind: 'tap', tap: { type, at, repeats } },
+    toast: { text: say.recorded(labelOf(event), repeats) },
+  };
+});
+
+function removal(game, position, { byUndo }) {
+  const event = game.events[position];
+  return (
+    event && {
+      changes: [removing('events', event)],
+      step: { kind: 'remove', play: { event, position, byUndo } },
+      toast: { text: (byUndo ? say.undone : say.deleted)(labelOf(event)), offersPutBack: true },
+    }
+  );
+}
+
+export const undoPlay = liveStep(
+  ({ game, sideline }) =>
+    sideline.undosInARow < LIMITS.undosInARow &&
+    removal(game, game.events.length - 1, { byUndo: true }),
+);
+
+export const deletePlay = liveStep(({ game }, eventId) =>
+  removal(
+    game,
+    game.events.findIndex((event) => event.id === eventId),
+    { byUndo: false },
+  ),
+);
+
+export const putPlayBack = liveStep(({ game, sideline: { removed } }) => {
+  if (removed.length === 0) return null;
+  const { event, position } = removed.at(-1);
+  // The goalie may have been taken off the game while the play was out.
+  const rejoin = game.goalieIds.includes(event.goalieId)
+    ? []
+    : [patch(game, { goalieIds: [...game.goalieIds, event.goalieId] })];
+  return {
+    changes: [...rejoin, putting('events', event, position)],
+    step: { kind: 'putBack' },
+    toast: { text: say.putBack(labelOf(event)), offersPutBack: removed.length > 1 },
+  };
+});
+
+export const correctPlay = liveStep(({ game }, eventId, { type, goalieId, period }) => {
+  const event = game.events.find((candidate) => candidate.id === eventId);
+  if (!event) return null;
+  const corrected = { ...event, type, goalieId, period };
+  return {
+    changes: [putting('events', corrected)],
+    toast: { text: say.corrected(labelOf(corrected)) },
+  };
+});
+
+export const switchGoalie = liveStep(
+  ({ game, state }, goalieId) =>
+    goalieId !== game.activeGoalieId && {
+      changes: [patch(game, afterSwitch(game, goalieId))],
+      toast: { text: say.switched(selectGoalieName(state, goalieId)) },
+    },
+);
+
+/** `by` is 1 or -1. */
+export const movePeriod = liveStep(({ game }, by) => {
+  const period = game.currentPeriod + by;
+  return (
+    PERIODS.includes(period) && {
+      changes: [patch(game, afterPeriodChange(game, period))],
+      toast: { text: say.period(periodLabel(period)) },
+    }
+  );
+});
+
+export const endGame = liveStep(({ game }) => ({ changes: [patch(game, { status: 'final' })] }));
+
+export const reopenGame = liveStep(
+  ({ game }) => ({ changes: [patch(game, { status: 'in_progress' })] }),
+  'final',
+);

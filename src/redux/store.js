@@ -1,0 +1,49 @@
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { createQueue } from '../storage';
+import { everythingDeleted } from './actions';
+import { gamesReducer } from './gamesReducer';
+import { readStorage } from './loading';
+import { messagesSlice } from './messagesSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { goaliesSlice, seasonsSlice, teamsSlice } from './rosterSlices';
+import { sidelineSlice } from './sidelineSlice';
+import { storageSlice } from './storageSlice';
+
+const slicesReducer = combineReducers({
+  teams: teamsSlice.reducer,
+  goalies: goaliesSlice.reducer,
+  seasons: seasonsSlice.reducer,
+  games: gamesReducer,
+  preferences: preferencesSlice.reducer,
+  storage: storageSlice.reducer,
+  sideline: sidelineSlice.reducer,
+  messages: messagesSlice.reducer,
+});
+
+const rootReducer = (state, action) =>
+  slicesReducer(everythingDeleted.match(action) ? undefined : state, action);
+
+/** `device` is what storage/device.js connects, or a stand-in. Thunks get it as their third argument. */
+export function createAppStore(device) {
+  // redux-persist only rehydrates. Left to write, it would replace unreadable data with none.
+  const persistConfig = {
+    key: 'root',
+    getStoredState: async () => rootReducer(undefined, await readStorage(device.database)),
+    storage: { setItem: async () => {} },
+    whitelist: [],
+    timeout: 0,
+  };
+  const store = configureStore({
+    reducer: persistReducer(persistConfig, rootReducer),
+    devTools: false,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: { ...device, inOrder: createQueue() } },
+        // Both checks walk every event on every tap in a development build such as Expo Go's.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  return { store, persistor: persistStore(store) };
+}
