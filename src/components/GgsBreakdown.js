@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { EVENT_TYPES, formatSigned, ggsItems } from '../lacrosse';
+import { strings } from '../strings';
+import { themedStyles } from '../theme';
+import { Grow, Row } from './layout';
+import { PlayBadge } from './PlayBadge';
+import { Body, Caption, Figure, Strong } from './Typography';
+
+/** A Goalie Game Score, itemised line by line. */
+export function GgsBreakdown({ stats }) {
+  const styles = useStyles();
+  return (
+    <View>
+      {ggsItems(stats.counts).map(({ type, count, each, points }) => (
+        <Row key={type} testID="ggs-item" style={styles.item}>
+          <PlayBadge type={type} />
+          <Grow>
+            <Body>{EVENT_TYPES[type].label}</Body>
+          </Grow>
+          <Caption>{`${count} × ${formatSigned(each)}`}</Caption>
+          <Strong style={styles.points}>{formatSigned(points)}</Strong>
+        </Row>
+      ))}
+      <Row style={styles.total}>
+        <Strong>{strings.stats.ggs}</Strong>
+        <Figure testID="ggs-total">{stats.ggs}</Figure>
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  item: { paddingVertical: 4 },
+  points: { minWidth: 36, textAlign: 'right' },
+  total: {
+    justifyContent: 'space-between',
+    marginTop: 4,
+    paddingTop: 8,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

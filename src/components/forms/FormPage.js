@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { FormProvider, useController, useForm } from 'react-hook-form';
+import { strings } from '../../strings';
+import { ActionButton } from '../buttons';
+import { Question } from '../overlays/Question';
+import { ScrollPage } from '../Page';
+import { FieldError } from './FieldError';
+
+const say = strings.forms;
+
+/** Connects a field component, given as `as`, to the value `name` of the FormPage around it. */
+export function Field({ as: Component, name, onChange, ...props }) {
+  const { field, fieldState } = useController({ name });
+  const change = (value) => {
+    field.onChange(value);
+    onChange?.(value);
+  };
+  return (
+    <Component {...props} value={field.value} onChange={change} error={fieldState.error?.message} />
+  );
+}
+
+/**
+ * A screen that creates or edits a record. `onSave(values)` resolves to the record's id, or to
+ * null if it was not stored, and then the form stays as typed. `onSaved(id)` leaves the screen.
+ */
+export function FormPage({ title, schema, defaultValues, saveLabel, onSave, onSaved, children }) {
+  const navigation = useNavigation();
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const { isDirty, errors } = form.formState;
+  // Stays set after a save, so that a second tap during the transition cannot save again.
+  const isSaving = useRef(false);
+  const [blockedExit, setBlockedExit] = useState(null);
+
+  usePreventRemove(isDirty, ({ data }) =>
+    isSaving.current ? navigation.dispatch(data.action) : setBlockedExit(data.action),
+  );
+
+  const save = async (values) => {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    const id = await onSave(values);
+    if (!id) isSaving.current = false;
+    else if (onSaved) onSaved(id);
+    else navigation.goBack();
+  };
+
+  const footer = (
+    <>
+      <FieldError message={Object.keys(errors).length > 0 && say.fixFields} />
+      <ActionButton mode="contained" label={saveLabel} onPress={() => form.handleSubmit(save)()} />
+    </>
+  );
+  return (
+    <FormProvider {...form}>
+      <ScrollPage title={title} footer={footer}>
+        {children}
+      </ScrollPage>
+      {blockedExit && (
+        <Question
+          danger
+          title={say.discardTitle}
+          body={say.discardBody}
+          confirmLabel={say.discard}
+          cancelLabel={say.keepEditing}
+          onConfirm={() => navigation.dispatch(blockedExit)}
+          onClose={() => setBlockedExit(null)}
+        />
+      )}
+    </FormProvider>
+  );
+}

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { strings } from '../../strings';
+import { OptionsSheet } from '../overlays/OptionsSheet';
+import { FieldBox, FieldButton } from './FieldBox';
+
+/** One of many `options`, each `{ value, label }`, chosen from a sheet. */
+export function PickerField({ label, options, value = '', onChange, error }) {
+  const [isOpen, setOpen] = useState(false);
+  const text = options.find((option) => option.value === value)?.label ?? strings.common.none;
+  return (
+    <FieldBox error={error}>
+      <FieldButton label={label} text={text} icon="menu-down" onPress={() => setOpen(true)} />
+      {isOpen && (
+        <OptionsSheet
+          title={label}
+          options={options.map((option) => ({
+            label: option.label,
+            isChosen: option.value === value,
+            onPress: () => onChange(option.value),
+          }))}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </FieldBox>
+  );
+}

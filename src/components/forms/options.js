@@ -1,0 +1,19 @@
+import { strings } from '../../strings';
+
+// Records and labels as the `{ value, label }` options that fields take.
+
+export const labelOptions = (labels) =>
+  Object.entries(labels).map(([value, label]) => ({ value, label }));
+
+export function recordOptions(records) {
+  return records.map(({ id, name, label, jersey, archived }) => {
+    const text = strings.common.withJersey(name ?? label, jersey);
+    return { value: id, label: archived ? strings.common.archived(text) : text };
+  });
+}
+
+export const withBlank = (label, options) => [{ value: '', label }, ...options];
+
+/** Archived records are hidden from pickers, unless the record being edited already uses them. */
+export const pickable = (records, usedIds = []) =>
+  records.filter((record) => !record.archived || usedIds.includes(record.id));

@@ -1,0 +1,30 @@
+import { FlatList, StyleSheet } from 'react-native';
+import { GAP, GUTTER } from '../../theme';
+import { Sheet } from './Sheet';
+import { SheetOption } from './SheetOption';
+
+/** A sheet of options, each SheetOption's props, that closes when one is tapped. */
+export function OptionsSheet({ title, options, onClose }) {
+  const renderOption = ({ item: { onPress, ...option } }) => (
+    <SheetOption
+      {...option}
+      onPress={() => {
+        onClose();
+        onPress();
+      }}
+    />
+  );
+  const list = (
+    <FlatList
+      data={options}
+      renderItem={renderOption}
+      initialNumToRender={20}
+      contentContainerStyle={styles.list}
+    />
+  );
+  return <Sheet title={title} onClose={onClose} list={list} />;
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: GUTTER, paddingBottom: GUTTER, gap: GAP },
+});

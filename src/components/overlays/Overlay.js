@@ -1,0 +1,59 @@
+import { createContext, useContext, useEffect, useId, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+
+const OpenOverlays = createContext([]);
+const SetOpenOverlays = createContext(null);
+
+// Paper's dialogs leave what is under them within reach of screen readers and the Tab key.
+const coveredProps = (isCovered) => ({
+  'aria-hidden': isCovered,
+  ...(Platform.OS === 'web' && { inert: isCovered }),
+});
+
+export function OverlayHost({ children }) {
+  const [open, setOpen] = useState([]);
+  return (
+    <SetOpenOverlays value={setOpen}>
+      <OpenOverlays value={open}>
+        <Portal.Host>
+          <View collapsable={false} style={styles.fill} {...coveredProps(open.length > 0)}>
+            {children}
+          </View>
+        </Portal.Host>
+      </OpenOverlays>
+    </SetOpenOverlays>
+  );
+}
+
+/** Lifts a dialog or sheet over the app, clear of the keyboard, for as long as it is rendered. */
+export function Overlay({ title, children }) {
+  const id = useId();
+  const open = useContext(OpenOverlays);
+  const setOpen = useContext(SetOpenOverlays);
+  useEffect(() => {
+    Keyboard.dismiss();
+    setOpen((ids) => [...ids, id]);
+    return () => setOpen((ids) => ids.filter((other) => other !== id));
+  }, [id, setOpen]);
+
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          collapsable={false}
+          style={styles.fill}
+          {...coveredProps(open.includes(id) && open.at(-1) !== id)}
+        >
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

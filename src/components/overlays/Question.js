@@ -1,0 +1,57 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { strings } from '../../strings';
+import { GAP, GUTTER, RADIUS } from '../../theme';
+import { ActionButton } from '../buttons';
+import { Row } from '../layout';
+import { Body, Heading } from '../Typography';
+import { Overlay } from './Overlay';
+
+/**
+ * A dialog, open for as long as it is rendered. It closes before `onConfirm` runs, so a double
+ * tap cannot confirm twice. A null `cancelLabel` makes it a plain notice.
+ */
+export function Question({
+  title,
+  body,
+  children,
+  confirmLabel,
+  cancelLabel = strings.common.cancel,
+  danger,
+  canConfirm = true,
+  onConfirm,
+  onClose,
+}) {
+  const confirm = () => {
+    onClose();
+    onConfirm?.();
+  };
+  return (
+    <Overlay title={title}>
+      <Dialog visible onDismiss={onClose} style={styles.dialog}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Heading>{title}</Heading>
+          {body && <Body>{body}</Body>}
+          {children}
+        </ScrollView>
+        <Row wrap style={styles.actions}>
+          {cancelLabel && <ActionButton mode="text" label={cancelLabel} onPress={onClose} />}
+          <ActionButton
+            testID="confirm"
+            mode={danger ? 'outlined' : 'contained'}
+            danger={danger}
+            label={confirmLabel}
+            disabled={!canConfirm}
+            onPress={confirm}
+          />
+        </Row>
+      </Dialog>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { borderRadius: RADIUS, maxHeight: '85%', marginHorizontal: GUTTER },
+  content: { paddingHorizontal: 24, paddingBottom: GAP, gap: 12 },
+  actions: { justifyContent: 'flex-end', padding: GUTTER },
+});

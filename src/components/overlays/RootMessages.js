@@ -1,0 +1,69 @@
+import { useEffect } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Dialog, Snackbar } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
+import { noteShown, problemShown } from '../../redux';
+import { strings } from '../../strings';
+import { RADIUS, useColors } from '../../theme';
+import { Row } from '../layout';
+import { Body } from '../Typography';
+import { Overlay } from './Overlay';
+import { Question } from './Question';
+
+const NOTE_MS = 4000;
+const ABOVE_TAB_BAR = 60;
+
+function Note({ text }) {
+  const dispatch = useDispatch();
+  useEffect(() => {
+    const timer = setTimeout(() => dispatch(noteShown(null)), NOTE_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, text]);
+  return (
+    <View pointerEvents="none" style={styles.note}>
+      <Snackbar visible duration={Infinity} onDismiss={() => dispatch(noteShown(null))}>
+        {text}
+      </Snackbar>
+    </View>
+  );
+}
+
+function Busy({ text }) {
+  const colors = useColors();
+  return (
+    <Overlay title={text}>
+      <Dialog visible dismissable={false} style={styles.dialog}>
+        <Row style={styles.busy}>
+          <ActivityIndicator aria-label={text} size="large" color={colors.link} />
+          <Body>{text}</Body>
+        </Row>
+      </Dialog>
+    </Overlay>
+  );
+}
+
+/** The notes, problems and busy signs that any thunk can raise. */
+export function RootMessages() {
+  const dispatch = useDispatch();
+  const { note, problem, busy } = useSelector((state) => state.messages);
+  return (
+    <>
+      {note && <Note text={note} />}
+      {busy && <Busy text={busy} />}
+      {problem && (
+        <Question
+          {...problem}
+          confirmLabel={strings.common.ok}
+          cancelLabel={null}
+          onClose={() => dispatch(problemShown(null))}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { ...StyleSheet.absoluteFill, bottom: ABOVE_TAB_BAR },
+  dialog: { borderRadius: RADIUS },
+  busy: { paddingHorizontal: 24, paddingBottom: 24, gap: 16 },
+});

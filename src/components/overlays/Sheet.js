@@ -1,0 +1,63 @@
+import { useEffect } from 'react';
+import { ScrollView } from 'react-native';
+import { Modal } from 'react-native-paper';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { strings } from '../../strings';
+import { GUTTER, RADIUS, themedStyles } from '../../theme';
+import { GlyphButton } from '../buttons';
+import { Column, Grow, Row } from '../layout';
+import { Heading } from '../Typography';
+import { Overlay } from './Overlay';
+
+const SLIDE = { distance: 40, ms: 160 };
+
+/** A bottom sheet, open for as long as it is rendered. Give it `children`, or a `list` that scrolls itself. */
+export function Sheet({ title, onClose, children, list, footer }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(SLIDE.distance);
+  useEffect(() => offset.set(withTiming(0, { duration: SLIDE.ms })), [offset]);
+  const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  return (
+    <Overlay title={title}>
+      <Modal
+        visible
+        onDismiss={onClose}
+        style={styles.backdrop}
+        contentContainerStyle={styles.frame}
+      >
+        <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, sliding]}>
+          <Row style={styles.titleRow}>
+            <Grow>
+              <Heading numberOfLines={2}>{title}</Heading>
+            </Grow>
+            <GlyphButton icon="close" label={strings.common.close} onPress={onClose} />
+          </Row>
+          {list ?? <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>}
+          {footer && <Column style={styles.footer}>{footer}</Column>}
+        </Animated.View>
+      </Modal>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  backdrop: { justifyContent: 'flex-end', marginBottom: 0 },
+  frame: { maxHeight: '92%' },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: RADIUS,
+    borderTopRightRadius: RADIUS,
+  },
+  titleRow: { paddingLeft: GUTTER, paddingRight: 4, paddingVertical: 4 },
+  content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER, gap: 12 },
+  footer: {
+    padding: GUTTER,
+    paddingVertical: 8,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));
