@@ -18,6 +18,10 @@ const byName = (records) =>
   [...records].sort((a, b) => compareText(nameKey(a.name), nameKey(b.name)));
 
 export const selectTeams = createSelector([teamsSlice.selectors.selectAll], byName);
+const selectTeamsOfKind = (kind) =>
+  createSelector([selectTeams], (teams) => teams.filter((team) => team.kind === kind));
+export const selectOwnTeams = selectTeamsOfKind('own');
+export const selectOpponents = selectTeamsOfKind('opponent');
 export const selectGoalies = createSelector([goaliesSlice.selectors.selectAll], byName);
 export const selectSeasons = createSelector([seasonsSlice.selectors.selectAll], (seasons) =>
   [...seasons].sort((a, b) => compareText(b.startDate, a.startDate)),

@@ -1,6 +1,7 @@
 // Every colour in the app, by hue and lightness.
 export const tones = {
   white: '#FFFFFF',
+  orange: '#E8620C',
   blue: {
     5: '#090C11',
     10: '#151D29',

@@ -11,7 +11,9 @@ export const usesOf = (roles) => ({
   divider: roles.hairline,
   fieldBorder: roles.outline,
   saveMark: roles.good,
-  goalMark: roles.bad,
+  // On the header, which is dark in both themes.
+  shotMarks: { save: tones.mint[75], goal: tones.red[85] },
+  pipe: tones.orange,
   chartLine: roles.primary,
   benchmarkLine: roles.good,
 

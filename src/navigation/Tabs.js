@@ -1,0 +1,46 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Glyph } from '../components';
+import { HistoryScreen, HomeScreen, RosterScreen, TrendsScreen } from '../screens';
+import { strings } from '../strings';
+import { useColors } from '../theme';
+import { guardedScreen } from './guardedScreen';
+import { PausedDuringGame } from './PausedDuringGame';
+
+const Tab = createBottomTabNavigator();
+const BAR_HEIGHT = 58;
+
+const TABS = [
+  ['Home', HomeScreen, 'home'],
+  ['History', HistoryScreen, 'history'],
+  ['Trends', TrendsScreen, 'chart-line'],
+  ['Roster', RosterScreen, 'account-group'],
+].map(([name, component, icon]) => ({
+  name,
+  component,
+  options: {
+    title: strings.tabs[name],
+    tabBarAccessibilityLabel: strings.tabs[name],
+    tabBarIcon: ({ color }) => <Glyph name={icon} color={color} />,
+  },
+}));
+
+export function Tabs({ navigation }) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const screenOptions = {
+    headerShown: false,
+    tabBarInactiveTintColor: colors.caption,
+    tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+    tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+  };
+  return (
+    <PausedDuringGame navigation={navigation}>
+      <Tab.Navigator screenOptions={screenOptions} screenLayout={guardedScreen}>
+        {TABS.map((tab) => (
+          <Tab.Screen key={tab.name} {...tab} />
+        ))}
+      </Tab.Navigator>
+    </PausedDuringGame>
+  );
+}

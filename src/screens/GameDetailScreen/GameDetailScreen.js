@@ -1,0 +1,117 @@
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  Body,
+  Caption,
+  Column,
+  Figure,
+  Heading,
+  Page,
+  Panel,
+  Row,
+  Strong,
+  Timeline,
+} from '../../components';
+import {
+  formatDayAndTime,
+  formatPeriods,
+  formatScore,
+  goalieName,
+  goalieStats,
+  outcomeOf,
+  periodsInCage,
+  playedIn,
+  seasonLabel,
+  statsOf,
+  teamName,
+} from '../../lacrosse';
+import { selectGame, selectRoster } from '../../redux';
+import { strings } from '../../strings';
+import { GUTTER } from '../../theme';
+import { GameActions, MainAction } from './GameActions';
+import { TotalsCard } from './TotalsCard';
+
+const { common, detail: say } = strings;
+
+function Result({ game, roster }) {
+  const facts = [
+    formatDayAndTime(game.startedAt),
+    common.homeAway[game.homeAway],
+    game.location,
+    seasonLabel(roster, game.seasonId),
+  ];
+  return (
+    <Panel>
+      <Caption style={styles.centred}>{common.outcomes[outcomeOf(game)]}</Caption>
+      <Row>
+        <Strong style={styles.side}>{teamName(roster, game.teamId)}</Strong>
+        <Figure testID="detail-score" style={styles.score}>
+          {formatScore(game)}
+        </Figure>
+        <Strong style={styles.side}>{teamName(roster, game.opponentId)}</Strong>
+      </Row>
+      <Caption style={styles.centred}>{facts.filter(Boolean).join(' · ')}</Caption>
+      {game.untappedGoals > 0 && (
+        <Caption style={styles.centred}>{say.untappedGoals(game.untappedGoals)}</Caption>
+      )}
+      {game.notes && <Body>{game.notes}</Body>}
+    </Panel>
+  );
+}
+
+function cageNote(game, goalieId) {
+  if (!playedIn(game, goalieId)) return say.didNotPlay;
+  const periods = formatPeriods(periodsInCage(game, goalieId));
+  return periods ? say.inCage(periods) : undefined;
+}
+
+export function GameDetailScreen({
+  route: {
+    params: { gameId },
+  },
+}) {
+  const game = useSelector((state) => selectGame(state, gameId));
+  const roster = useSelector(selectRoster);
+  if (!game) {
+    return (
+      <Page title={say.title}>
+        <Caption style={styles.gone}>{say.gone}</Caption>
+      </Page>
+    );
+  }
+
+  const summary = (
+    <Column style={styles.summary}>
+      <Result game={game} roster={roster} />
+      <MainAction game={game} />
+      {game.goalieIds.map((id) => (
+        <TotalsCard
+          key={id}
+          testID="goalie-totals"
+          title={goalieName(roster, id)}
+          note={cageNote(game, id)}
+          stats={goalieStats(game, id)}
+          explainsGgs
+        />
+      ))}
+      {game.goalieIds.length > 1 && (
+        <TotalsCard testID="game-totals" title={say.total} stats={statsOf(game.events)} />
+      )}
+      <GameActions game={game} opponent={teamName(roster, game.opponentId)} />
+      <Heading>{say.timeline}</Heading>
+    </Column>
+  );
+  return (
+    <Page title={say.title}>
+      <Timeline events={game.events} ListHeaderComponent={summary} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingTop: GUTTER, gap: 12 },
+  centred: { textAlign: 'center' },
+  side: { flex: 1, textAlign: 'center' },
+  score: { fontSize: 36 },
+  gone: { padding: GUTTER },
+});

@@ -1,0 +1,56 @@
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  Field,
+  FormPage,
+  pickable,
+  PickerField,
+  recordOptions,
+  TextField,
+  withBlank,
+} from '../components';
+import { goalieForm } from '../lacrosse';
+import { saveRecord, selectRoster, selectTeams, switchGoalie } from '../redux';
+import { strings } from '../strings';
+
+const say = strings.goalieForm;
+const { optional } = strings.forms;
+
+/** With `joinGameId`, the new goalie goes straight into that game's cage. */
+export function GoalieFormScreen({ navigation, route: { params: { id, joinGameId } = {} } }) {
+  const dispatch = useDispatch();
+  const goalie = useSelector(selectRoster).goalies[id];
+  const teams = pickable(useSelector(selectTeams), [goalie?.teamId]).filter(
+    (team) => team.kind === 'own' || team.id === goalie?.teamId,
+  );
+  const onlyTeamId = !goalie && teams.length === 1 ? teams[0].id : '';
+  return (
+    <FormPage
+      title={goalie ? say.editTitle : say.newTitle}
+      schema={goalieForm}
+      defaultValues={{
+        name: goalie?.name ?? '',
+        jersey: String(goalie?.jersey ?? ''),
+        gradYear: String(goalie?.gradYear ?? ''),
+        teamId: goalie?.teamId ?? onlyTeamId,
+      }}
+      saveLabel={say.save}
+      onSave={({ name, jersey, gradYear, teamId }) =>
+        dispatch(saveRecord('goalies', { name, jersey, gradYear, teamId }, id))
+      }
+      onSaved={(goalieId) => {
+        if (joinGameId) dispatch(switchGoalie(joinGameId, goalieId));
+        navigation.goBack();
+      }}
+    >
+      <Field as={TextField} name="name" label={say.name} autoCapitalize="words" />
+      <Field as={TextField} name="jersey" label={optional(say.jersey)} inputMode="numeric" />
+      <Field as={TextField} name="gradYear" label={optional(say.gradYear)} inputMode="numeric" />
+      <Field
+        as={PickerField}
+        name="teamId"
+        label={say.team}
+        options={withBlank(strings.common.none, recordOptions(teams))}
+      />
+    </FormPage>
+  );
+}

@@ -1,0 +1,71 @@
+import { useSelector } from 'react-redux';
+import {
+  ActionButton,
+  ChipsField,
+  DateRangeFields,
+  Grow,
+  labelOptions,
+  PickerField,
+  recordOptions,
+  Row,
+  Sheet,
+  withBlank,
+} from '../../components';
+import { distinctLocations, NO_SEASON } from '../../lacrosse';
+import { selectGames, selectGoalies, selectOpponents, selectSeasons } from '../../redux';
+import { strings } from '../../strings';
+
+const { common, history: say } = strings;
+
+/** Each choice applies at once, so closing the sheet any way keeps it. */
+export function FilterSheet({ filters, matches, onChange, onClose }) {
+  const goalies = useSelector(selectGoalies);
+  const opponents = useSelector(selectOpponents);
+  const seasons = useSelector(selectSeasons);
+  // The chosen location stays on offer after its last game is gone, so that it can be seen.
+  const locations = distinctLocations([...useSelector(selectGames), filters]);
+
+  const field = (name, label, options) => ({
+    label,
+    options: withBlank(common.any, options),
+    value: filters[name],
+    onChange: (value) => onChange({ ...filters, [name]: value }),
+  });
+  const clear = () => {
+    onChange({});
+    onClose();
+  };
+  const footer = (
+    <Row wrap>
+      <ActionButton mode="text" label={say.clear} onPress={clear} />
+      <Grow />
+      <ActionButton testID="confirm" mode="contained" label={say.show(matches)} onPress={onClose} />
+    </Row>
+  );
+
+  return (
+    <Sheet title={say.filters} onClose={onClose} footer={footer}>
+      <ChipsField {...field('status', say.status, labelOptions(common.statuses))} />
+      <PickerField {...field('goalieId', common.goalie, recordOptions(goalies))} />
+      <PickerField {...field('opponentId', common.opponent, recordOptions(opponents))} />
+      <PickerField
+        {...field('seasonId', common.season, [
+          ...recordOptions(seasons),
+          { value: NO_SEASON, label: common.noSeason },
+        ])}
+      />
+      <PickerField
+        {...field(
+          'location',
+          common.location,
+          locations.map((label) => ({ value: label, label })),
+        )}
+      />
+      <DateRangeFields
+        from={filters.from}
+        to={filters.to}
+        onChange={(range) => onChange({ ...filters, ...range })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { ActionButton, Caption, GameRow, Grow, Page, Prompt, Row } from '../../components';
+import { countFilters } from '../../lacrosse';
+import { choosePreferences, selectFilteredGames, selectFilters, selectGames } from '../../redux';
+import { strings } from '../../strings';
+import { GAP, GUTTER } from '../../theme';
+import { FilterSheet } from './FilterSheet';
+
+const say = strings.history;
+
+export function HistoryScreen() {
+  const dispatch = useDispatch();
+  const [isFiltering, setFiltering] = useState(false);
+  const filters = useSelector(selectFilters);
+  const games = useSelector(selectFilteredGames);
+  const total = useSelector(selectGames).length;
+  const filtersOn = countFilters(filters);
+  const setFilters = (lastFilters) => dispatch(choosePreferences({ lastFilters }));
+
+  const empty = filtersOn ? (
+    <Prompt icon="filter-variant" title={say.noMatch}>
+      <ActionButton mode="contained" label={say.clear} onPress={() => setFilters({})} />
+    </Prompt>
+  ) : (
+    <Prompt icon="history" title={say.emptyTitle} body={say.empty} />
+  );
+
+  return (
+    <Page isTab title={strings.tabs.History}>
+      <Row wrap style={styles.bar}>
+        <ActionButton
+          mode={filtersOn ? 'contained' : 'contained-tonal'}
+          icon="filter-variant"
+          label={filtersOn ? say.filtersOn(filtersOn) : say.filters}
+          onPress={() => setFiltering(true)}
+        />
+        <Grow />
+        {filtersOn > 0 && games.length > 0 && (
+          <ActionButton mode="text" label={say.clear} onPress={() => setFilters({})} />
+        )}
+      </Row>
+      <FlatList
+        data={games}
+        renderItem={({ item }) => (
+          <GameRow testID="game-row" game={item} goalieId={filters.goalieId} />
+        )}
+        ListHeaderComponent={
+          games.length > 0 && (
+            <Caption>{filtersOn ? say.someGames(games.length, total) : say.games(total)}</Caption>
+          )
+        }
+        ListEmptyComponent={empty}
+        initialNumToRender={12}
+        windowSize={5}
+        contentContainerStyle={styles.list}
+      />
+      {isFiltering && (
+        <FilterSheet
+          filters={filters}
+          matches={games.length}
+          onChange={setFilters}
+          onClose={() => setFiltering(false)}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: GUTTER, paddingVertical: GAP },
+  list: { padding: GUTTER, paddingTop: 0, gap: GAP },
+});

@@ -1,0 +1,84 @@
+import { useSelector } from 'react-redux';
+import {
+  ActionButton,
+  Column,
+  GameRow,
+  GuideButton,
+  Heading,
+  ImportButton,
+  pickable,
+  Prompt,
+  ScrollPage,
+} from '../../components';
+import { selectGames, selectGoalies, selectOwnTeams } from '../../redux';
+import { strings } from '../../strings';
+import { DamageNotice } from './DamageNotice';
+import { ResumeCard } from './ResumeCard';
+
+const say = strings.home;
+const RECENT_GAMES = 5;
+
+export function HomeScreen({ navigation }) {
+  const games = useSelector(selectGames);
+  const hasTeam = pickable(useSelector(selectOwnTeams)).length > 0;
+  const hasGoalie = pickable(useSelector(selectGoalies)).length > 0;
+  const isReady = hasTeam && hasGoalie;
+  const recent = games.filter((game) => game.status === 'final').slice(0, RECENT_GAMES);
+  const cog = {
+    icon: 'cog',
+    label: strings.settings.title,
+    onPress: () => navigation.navigate('Settings'),
+  };
+  const newGame = (
+    <ActionButton
+      mode="contained"
+      icon="plus"
+      label={say.newGame}
+      disabled={!isReady}
+      onPress={() => navigation.navigate('GameForm')}
+    />
+  );
+
+  return (
+    <ScrollPage isTab title={say.title} action={cog} footer={newGame}>
+      <DamageNotice />
+      {games
+        .filter((game) => game.status === 'in_progress')
+        .map((game) => (
+          <ResumeCard key={game.id} game={game} />
+        ))}
+      {!isReady && (
+        <Prompt icon="shield-account" title={say.emptyPrompt}>
+          {!hasTeam && (
+            <ActionButton
+              mode="contained"
+              label={say.addTeam}
+              onPress={() => navigation.navigate('TeamForm')}
+            />
+          )}
+          {!hasGoalie && (
+            <ActionButton
+              mode="contained"
+              label={say.addGoalie}
+              onPress={() => navigation.navigate('GoalieForm')}
+            />
+          )}
+          <ImportButton mode="text" />
+        </Prompt>
+      )}
+      {isReady && games.length === 0 && (
+        <Prompt icon="whistle" title={say.noGamesTitle} body={say.noGames}>
+          <GuideButton />
+        </Prompt>
+      )}
+      {recent.length > 0 && (
+        <Column>
+          <Heading>{say.recent}</Heading>
+          {recent.map((game) => (
+            <GameRow key={game.id} game={game} />
+          ))}
+        </Column>
+      )}
+    </ScrollPage>
+  );
+}

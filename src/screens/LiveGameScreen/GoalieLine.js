@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { GlyphButton, Grow } from '../../components';
+import { formatPercent, goalieStats, statsOf } from '../../lacrosse';
+import { selectGoalieName } from '../../redux';
+import { strings } from '../../strings';
+import { useColors } from '../../theme';
+import { useLiveGame } from './liveGame';
+import { LiveText } from './parts';
+
+const activeStats = (game) => goalieStats(game, game.activeGoalieId);
+
+/** The game's save %, once someone other than the active goalie has faced a shot. */
+function sharedSavePct(game) {
+  const whole = statsOf(game.events);
+  return whole.shots > activeStats(game).shots ? formatPercent(whole.savePct) : null;
+}
+
+/** A value of the game, as the only thing that re-renders when it changes. */
+function Value({ pick, ...text }) {
+  return (
+    <LiveText {...text} color={useColors().header.ink}>
+      {useLiveGame(pick)}
+    </LiveText>
+  );
+}
+
+function Labelled({ label, style, ...value }) {
+  return (
+    <View accessible style={[styles.labelled, style]}>
+      <LiveText plain size={12} color={useColors().header.ink}>
+        {label}
+      </LiveText>
+      <Value {...value} />
+    </View>
+  );
+}
+
+function GameTotal() {
+  const isShared = useLiveGame((game) => sharedSavePct(game) !== null);
+  return (
+    isShared && (
+      <Labelled
+        label={strings.live.gameTotal}
+        testID="live-game-save-pct"
+        size={15}
+        pick={sharedSavePct}
+        style={styles.total}
+      />
+    )
+  );
+}
+
+const COUNTS = { saves: 'live-saves', goalsAgainst: 'live-ga', shots: 'live-sog' };
+
+export function GoalieLine({ isRoomy }) {
+  const navigation = useNavigation();
+  const { ink } = useColors().header;
+  return (
+    <View style={[styles.line, isRoomy && styles.roomyLine]}>
+      <Grow style={styles.goalie}>
+        <Value
+          testID="live-goalie"
+          size={isRoomy ? 16 : 14}
+          pick={(game, state) => selectGoalieName(state, game.activeGoalieId)}
+        />
+        <View style={styles.percents}>
+          <Value
+            testID="live-save-pct"
+            size={isRoomy ? 44 : 35}
+            pick={(game) => formatPercent(activeStats(game).savePct)}
+            style={styles.percent}
+          />
+          <GameTotal />
+        </View>
+      </Grow>
+      {Object.entries(COUNTS).map(([stat, testID]) => (
+        <Labelled
+          key={stat}
+          label={strings.stats[stat]}
+          testID={testID}
+          size={isRoomy ? 24 : 22}
+          pick={(game) => activeStats(game)[stat]}
+          style={styles.count}
+        />
+      ))}
+      <GlyphButton
+        icon="help-circle-outline"
+        label={strings.common.guide}
+        color={ink}
+        onPress={() => navigation.navigate('Guide', { entry: 'whichButton' })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { height: 56, flexDirection: 'row', alignItems: 'flex-end' },
+  roomyLine: { height: 72 },
+  goalie: { paddingLeft: 4 },
+  percents: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  percent: { flexShrink: 0 },
+  labelled: { alignItems: 'center' },
+  total: { flexShrink: 1 },
+  count: { minWidth: 38, paddingHorizontal: 2, paddingBottom: 4 },
+});

@@ -1,0 +1,85 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useCallback, useEffect } from 'react';
+import { BackHandler, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+import { noteShown, selectGame, toastCleared } from '../../redux';
+import { GAP, themedStyles } from '../../theme';
+import { Announcer } from './Announcer';
+import { GameControls } from './GameControls';
+import { GoalieLine } from './GoalieLine';
+import { GameIdContext } from './liveGame';
+import { PlayGrid } from './PlayGrid';
+import { PlaysRow } from './PlaysRow';
+import { Scoreboard } from './Scoreboard';
+import { ShotStrip } from './ShotStrip';
+
+// Usable heights: what the layout needs, and what earns the shot strip and larger figures.
+const HEIGHT = { least: 568, withStrip: 600, roomy: 700 };
+
+/** Draws only the frame. Each figure subscribes by itself, so a tap re-renders no button. */
+export function LiveGameScreen({
+  navigation,
+  route: {
+    params: { gameId },
+  },
+}) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const status = useSelector((state) => selectGame(state, gameId)?.status);
+  const leave = useCallback(() => navigation.popTo('Tabs', { screen: 'Home' }), [navigation]);
+
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useFocusEffect(
+    useCallback(() => {
+      if (status === 'final') navigation.replace('GameDetail', { gameId });
+      else if (!status) leave();
+    }, [status, navigation, gameId, leave]),
+  );
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        leave();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [leave]),
+  );
+  useEffect(() => {
+    // A note from an earlier screen would lie over the two large buttons.
+    dispatch(noteShown(null));
+    return () => void dispatch(toastCleared());
+  }, [dispatch]);
+
+  if (!status) return null;
+  const usable = frame.height - insets.top - insets.bottom;
+  // A scroll view can take a hurried tap for a swipe, so it is used only where nothing else fits.
+  const Frame = usable < HEIGHT.least ? ScrollView : View;
+  return (
+    <GameIdContext value={gameId}>
+      <Frame style={styles.screen}>
+        <View style={[styles.header, { paddingTop: insets.top + 2 }]}>
+          <Scoreboard onLeave={leave} />
+          <GoalieLine isRoomy={usable >= HEIGHT.roomy && frame.width >= 385} />
+          {usable >= HEIGHT.withStrip && <ShotStrip />}
+        </View>
+        <View style={[styles.controls, { paddingBottom: insets.bottom + GAP }]}>
+          <GameControls />
+          <PlaysRow />
+          <PlayGrid />
+        </View>
+        <Announcer />
+      </Frame>
+    </GameIdContext>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page, userSelect: 'none' },
+  header: { paddingHorizontal: GAP, paddingBottom: 4, gap: 2, backgroundColor: colors.header.fill },
+  controls: { flexGrow: 1, padding: GAP, gap: GAP },
+}));

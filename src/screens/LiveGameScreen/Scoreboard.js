@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, Body, Glyph, Question, Row, Sheet } from '../../components';
+import { formatScore, periodLabel } from '../../lacrosse';
+import { endGame, movePeriod, selectTeamName } from '../../redux';
+import { strings } from '../../strings';
+import { TARGET, useColors } from '../../theme';
+import { useLiveAction, useLiveGame } from './liveGame';
+import { LiveButton, LiveText } from './parts';
+
+const say = strings.live;
+
+const useScoreLine = () =>
+  useLiveGame((game, state) => ({
+    score: formatScore(game),
+    period: game.currentPeriod,
+    homeAway: game.homeAway,
+    team: selectTeamName(state, game.teamId),
+    opponent: selectTeamName(state, game.opponentId),
+  }));
+
+function ScoreButton({ onPress }) {
+  const { ink } = useColors().header;
+  const { score, period, homeAway, opponent } = useScoreLine();
+  const versus = strings.common.versus(homeAway, opponent);
+  return (
+    <LiveButton
+      label={say.scoreboard(score, periodLabel(period), versus)}
+      onPress={onPress}
+      style={styles.score}
+    >
+      <Row>
+        <LiveText testID="live-score" size={24} color={ink}>
+          {score}
+        </LiveText>
+        <View style={styles.period}>
+          <LiveText testID="live-period" size={18} color={ink}>
+            {periodLabel(period)}
+          </LiveText>
+          <Glyph name="menu-down" size={20} color={ink} />
+        </View>
+      </Row>
+      <LiveText plain size={13} color={ink} style={styles.versus}>
+        {versus}
+      </LiveText>
+    </LiveButton>
+  );
+}
+
+function PeriodSheet({ onClose }) {
+  const act = useLiveAction();
+  const { period } = useScoreLine();
+  const goBack = () => {
+    onClose();
+    act(movePeriod, -1);
+  };
+  return (
+    <Sheet title={say.periodTitle(periodLabel(period))} onClose={onClose}>
+      <Body>{period > 1 ? say.periodHelp : say.firstPeriod}</Body>
+      {period > 1 && (
+        <ActionButton
+          mode="contained"
+          label={say.goBackTo(periodLabel(period - 1))}
+          onPress={goBack}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+function EndGameQuestion({ onClose }) {
+  const act = useLiveAction();
+  const { team, score, opponent } = useScoreLine();
+  return (
+    <Question
+      title={say.endTitle}
+      body={say.endBody(team, score, opponent)}
+      confirmLabel={say.endGame}
+      cancelLabel={say.keepRecording}
+      onConfirm={() => act(endGame)}
+      onClose={onClose}
+    />
+  );
+}
+
+function CornerButton({ label, onPress }) {
+  const { ink } = useColors().header;
+  return (
+    <LiveButton label={label} onPress={onPress} style={styles.corner}>
+      <LiveText size={15} color={ink}>
+        {label}
+      </LiveText>
+    </LiveButton>
+  );
+}
+
+export function Scoreboard({ onLeave }) {
+  const [open, setOpen] = useState(null);
+  const close = () => setOpen(null);
+  return (
+    <Row style={styles.row}>
+      <CornerButton label={say.leave} onPress={onLeave} />
+      <ScoreButton onPress={() => setOpen('period')} />
+      <CornerButton label={say.endGame} onPress={() => setOpen('end')} />
+      {open === 'period' && <PeriodSheet onClose={close} />}
+      {open === 'end' && <EndGameQuestion onClose={close} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { height: TARGET },
+  corner: { width: 84, height: TARGET },
+  score: { flex: 1, height: TARGET },
+  period: { flexDirection: 'row', alignItems: 'center' },
+  versus: { maxWidth: '100%' },
+});

@@ -1,0 +1,59 @@
+import { Glyph, Row } from '../../components';
+import { EVENT_TYPES, LIMITS } from '../../lacrosse';
+import { selectGoalieName, selectSideline, undoPlay } from '../../redux';
+import { strings } from '../../strings';
+import { themedStyles, useColors } from '../../theme';
+import { feel } from './haptics';
+import { useLiveAction, useLiveGame } from './liveGame';
+import { LiveButton, LiveText } from './parts';
+
+const say = strings.live;
+
+/** What Undo would take, or why it can't. */
+function nextUndo(game, state) {
+  const newest = game.events.at(-1);
+  if (!newest) return { what: say.nothingToUndo };
+  if (selectSideline(state, game.id).undosInARow >= LIMITS.undosInARow)
+    return { what: say.undoLimit(LIMITS.undosInARow) };
+  const goalie =
+    newest.goalieId === game.activeGoalieId ? undefined : selectGoalieName(state, newest.goalieId);
+  return { isEnabled: true, what: EVENT_TYPES[newest.type].label, goalie };
+}
+
+export function UndoButton() {
+  const styles = useStyles();
+  const colors = useColors();
+  const act = useLiveAction();
+  const { isEnabled, what, goalie } = useLiveGame(nextUndo);
+  const ink = isEnabled ? colors.control.ink : colors.caption;
+  return (
+    <LiveButton
+      label={`${say.undo} ${say.undoWhat(what, goalie)}`}
+      fill={isEnabled ? colors.control.fill : undefined}
+      disabled={!isEnabled}
+      onPress={() => act(undoPlay) && feel('undo')}
+      style={styles.button}
+    >
+      <Row style={styles.title}>
+        <Glyph name="undo-variant" size={16} color={ink} />
+        <LiveText size={15} color={ink}>
+          {say.undo}
+        </LiveText>
+      </Row>
+      <LiveText plain centred size={12} lines={goalie ? 1 : 2} color={ink} style={styles.what}>
+        {what}
+      </LiveText>
+      {goalie && (
+        <LiveText plain size={12} color={ink} style={styles.what}>
+          {goalie}
+        </LiveText>
+      )}
+    </LiveButton>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  button: { width: 109, paddingHorizontal: 2, borderWidth: 1, borderColor: colors.fieldBorder },
+  title: { gap: 3 },
+  what: { maxWidth: '100%' },
+}));

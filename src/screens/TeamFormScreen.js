@@ -1,0 +1,27 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { ChipsField, Field, FormPage, labelOptions, TextField } from '../components';
+import { teamForm } from '../lacrosse';
+import { saveRecord, selectRoster } from '../redux';
+import { strings } from '../strings';
+
+const say = strings.teamForm;
+
+export function TeamFormScreen({ route: { params: { id, kind = 'own' } = {} } }) {
+  const dispatch = useDispatch();
+  const team = useSelector(selectRoster).teams[id];
+  return (
+    <FormPage
+      title={team ? say.editTitle : say.newTitle}
+      schema={teamForm}
+      defaultValues={{ name: team?.name ?? '', kind: team?.kind ?? kind }}
+      saveLabel={say.save}
+      onSave={(values) => dispatch(saveRecord('teams', values, id))}
+    >
+      <Field as={TextField} name="name" label={say.name} autoCapitalize="words" />
+      {/* Games and goalies rely on a saved team's side. */}
+      {!team && (
+        <Field as={ChipsField} name="kind" label={say.kind} options={labelOptions(say.kinds)} />
+      )}
+    </FormPage>
+  );
+}

@@ -1,0 +1,69 @@
+import { DashPathEffect, Line as Rule, useFont } from '@shopify/react-native-skia';
+import { Asset } from 'expo-asset';
+import { Platform } from 'react-native';
+import { CartesianChart, Line, Scatter } from 'victory-native';
+import { axisTicks, formatShortDay, METRICS } from '../../lacrosse';
+import { FONT_FILES, useColors } from '../../theme';
+
+const AXIS_FONT =
+  Platform.OS === 'web'
+    ? Asset.fromModule(FONT_FILES.Roboto_400Regular).uri
+    : FONT_FILES.Roboto_400Regular;
+const MAX_DATE_LABELS = 4;
+const CROWDED = 40;
+
+/** Games are evenly spaced in the order played, so two on one day each get their own point. */
+export default function TrendChart({ points, metric, goal }) {
+  const colors = useColors();
+  const font = useFont(AXIS_FONT, 12);
+  const { unit, ceiling } = METRICS[metric];
+  const data = points.map(({ value }, order) => ({ order, value }));
+  const marks = axisTicks([...data.map(({ value }) => value), goal ?? data[0].value], ceiling);
+  const every = Math.ceil(data.length / MAX_DATE_LABELS);
+  const dated = data.map(({ order }) => order).filter((order) => order % every === 0);
+  const axis = { font, labelColor: colors.caption, lineColor: colors.divider, lineWidth: 1 };
+  const isCrowded = data.length > CROWDED;
+
+  return (
+    <CartesianChart
+      data={data}
+      xKey="order"
+      yKeys={['value']}
+      domain={{ y: [marks[0], marks.at(-1)] }}
+      domainPadding={{ left: 24, right: 24, top: 10, bottom: 10 }}
+      xAxis={{
+        ...axis,
+        lineWidth: 0,
+        tickValues: dated,
+        tickCount: dated.length,
+        formatXLabel: (order) =>
+          points[order] ? formatShortDay(points[order].game.startedAt) : '',
+      }}
+      yAxis={[
+        {
+          ...axis,
+          tickValues: marks,
+          tickCount: marks.length,
+          formatYLabel: (value) => `${value}${unit}`,
+        },
+      ]}
+    >
+      {({ points: plotted, chartBounds, yScale }) => (
+        <>
+          {goal !== undefined && (
+            <Rule
+              p1={{ x: chartBounds.left, y: yScale(goal) }}
+              p2={{ x: chartBounds.right, y: yScale(goal) }}
+              color={colors.benchmarkLine}
+              strokeWidth={2}
+            >
+              <DashPathEffect intervals={[7, 5]} />
+            </Rule>
+          )}
+          <Line points={plotted.value} color={colors.chartLine} strokeWidth={isCrowded ? 1 : 2.5} />
+          <Scatter points={plotted.value} color={colors.chartLine} radius={isCrowded ? 2 : 4.5} />
+        </>
+      )}
+    </CartesianChart>
+  );
+}

@@ -1,0 +1,156 @@
+import { useMemo, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  ActionButton,
+  BenchmarkChoice,
+  Body,
+  Caption,
+  ChipsField,
+  Column,
+  DateRangeFields,
+  Figure,
+  Grow,
+  labelOptions,
+  Page,
+  Panel,
+  PickerField,
+  Prompt,
+  recordOptions,
+  Row,
+  Sheet,
+  withBlank,
+} from '../../components';
+import { formatDay, METRICS, MIN_TREND_POINTS, trendOf } from '../../lacrosse';
+import {
+  selectBenchmark,
+  selectGames,
+  selectGoalies,
+  selectSeasons,
+  selectTeamName,
+} from '../../redux';
+import { strings } from '../../strings';
+import { GAP, GUTTER } from '../../theme';
+import { TrendCard } from './TrendCard';
+
+const { common, trends: say } = strings;
+const DATE_RANGE = '(dates)';
+
+function PointRow({ point: { game, value }, metric, onPress }) {
+  const opponent = useSelector((state) => selectTeamName(state, game.opponentId));
+  return (
+    <Panel testID="trend-point" onPress={onPress} style={styles.point}>
+      <Grow>
+        <Body numberOfLines={1}>{common.versus(game.homeAway, opponent)}</Body>
+        <Caption>{formatDay(game.startedAt)}</Caption>
+      </Grow>
+      <Figure>{METRICS[metric].format(value)}</Figure>
+    </Panel>
+  );
+}
+
+export function TrendsScreen({ navigation }) {
+  const games = useSelector(selectGames);
+  const goalies = useSelector(selectGoalies);
+  const seasons = useSelector(selectSeasons);
+  const benchmark = useSelector(selectBenchmark);
+  const [chosenGoalieId, setGoalieId] = useState();
+  const [chosenSpan, setSpan] = useState('');
+  const [range, setRange] = useState({});
+  const [metric, setMetric] = useState('savePct');
+  const [isChoosingBenchmark, setChoosingBenchmark] = useState(false);
+
+  const spans = withBlank(say.allGames, [
+    ...recordOptions(seasons),
+    { value: DATE_RANGE, label: say.dateRange },
+  ]);
+  // A choice whose record has been deleted gives way to the default.
+  const span = spans.some(({ value }) => value === chosenSpan) ? chosenSpan : '';
+  const playedLast = games.find((game) => game.status === 'final')?.activeGoalieId;
+  const goalieId =
+    goalies.find(({ id }) => id === chosenGoalieId)?.id ?? playedLast ?? goalies[0]?.id;
+  const trend = useMemo(
+    () =>
+      trendOf(games, { goalieId, ...(span === DATE_RANGE ? range : { seasonId: span }) }, metric),
+    [games, goalieId, span, range, metric],
+  );
+  const hasTrend = trend.points.length >= MIN_TREND_POINTS;
+
+  const controls = (
+    <Column style={styles.controls}>
+      {goalies.length > 0 && (
+        <Row>
+          <Grow>
+            <PickerField
+              label={common.goalie}
+              options={recordOptions(goalies)}
+              value={goalieId}
+              onChange={setGoalieId}
+            />
+          </Grow>
+          <Grow>
+            <PickerField label={say.span} options={spans} value={span} onChange={setSpan} />
+          </Grow>
+        </Row>
+      )}
+      {span === DATE_RANGE && <DateRangeFields {...range} onChange={setRange} />}
+      <ChipsField
+        hideLabel
+        label={say.metric}
+        options={labelOptions(say.metrics)}
+        value={metric}
+        onChange={setMetric}
+      />
+      {hasTrend ? (
+        <TrendCard trend={trend} metric={metric} benchmark={benchmark} />
+      ) : (
+        <Prompt
+          icon="chart-line"
+          title={say.tooFew}
+          body={trend.gameCount > trend.points.length ? say.tooFewShots : undefined}
+        />
+      )}
+      <ActionButton
+        mode="text"
+        icon="tune"
+        label={say.benchmark(benchmark.whose)}
+        onPress={() => setChoosingBenchmark(true)}
+      />
+    </Column>
+  );
+  const guide = {
+    icon: 'help-circle-outline',
+    label: common.guide,
+    onPress: () => navigation.navigate('Guide'),
+  };
+
+  return (
+    <Page isTab title={strings.tabs.Trends} action={guide}>
+      <FlatList
+        data={hasTrend ? trend.points : []}
+        keyExtractor={({ game }) => game.id}
+        renderItem={({ item }) => (
+          <PointRow
+            point={item}
+            metric={metric}
+            onPress={() => navigation.navigate('GameDetail', { gameId: item.game.id })}
+          />
+        )}
+        ListHeaderComponent={controls}
+        windowSize={3}
+        contentContainerStyle={styles.list}
+      />
+      {isChoosingBenchmark && (
+        <Sheet title={say.benchmarkTitle} onClose={() => setChoosingBenchmark(false)}>
+          <BenchmarkChoice />
+        </Sheet>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: GUTTER, gap: GAP },
+  controls: { gap: 12 },
+  point: { flexDirection: 'row', alignItems: 'center', paddingVertical: GAP },
+});

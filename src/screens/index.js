@@ -1,0 +1,14 @@
+export { CrashScreen } from './CrashScreen';
+export { GameDetailScreen } from './GameDetailScreen/GameDetailScreen';
+export { GameFormScreen } from './GameFormScreen/GameFormScreen';
+export { GoalieFormScreen } from './GoalieFormScreen';
+export { GuideScreen } from './GuideScreen/GuideScreen';
+export { HistoryScreen } from './HistoryScreen/HistoryScreen';
+export { HomeScreen } from './HomeScreen/HomeScreen';
+export { LiveGameScreen } from './LiveGameScreen/LiveGameScreen';
+export { LoadFailedScreen } from './LoadFailedScreen';
+export { RosterScreen } from './RosterScreen';
+export { SeasonFormScreen } from './SeasonFormScreen';
+export { SettingsScreen } from './SettingsScreen/SettingsScreen';
+export { TeamFormScreen } from './TeamFormScreen';
+export { TrendsScreen } from './TrendsScreen/TrendsScreen';
