@@ -5,6 +5,7 @@ import { HistoryScreen, HomeScreen, RosterScreen, TrendsScreen } from '../screen
 import { strings } from '../strings';
 import { useColors } from '../theme';
 import { guardedScreen } from './guardedScreen';
+import { HiddenWhenAway } from './HiddenWhenAway';
 import { PausedDuringGame } from './PausedDuringGame';
 
 const Tab = createBottomTabNavigator();
@@ -25,6 +26,8 @@ const TABS = [
   },
 }));
 
+const tabLayout = (screen) => <HiddenWhenAway>{guardedScreen(screen)}</HiddenWhenAway>;
+
 export function Tabs({ navigation }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -36,7 +39,7 @@ export function Tabs({ navigation }) {
   };
   return (
     <PausedDuringGame navigation={navigation}>
-      <Tab.Navigator screenOptions={screenOptions} screenLayout={guardedScreen}>
+      <Tab.Navigator screenOptions={screenOptions} screenLayout={tabLayout}>
         {TABS.map((tab) => (
           <Tab.Screen key={tab.name} {...tab} />
         ))}

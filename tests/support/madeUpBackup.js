@@ -1,0 +1,104 @@
+// Seeded, made-up seasons for tests, benchmarks and screenshots.
+
+const OPPONENTS = ['Lakeshore', 'Northgate', 'Pine Valley', 'Eastfield', 'Harbor City', 'Summit'];
+const PLAY_ODDS = {
+  save: 11,
+  man_up_save: 2,
+  goal_against: 6,
+  should_save_goal: 1,
+  man_down_goal_against: 1,
+  clear: 9,
+  failed_clear: 2,
+  ground_ball: 3,
+  turnover: 1,
+  caused_turnover: 1,
+  team_goal: 9,
+};
+const PLAY_BAG = Object.entries(PLAY_ODDS).flatMap(([type, odds]) => Array(odds).fill(type));
+const FIRST_GAME = Date.UTC(2026, 2, 7, 15);
+const HOUR = 3_600_000;
+
+function seededRandom(seed) {
+  let state = (seed % 2147483646) + 1;
+  return (below) => {
+    state = (state * 48271) % 2147483647;
+    return state % below;
+  };
+}
+
+/** A version 1 backup of `gameCount` final games, of 40 to 80 plays, every third with two goalies. */
+export function madeUpBackup(gameCount, seed = 1) {
+  const random = seededRandom(seed);
+  const newId = () =>
+    'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => random(16).toString(16));
+  const at = (millis) => new Date(millis).toISOString();
+  const named = (name, fields) => ({
+    id: newId(),
+    name,
+    archived: false,
+    createdAt: at(FIRST_GAME),
+    ...fields,
+  });
+
+  const team = named('Riverside U14', { kind: 'own' });
+  const opponents = OPPONENTS.map((name) => named(name, { kind: 'opponent' }));
+  const goalies = [
+    named('Goalie A', { jersey: 1, teamId: team.id }),
+    named('Goalie B', { jersey: 30 }),
+  ];
+  const season = {
+    id: newId(),
+    label: 'Spring 2026',
+    startDate: '2026-03-01',
+    endDate: '2026-06-30',
+    active: true,
+  };
+  const events = [];
+
+  const games = Array.from({ length: gameCount }, (_, index) => {
+    const id = newId();
+    const start = FIRST_GAME + Math.floor((index * 100 * 24) / gameCount) * HOUR + index;
+    const goalieIds = goalies.slice(0, index % 3 === 1 ? 2 : 1).map((goalie) => goalie.id);
+    const playCount = 40 + random(41);
+    const plays = Array.from({ length: playCount }, (__, order) => {
+      const period = 1 + Math.floor((4 * order) / playCount);
+      const goalieId = period > 2 ? goalieIds.at(-1) : goalieIds[0];
+      return {
+        id: newId(),
+        gameId: id,
+        goalieId,
+        period,
+        createdAt: at(start + order * 60_000),
+        type: PLAY_BAG[random(PLAY_BAG.length)],
+      };
+    });
+    events.push(...plays);
+    return {
+      id,
+      teamId: team.id,
+      opponentId: opponents[index % opponents.length].id,
+      seasonId: season.id,
+      startedAt: at(start),
+      location: `Field ${1 + random(3)}`,
+      homeAway: index % 2 ? 'away' : 'home',
+      status: 'final',
+      currentPeriod: 4,
+      activeGoalieId: goalieIds.at(-1),
+      goalieIds,
+      switches: goalieIds.map((goalieId, order) => ({ goalieId, period: 1 + 2 * order })),
+      teamGoals: plays.filter((play) => play.type === 'team_goal').length,
+      updatedAt: at(start + 2 * HOUR),
+    };
+  });
+
+  return {
+    format: 'goalie-tracker-backup',
+    version: 1,
+    exportedAt: at(FIRST_GAME),
+    teams: [team, ...opponents],
+    goalies,
+    seasons: [season],
+    games,
+    events,
+  };
+}
