@@ -1,0 +1,123 @@
+import asyncStorageMock from '@react-native-async-storage/async-storage/jest/async-storage-mock';
+import { deleteEverything } from '../../src/redux';
+import { createDatabase, putting } from '../../src/storage';
+import { strings } from '../../src/strings';
+import { madeUpBackup } from '../support/madeUpBackup';
+import { createMemoryStore } from '../support/memoryStore';
+import { startApp } from './startApp';
+
+const sample = madeUpBackup(2);
+const [game, otherGame] = sample.games;
+const playsOf = ({ id }) => sample.events.filter((event) => event.gameId === id);
+
+describe.each([
+  ['the memory store', async () => createMemoryStore()],
+  ["AsyncStorage's mock", () => asyncStorageMock.clear().then(() => asyncStorageMock)],
+])('the database on %s', (_, emptyStore) => {
+  let keyValues;
+  let database;
+  const afterRestart = (kind) => createDatabase(keyValues).getAll(kind);
+
+  beforeEach(async () => {
+    keyValues = await emptyStore();
+    database = createDatabase(keyValues);
+  });
+
+  test.each(['teams', 'goalies', 'seasons', 'games', 'events'])(
+    'puts, replaces and removes %s',
+    async (kind) => {
+      expect(await database.getAll(kind)).toEqual([]);
+      if (kind === 'events') await database.put('games', game);
+      const [record] = sample[kind];
+      await database.put(kind, record);
+      expect(await afterRestart(kind)).toEqual([record]);
+      await database.put(kind, { ...record, edited: true });
+      expect(await afterRestart(kind)).toEqual([{ ...record, edited: true }]);
+      await database.remove(kind, record.id);
+      expect(await afterRestart(kind)).toEqual([]);
+    },
+  );
+
+  test('removes a game with its events and no others', async () => {
+    for (const each of sample.games)
+      await database.put('games', { ...each, events: playsOf(each) });
+    await database.removeGameWithEvents(game.id);
+    expect(await afterRestart('games')).toEqual([otherGame]);
+    expect(await afterRestart('events')).toEqual(playsOf(otherGame));
+  });
+
+  test('keeps 20 simultaneous puts, in order', async () => {
+    const plays = playsOf(game).slice(0, 20);
+    await database.put('games', game);
+    await Promise.all(plays.map((play) => database.put('events', play)));
+    expect(await afterRestart('events')).toEqual(plays);
+  });
+
+  test.each(['[{"id":', '', 'null', '[{"id":7}]'])(
+    'does not overwrite damage: %j',
+    async (text) => {
+      await database.put('teams', sample.teams[0]);
+      const key = (await keyValues.getAllKeys()).find((each) => each.includes('teams'));
+      await keyValues.setItem(key, text);
+      const damaged = await keyValues.getItem(key);
+
+      await expect(database.put('teams', sample.teams[1])).rejects.toThrow(strings.storage.damaged);
+      await expect(afterRestart('teams')).rejects.toThrow(strings.storage.damaged);
+      expect(await keyValues.getItem(key)).toBe(damaged);
+      await database.put('goalies', sample.goalies[0]);
+      expect(await afterRestart('goalies')).toEqual([sample.goalies[0]]);
+    },
+  );
+});
+
+test('a failed write stores nothing and does not block the next', async () => {
+  const keyValues = createMemoryStore();
+  const database = createDatabase(keyValues);
+  keyValues.failNextWrite();
+  await expect(database.put('teams', sample.teams[0])).rejects.toThrow();
+  await database.put('teams', sample.teams[1]);
+  expect(await database.getAll('teams')).toEqual([sample.teams[1]]);
+});
+
+describe('killed at any write', () => {
+  beforeAll(() => jest.useFakeTimers());
+  afterAll(() => jest.useRealTimers());
+
+  test.each([
+    ['an import', (app) => app.importText(JSON.stringify(madeUpBackup(3, 2)))],
+    ['deleting everything', (app) => app.run(deleteEverything())],
+  ])('%s leaves all of the old data or all of the new', async (_, work) => {
+    const app = await startApp();
+    await app.importText(JSON.stringify(sample));
+    const entries = app.keyValues.entries();
+    const before = await createDatabase(app.keyValues).load();
+    await work(app);
+    const after = await createDatabase(app.keyValues).load();
+    expect(after).not.toEqual(before);
+
+    const outcomes = new Set();
+    for (let writes = 0; writes < 20; writes += 1) {
+      const keyValues = createMemoryStore(entries);
+      const dying = await startApp(keyValues);
+      keyValues.killAfterWrites(writes);
+      const succeeded = await work(dying);
+      outcomes.add(succeeded);
+      const expected = succeeded ? after : before;
+
+      const restarted = createDatabase(createMemoryStore(keyValues.entries()));
+      expect(await restarted.load()).toEqual(expected);
+      // A later all-or-nothing write must not adopt what the killed one left behind.
+      const [team, goalie] = [
+        { ...sample.teams[0], id: 'new' },
+        { ...sample.goalies[0], id: 'new' },
+      ];
+      await restarted.apply([putting('teams', team), putting('goalies', goalie)]);
+      expect(await restarted.load()).toEqual({
+        ...expected,
+        teams: [...expected.teams, team],
+        goalies: [...expected.goalies, goalie],
+      });
+    }
+    expect([...outcomes]).toEqual([false, true]);
+  });
+});
