@@ -1,0 +1,158 @@
+import * as fc from 'fast-check';
+import { EVENT_TYPE_IDS } from '../../src/lacrosse';
+import {
+  correctPlay,
+  deletePlay,
+  movePeriod,
+  putPlayBack,
+  recordPlay,
+  selectGame,
+  selectWriteTrouble,
+  storeWaiting,
+  switchGoalie,
+  undoPlay,
+} from '../../src/redux';
+import { createDatabase } from '../../src/storage';
+import { madeUpBackup } from '../support/madeUpBackup';
+import { createMemoryStore } from '../support/memoryStore';
+import { startApp } from './startApp';
+
+jest.useFakeTimers();
+
+const sample = madeUpBackup(1);
+const goalieIds = sample.goalies.map((goalie) => goalie.id);
+const game = { ...sample.games[0], status: 'in_progress', currentPeriod: 1, teamGoals: 0 };
+const OVERTIME = 5;
+
+const summaryOf = ({ events, activeGoalieId, currentPeriod }) => ({
+  plays: events.map(({ id, type, goalieId, period }) => ({ id, type, goalieId, period })),
+  goalieId: activeGoalieId,
+  period: currentPeriod,
+});
+
+/** A live game beside a simple model of it. Each step acts on both and does not wait for writes. */
+async function startGame() {
+  const keyValues = createMemoryStore();
+  let lastId = 0;
+  const newId = () => `play-${(lastId += 1)}`;
+  let app = await startApp(keyValues, newId);
+  await app.importText(JSON.stringify({ ...sample, games: [game], events: [] }));
+
+  const model = { plays: [], goalieId: goalieIds[0], period: 1 };
+  let removed = [];
+  const act = (thunk, ...args) => app.dispatch(thunk(game.id, ...args));
+  const takeOut = (index, byUndo) =>
+    removed.push({ index, byUndo, play: model.plays.splice(index, 1)[0] });
+
+  const steps = {
+    tap(type) {
+      act(recordPlay, type);
+      const { goalieId, period } = model;
+      model.plays.push({ id: `play-${lastId}`, type, goalieId, period });
+      removed = [];
+    },
+    undo() {
+      act(undoPlay);
+      const undos = removed.filter((entry) => entry.byUndo).length;
+      if (model.plays.length > 0 && undos < 20) takeOut(model.plays.length - 1, true);
+    },
+    putBack() {
+      act(putPlayBack);
+      const last = removed.pop();
+      if (last) model.plays.splice(last.index, 0, last.play);
+    },
+    remove(index) {
+      act(deletePlay, model.plays[index]?.id);
+      if (model.plays[index]) takeOut(index, false);
+    },
+    edit({ index, ...fields }) {
+      act(correctPlay, model.plays[index]?.id, fields);
+      if (model.plays[index]) Object.assign(model.plays[index], fields);
+    },
+    switchTo(goalieId) {
+      act(switchGoalie, goalieId);
+      model.goalieId = goalieId;
+    },
+    move(by) {
+      act(movePeriod, by);
+      model.period = Math.min(OVERTIME, Math.max(1, model.period + by));
+    },
+    failOnce: () => keyValues.failNextWrite(),
+    failAfter: (writes) => keyValues.killAfterWrites(writes),
+    wait: (millis) => jest.advanceTimersByTimeAsync(millis),
+    async restart() {
+      keyValues.revive();
+      await app.run(storeWaiting());
+      expect(selectWriteTrouble(app.getState())).toBeNull();
+      app = await startApp(keyValues, newId);
+      removed = [];
+    },
+  };
+  return {
+    steps,
+    model,
+    shown: () => summaryOf(selectGame(app.getState(), game.id)),
+    stored: async () => summaryOf((await createDatabase(keyValues).load()).games[0]),
+    trouble: () => selectWriteTrouble(app.getState()),
+  };
+}
+
+const type = fc.constantFrom(...EVENT_TYPE_IDS);
+const goalieId = fc.constantFrom(...goalieIds);
+const index = fc.nat(12);
+const step = (name, argument = fc.constant(), mostTimes = 1) =>
+  fc.tuple(fc.constant(name), argument, fc.integer({ min: 1, max: mostTimes }));
+const anyStep = fc.oneof(
+  { weight: 2, arbitrary: step('tap', type, 25) },
+  step('undo', undefined, 25),
+  step('putBack', undefined, 5),
+  step('remove', index),
+  step('edit', fc.record({ index, type, goalieId, period: fc.integer({ min: 1, max: OVERTIME }) })),
+  step('switchTo', goalieId),
+  step('move', fc.constantFrom(1, -1), 5),
+  step('failOnce'),
+  step('failAfter', fc.nat(2)),
+  { weight: 2, arbitrary: step('wait', fc.constantFrom(0, 300, 700)) },
+  step('restart'),
+);
+
+test('any run of taps, corrections, failed writes and restarts matches the model', () =>
+  fc.assert(
+    fc.asyncProperty(fc.array(anyStep, { maxLength: 30, size: 'max' }), async (script) => {
+      const { steps, model, shown, stored, trouble } = await startGame();
+      for (const [name, argument, times] of script) {
+        await Promise.all(Array.from({ length: times }, () => steps[name](argument)));
+        expect(shown()).toEqual(model);
+      }
+      await jest.runAllTimersAsync();
+      // Whatever is shown is stored, unless the user is told that it is not.
+      if (!trouble()) expect(await stored()).toEqual(model);
+      await steps.restart();
+      expect(shown()).toEqual(model);
+    }),
+    { seed: 2026, numRuns: 60 },
+  ));
+
+test('undo stops after 20 in a row, and a tap starts a new run', async () => {
+  const { steps, shown } = await startGame();
+  for (let taps = 0; taps < 25; taps += 1) steps.tap('save');
+  for (let undos = 0; undos < 25; undos += 1) steps.undo();
+  expect(shown().plays).toHaveLength(5);
+  steps.tap('clear');
+  steps.undo();
+  steps.undo();
+  await steps.restart();
+  expect(shown().plays).toHaveLength(4);
+});
+
+test('a failed write is shown, and tried again after 600 ms', async () => {
+  const { steps, stored, trouble } = await startGame();
+  steps.failOnce();
+  steps.tap('save');
+  await steps.wait(599);
+  expect(trouble()).toMatchObject({ stage: 'retrying' });
+  expect((await stored()).plays).toHaveLength(0);
+  await steps.wait(1);
+  expect(trouble()).toBeNull();
+  expect((await stored()).plays).toHaveLength(1);
+});
