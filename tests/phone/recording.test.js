@@ -1,0 +1,59 @@
+import { fillIn, openApp, restartApp, tap } from './app';
+import { screen } from '@testing-library/react-native';
+import { impactAsync, notificationAsync, performAndroidHapticsAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
+
+const HAPTICS = Object.entries({ impactAsync, notificationAsync, performAndroidHapticsAsync });
+const savePct = () => screen.getByTestId('live-save-pct');
+
+async function tapAll(...labels) {
+  for (const label of labels) await tap(label);
+}
+
+/** The haptic calls that one tap makes. */
+async function feelOf(label) {
+  HAPTICS.forEach(([, haptic]) => haptic.mockClear());
+  await tap(label);
+  return HAPTICS.flatMap(([name, haptic]) => haptic.mock.calls.map(([kind]) => `${name} ${kind}`));
+}
+
+beforeEach(async () => {
+  await openApp();
+  await tap('Add team');
+  await fillIn('Team name', 'Riverside');
+  await tapAll('Save team', 'Add goalie');
+  await fillIn('Goalie name', 'Sam');
+  await tapAll('Save goalie', 'New game');
+  await fillIn('Opponent', 'Hilltop');
+  await tap('Start game');
+});
+
+test('three saves and a goal make 75.0%, and Undo makes it 100.0%', async () => {
+  await tapAll('Save', 'Save', 'Save', 'Goal Against');
+  expect(savePct()).toHaveTextContent('75.0%');
+  await tap('Undo Goal Against');
+  expect(savePct()).toHaveTextContent('100.0%');
+});
+
+test('a save, a goal, an undo and any other play each feel different', async () => {
+  const feels = [];
+  for (const label of ['Save', 'Goal Against', 'Undo Goal Against', 'Ground Ball']) {
+    feels.push(await feelOf(label));
+  }
+  expect(feels).not.toContainEqual([]);
+  expect(new Set(feels.map(String)).size).toBe(4);
+  // On Android the other two calls need the VIBRATE permission, which the app does not hold.
+  for (const call of feels.flat()) {
+    expect(call.startsWith('performAndroid')).toBe(Platform.OS === 'android');
+  }
+});
+
+test('a game resumes with its plays after a restart, and Undo still works', async () => {
+  await tapAll('Save', 'Save', 'Save', 'Goal Against');
+  await restartApp();
+  await tap(/^Resume game/);
+  expect(screen.getByTestId('live-goalie')).toHaveTextContent(/Sam/);
+  expect(savePct()).toHaveTextContent('75.0%');
+  await tap('Undo Goal Against');
+  expect(savePct()).toHaveTextContent('100.0%');
+});
