@@ -142,7 +142,7 @@ export const strings = {
     fromRoster: 'Add from the roster',
     periodTitle: (period) => `Now in ${period}`,
     goBackTo: (period) => `Return to ${period}`,
-    periodHelp: 'Plays keep the period they were tapped in. To move one, open All plays.',
+    periodHelp: 'Plays keep the period they were tapped in. To move one, tap the latest plays.',
     firstPeriod: 'This is the first period. Period + moves to the next.',
     playsHint: 'Tap a play to change or delete it.',
     editTitle: 'Change this play',

@@ -31,7 +31,7 @@ export const page = {
     ],
   ],
   startClose:
-    'Save and Goal Against alone give a correct save %. Wrong tap? Use Undo, or fix an older one in All plays.',
+    'Save and Goal Against alone give a correct save %. Wrong tap? Use Undo, or tap the latest plays to fix an older one.',
 
   tapIt: 'Tap it',
   notFor: 'Not for',
