@@ -13,15 +13,22 @@ export const BACKUP_KINDS = ['teams', 'goalies', 'seasons', 'games', 'events'];
 const say = strings.rules;
 
 // The app writes UUIDs. Ids become storage keys and object keys, so "constructor" is not one.
+const RESERVED = Object.getOwnPropertyNames(Object.prototype).join('|');
 const id = z
   .string({ error: say.id })
-  .regex(/^[\w.:-]{1,64}$/, say.id)
-  .refine((value) => !(value in Object.prototype), say.id);
+  .regex(new RegExp(`^(?!(?:${RESERVED})$)[\\w.:-]{1,64}$`), say.id);
 
-const STORED_INSTANT = /^.{19}\.\d{3}Z$/;
-const instant = z.iso
-  .datetime({ offset: true, error: say.instant, abort: true })
-  .overwrite((value) => (STORED_INSTANT.test(value) ? value : new Date(value).toISOString()));
+const STORED_INSTANT = /^.{10}T.{8}\.\d{3}Z$/;
+const unlessStored = (rewrite) => (value) => (STORED_INSTANT.test(value) ? value : rewrite(value));
+const instant = z
+  .string({ error: say.instant })
+  // Other tools write a space for the T, or +0200 for +02:00.
+  .overwrite(unlessStored((value) => value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')))
+  .pipe(
+    z.iso
+      .datetime({ offset: true, error: say.instant, abort: true })
+      .overwrite(unlessStored((value) => new Date(value).toISOString())),
+  );
 
 const flag = z
   .boolean({ error: say.flag })
