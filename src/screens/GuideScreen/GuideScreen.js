@@ -74,6 +74,7 @@ export function GuideScreen({ route }) {
             </Section>
             <Contents onJump={anchors.jumpTo} />
             <Section name="whichButton">
+              <Caption>{page.shortNames}</Caption>
               <WhichButton />
             </Section>
             <Section name="buttons">

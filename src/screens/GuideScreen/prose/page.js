@@ -33,6 +33,7 @@ export const page = {
   startClose:
     'Save and Goal Against alone give a correct save %. Wrong tap? Use Undo, or tap the latest plays to fix an older one.',
 
+  shortNames: 'GA is goals against, SOG is shots on goal, and GGS is the Goalie Game Score.',
   tapIt: 'Tap it',
   notFor: 'Not for',
   noTap: 'No tap',
@@ -63,7 +64,7 @@ export const page = {
       `Save % bands for ${whose}: good from ${savePctGood}%, elite from ${savePctElite}%.`,
     columns: ['Good save %', 'Elite save %', 'Good GGS'],
     yours: 'Yours',
-    fromData: 'From data',
+    fromData: 'Save % from data',
     ruleOfThumb: 'Rule of thumb',
     notes: [
       [

@@ -54,7 +54,7 @@ export const stats = {
   },
   savePct: {
     name: 'Save %',
-    means: `The share of shots on goal that the goalie stopped, to one decimal. It shows ${formatPercent(null)} until the first shot.`,
+    means: `The share of shots on goal that the goalie stopped, to one decimal. It shows a dash (${formatPercent(null)}) until the first shot.`,
     formula: 'Saves ÷ SOG',
     example: `${game.saves} saves ÷ ${game.shots} shots on goal = ${formatPercent(game.savePct)}.`,
   },
