@@ -136,3 +136,8 @@ test('the benchmark mark shows from the fifth shot', async ({ user }) => {
   await user.press('Save');
   await expect(user.id('live-benchmark')).toHaveText(/^Elite for /);
 });
+
+test('the layout follows a window that shrinks', async ({ user, page }) => {
+  await page.setViewportSize({ width: 360, height: 568 });
+  await expect(user.button('Save')).toBeInViewport({ ratio: 1 });
+});

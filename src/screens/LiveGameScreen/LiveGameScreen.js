@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect } from 'react';
-import { BackHandler, Platform, ScrollView, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackHandler, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { noteShown, selectGame, toastCleared } from '../../redux';
 import { GAP, themedStyles } from '../../theme';
@@ -28,7 +28,7 @@ export function LiveGameScreen({
   const styles = useStyles();
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const status = useSelector((state) => selectGame(state, gameId)?.status);
   const leave = useCallback(() => navigation.popTo('Tabs', { screen: 'Home' }), [navigation]);
 
