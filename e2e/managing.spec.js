@@ -74,3 +74,26 @@ test('a date filter uses local days and reaches the CSV', async ({ user }) => {
   const { text } = await user.download('Export CSV', 'Current filters');
   expect(text.match(/^\d{4}-\d\d-\d\d/gm)).toEqual(['2026-05-31', '2026-05-31']);
 });
+
+test('a deleted team leaves no goalie and no filter pointing at it', async ({ user }) => {
+  await user.setUp();
+  await user.tab('Roster');
+  await user.add('opponent', 'Summit');
+  await user.tab('History');
+  await user.press('Filters');
+  await user.pick('Opponent', 'Summit');
+  await user.confirm();
+  await expect(user.text('No games match these filters')).toBeVisible();
+  await user.tab('Roster');
+  for (const team of ['Summit', 'Riverside']) {
+    await user.press(`More for ${team}`, 'Delete');
+    await user.confirm();
+  }
+  await user.tab('History');
+  await expect(user.text('No games yet')).toBeVisible();
+  await user.tab('Home');
+  await user.press('Settings');
+  const { teams, goalies } = JSON.parse((await user.download('Export full backup')).text);
+  expect(teams).toEqual([]);
+  expect(goalies.map((goalie) => goalie.teamId)).toEqual([undefined]);
+});
