@@ -58,7 +58,8 @@ export function LiveGameScreen({
   if (!status) return null;
   const usable = frame.height - insets.top - insets.bottom;
   // A scroll view can take a hurried tap for a swipe, so it is used only where nothing else fits.
-  const Frame = usable < HEIGHT.least ? ScrollView : View;
+  const scrolls = usable < HEIGHT.least;
+  const Frame = scrolls ? ScrollView : View;
   return (
     <GameIdContext value={gameId}>
       <Frame style={styles.screen}>
@@ -67,7 +68,7 @@ export function LiveGameScreen({
           <GoalieLine isRoomy={usable >= HEIGHT.roomy && frame.width >= 385} />
           {usable >= HEIGHT.withStrip && <ShotStrip />}
         </View>
-        <View style={[styles.controls, { paddingBottom: insets.bottom + GAP }]}>
+        <View style={[styles.controls, !scrolls && styles.still, { paddingBottom: insets.bottom + GAP }]}>
           <GameControls />
           <PlaysRow />
           <PlayGrid />
@@ -82,4 +83,6 @@ const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page, userSelect: 'none' },
   header: { paddingHorizontal: GAP, paddingBottom: 4, gap: 2, backgroundColor: colors.header.fill },
   controls: { flexGrow: 1, padding: GAP, gap: GAP },
+  // Stops a browser from taking a smeared tap for the start of a scroll.
+  still: { touchAction: 'none' },
 }));

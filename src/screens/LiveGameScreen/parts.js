@@ -1,6 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 import { Touchable } from '../../components';
 import { BOLD, RADIUS, REGULAR } from '../../theme';
+import { usePressOnRelease } from './usePressOnRelease';
 
 // Rows have fixed heights so that no control ever moves. Past this, large text would not fit them.
 const MAX_FONT_SCALE = 1.15;
@@ -21,10 +22,11 @@ export function LiveText({ size, color, plain, centred, lines = 1, style, ...pro
   );
 }
 
-export function LiveButton({ label, fill, style, ...props }) {
+export function LiveButton({ label, fill, onPress, style, ...props }) {
   return (
     <Touchable
       aria-label={label}
+      {...usePressOnRelease(props.disabled ? undefined : onPress)}
       {...props}
       style={[styles.button, { backgroundColor: fill }, style]}
     />
@@ -40,5 +42,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS,
     overflow: 'hidden',
+    // A touch that began on a label would be lost if the label were replaced under it.
+    pointerEvents: 'box-only',
   },
 });
