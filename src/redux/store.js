@@ -45,5 +45,8 @@ export function createAppStore(device) {
         serializableCheck: false,
       }),
   });
-  return { store, persistor: persistStore(store) };
+  const persistor = persistStore(store);
+  // Even with nothing to write, it would start a timer on every tap.
+  persistor.pause();
+  return { store, persistor };
 }

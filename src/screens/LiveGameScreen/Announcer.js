@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, Text } from 'react-native';
-import { goalieStats } from '../../lacrosse';
 import { selectToast, selectWriteTrouble } from '../../redux';
 import { strings } from '../../strings';
+import { activeStats } from './figures';
 import { useLiveGame } from './liveGame';
 
 function nextAnnouncement(game, state) {
@@ -13,7 +13,7 @@ function nextAnnouncement(game, state) {
   if (!toast || state.storage.waiting.length > 0) return { message: '' };
   return {
     toast,
-    message: strings.live.announcement(toast.text, goalieStats(game, game.activeGoalieId).savePct),
+    message: strings.live.announcement(toast.text, activeStats(game).savePct),
   };
 }
 

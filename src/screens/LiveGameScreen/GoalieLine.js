@@ -1,26 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { GlyphButton, Grow } from '../../components';
-import { formatPercent, goalieStats, statsOf } from '../../lacrosse';
+import { formatPercent } from '../../lacrosse';
 import { selectGoalieName } from '../../redux';
 import { strings } from '../../strings';
 import { useColors } from '../../theme';
-import { useLiveGame } from './liveGame';
+import { activeStats, sharedSavePct } from './figures';
+import { AtOnce, useLiveGameAtOnce } from './liveGame';
 import { LiveText } from './parts';
 
-const activeStats = (game) => goalieStats(game, game.activeGoalieId);
-
-/** The game's save %, once someone other than the active goalie has faced a shot. */
-function sharedSavePct(game) {
-  const whole = statsOf(game.events);
-  return whole.shots > activeStats(game).shots ? formatPercent(whole.savePct) : null;
-}
-
-/** A value of the game, as the only thing that re-renders when it changes. */
 function Value({ pick, ...text }) {
   return (
     <LiveText {...text} color={useColors().header.ink}>
-      {useLiveGame(pick)}
+      <AtOnce pick={pick} />
     </LiveText>
   );
 }
@@ -37,7 +29,7 @@ function Labelled({ label, style, ...value }) {
 }
 
 function GameTotal() {
-  const isShared = useLiveGame((game) => sharedSavePct(game) !== null);
+  const isShared = useLiveGameAtOnce((game) => sharedSavePct(game) !== null);
   return (
     isShared && (
       <Labelled

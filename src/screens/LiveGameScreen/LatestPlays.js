@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { Glyph } from '../../components';
 import { EVENT_TYPES } from '../../lacrosse';
 import { selectToast, selectWriteTrouble, toastCleared } from '../../redux';
@@ -61,7 +61,7 @@ function Trouble({ trouble: { headline, isStalled, isFull } }) {
 function Headline() {
   const { caption } = useColors();
   const toast = useLiveGame((game, state) => selectToast(state, game.id));
-  const trouble = useSelector(selectWriteTrouble);
+  const trouble = useLiveGame((game, state) => selectWriteTrouble(state));
   if (trouble) return <Trouble trouble={trouble} />;
   if (toast) return <Toast toast={toast} />;
   return (

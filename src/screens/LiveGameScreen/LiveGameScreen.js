@@ -9,7 +9,7 @@ import { GAP, themedStyles } from '../../theme';
 import { Announcer } from './Announcer';
 import { GameControls } from './GameControls';
 import { GoalieLine } from './GoalieLine';
-import { GameIdContext } from './liveGame';
+import { LiveGameProvider } from './liveGame';
 import { PlayGrid } from './PlayGrid';
 import { PlaysRow } from './PlaysRow';
 import { Scoreboard } from './Scoreboard';
@@ -61,21 +61,27 @@ export function LiveGameScreen({
   const scrolls = usable < HEIGHT.least;
   const Frame = scrolls ? ScrollView : View;
   return (
-    <GameIdContext value={gameId}>
+    <LiveGameProvider gameId={gameId}>
       <Frame style={styles.screen}>
         <View style={[styles.header, { paddingTop: insets.top + 2 }]}>
           <Scoreboard onLeave={leave} />
           <GoalieLine isRoomy={usable >= HEIGHT.roomy && frame.width >= 385} />
           {usable >= HEIGHT.withStrip && <ShotStrip />}
         </View>
-        <View style={[styles.controls, !scrolls && styles.still, { paddingBottom: insets.bottom + GAP }]}>
+        <View
+          style={[
+            styles.controls,
+            !scrolls && styles.still,
+            { paddingBottom: insets.bottom + GAP },
+          ]}
+        >
           <GameControls />
           <PlaysRow />
           <PlayGrid />
         </View>
         <Announcer />
       </Frame>
-    </GameIdContext>
+    </LiveGameProvider>
   );
 }
 

@@ -1,18 +1,19 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, Body, Glyph, Question, Row, Sheet } from '../../components';
-import { formatScore, periodLabel } from '../../lacrosse';
+import { periodLabel } from '../../lacrosse';
 import { endGame, movePeriod, selectTeamName } from '../../redux';
 import { strings } from '../../strings';
 import { TARGET, useColors } from '../../theme';
-import { useLiveAction, useLiveGame } from './liveGame';
+import { scoreText } from './figures';
+import { AtOnce, useLiveAction, useLiveGame } from './liveGame';
 import { LiveButton, LiveText } from './parts';
 
 const say = strings.live;
 
 const useScoreLine = () =>
   useLiveGame((game, state) => ({
-    score: formatScore(game),
+    score: scoreText(game),
     period: game.currentPeriod,
     homeAway: game.homeAway,
     team: selectTeamName(state, game.teamId),
@@ -31,11 +32,11 @@ function ScoreButton({ onPress }) {
     >
       <Row>
         <LiveText testID="live-score" size={24} color={ink}>
-          {score}
+          <AtOnce pick={scoreText} />
         </LiveText>
         <View style={styles.period}>
           <LiveText testID="live-period" size={18} color={ink}>
-            {periodLabel(period)}
+            <AtOnce pick={(game) => periodLabel(game.currentPeriod)} />
           </LiveText>
           <Glyph name="menu-down" size={20} color={ink} />
         </View>

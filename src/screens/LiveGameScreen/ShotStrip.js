@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Glyph, Row } from '../../components';
-import { EVENT_TYPES, eventsOfGoalie, goalieStats, savePctBand } from '../../lacrosse';
+import { EVENT_TYPES, eventsOfGoalie, savePctBand } from '../../lacrosse';
 import { selectBenchmark } from '../../redux';
 import { strings } from '../../strings';
 import { useColors } from '../../theme';
+import { activeStats } from './figures';
 import { useLiveGame } from './liveGame';
 import { LiveText } from './parts';
 
@@ -42,7 +43,7 @@ function BenchmarkMark() {
   const { band, whose } = useLiveGame((game, state) => {
     const benchmark = selectBenchmark(state);
     return {
-      band: savePctBand(goalieStats(game, game.activeGoalieId), benchmark),
+      band: savePctBand(activeStats(game), benchmark),
       whose: benchmark.whose,
     };
   });

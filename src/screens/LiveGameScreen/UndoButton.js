@@ -4,27 +4,33 @@ import { selectGoalieName, selectSideline, undoPlay } from '../../redux';
 import { strings } from '../../strings';
 import { themedStyles, useColors } from '../../theme';
 import { feel } from './haptics';
-import { useLiveAction, useLiveGame } from './liveGame';
+import { useLiveAction, useLiveGame, useLiveGameAtOnce } from './liveGame';
 import { LiveButton, LiveText } from './parts';
 
 const say = strings.live;
 
+function whyNoUndo(game, state) {
+  if (game.events.length === 0) return say.nothingToUndo;
+  const isAtLimit = selectSideline(state, game.id).undosInARow >= LIMITS.undosInARow;
+  return isAtLimit ? say.undoLimit(LIMITS.undosInARow) : null;
+}
+
 /** What Undo would take, or why it can't. */
 function nextUndo(game, state) {
-  const newest = game.events.at(-1);
-  if (!newest) return { what: say.nothingToUndo };
-  if (selectSideline(state, game.id).undosInARow >= LIMITS.undosInARow)
-    return { what: say.undoLimit(LIMITS.undosInARow) };
-  const goalie =
-    newest.goalieId === game.activeGoalieId ? undefined : selectGoalieName(state, newest.goalieId);
-  return { isEnabled: true, what: EVENT_TYPES[newest.type].label, goalie };
+  const reason = whyNoUndo(game, state);
+  if (reason) return { what: reason };
+  const { type, goalieId } = game.events.at(-1);
+  const goalie = goalieId === game.activeGoalieId ? undefined : selectGoalieName(state, goalieId);
+  return { what: EVENT_TYPES[type].label, goalie };
 }
 
 export function UndoButton() {
   const styles = useStyles();
   const colors = useColors();
   const act = useLiveAction();
-  const { isEnabled, what, goalie } = useLiveGame(nextUndo);
+  // At once, or an Undo straight after the first play would meet a disabled button.
+  const isEnabled = !useLiveGameAtOnce(whyNoUndo);
+  const { what, goalie } = useLiveGame(nextUndo);
   const ink = isEnabled ? colors.control.ink : colors.caption;
   return (
     <LiveButton

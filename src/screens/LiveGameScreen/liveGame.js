@@ -1,18 +1,48 @@
-import { createContext, useContext } from 'react';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { createContext, useContext, useMemo } from 'react';
+import {
+  createSelectorHook,
+  Provider,
+  shallowEqual,
+  useDispatch,
+  useSelector,
+  useStore,
+} from 'react-redux';
 import { selectGame } from '../../redux';
+import { heardAfterFrame } from './heardAfterFrame';
 
-export const GameIdContext = createContext(null);
+const GameId = createContext(null);
+const AfterFrame = createContext(null);
 
-/** Subscribes to `pick(game, state)`, re-rendering only when what it picks changes. */
-export function useLiveGame(pick) {
-  const gameId = useContext(GameIdContext);
-  return useSelector((state) => pick(selectGame(state, gameId), state), shallowEqual);
+export function LiveGameProvider({ gameId, children }) {
+  const store = useStore();
+  const laterStore = useMemo(() => heardAfterFrame(store), [store]);
+  return (
+    <GameId value={gameId}>
+      <Provider store={laterStore} context={AfterFrame}>
+        {children}
+      </Provider>
+    </GameId>
+  );
 }
+
+const gameHookOn = (useStoreSelector) =>
+  function useGame(pick) {
+    const gameId = useContext(GameId);
+    return useStoreSelector((state) => pick(selectGame(state, gameId), state), shallowEqual);
+  };
+
+/** Subscribes to `pick(game, state)`, and re-renders when it changes, once the header is drawn. */
+export const useLiveGame = gameHookOn(createSelectorHook(AfterFrame));
+
+/** The same within the tap's own frame. Each use of it adds to how long a tap takes to show. */
+export const useLiveGameAtOnce = gameHookOn(useSelector);
+
+/** Goes inside a text. It changes within the tap's frame and leaves that text unrendered. */
+export const AtOnce = ({ pick }) => useLiveGameAtOnce(pick);
 
 /** Gives `act(thunk, ...args)`, which dispatches a live step for this game. */
 export function useLiveAction() {
-  const gameId = useContext(GameIdContext);
+  const gameId = useContext(GameId);
   const dispatch = useDispatch();
   return (thunk, ...args) => dispatch(thunk(gameId, ...args));
 }
