@@ -14,7 +14,7 @@ function withChanges(games, changes) {
   return next;
 }
 
-/** Games by id, each holding its events. A plain reducer: Immer would walk every event at start. */
+/** Games by id, each holding its events. */
 export function gamesReducer(games = {}, { type, payload }) {
   switch (type) {
     case recordsLoaded.type:

@@ -11,7 +11,7 @@ import { strings } from '../strings';
 import { problemShown } from './messagesSlice';
 import { queueLiveStep } from './saving';
 import { selectGame, selectGoalieName } from './selectors';
-import { selectSideline } from './sidelineSlice';
+import { selectSideline } from './sidelineReducer';
 
 const say = strings.live.toast;
 const BOUNCE_MS = 500;

@@ -5,7 +5,7 @@ import { everythingDeleted, recordsLoaded } from './actions';
 import { noteShown } from './messagesSlice';
 import { attempt, storeChanges } from './saving';
 import { selectAllRecords } from './selectors';
-import { loadFailed } from './storageSlice';
+import { loadFailed } from './storageReducer';
 
 /** The action that says what storage holds, or why it could not be read. */
 export const readStorage = (database) =>

@@ -3,7 +3,7 @@ import { explainFailure, isStoreFull } from '../storage';
 import { strings } from '../strings';
 import { changesQueued, changesStored, queuedChangesStored } from './actions';
 import { problemShown } from './messagesSlice';
-import { writeFailed } from './storageSlice';
+import { writeFailed } from './storageReducer';
 
 // There are two ways to store. A live step shows at once and waits in Redux until it is written.
 // Anything else is written first and shown after, so a failed form keeps what was typed.

@@ -7,17 +7,18 @@ import { readStorage } from './loading';
 import { messagesSlice } from './messagesSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { goaliesSlice, seasonsSlice, teamsSlice } from './rosterSlices';
-import { sidelineSlice } from './sidelineSlice';
-import { storageSlice } from './storageSlice';
+import { sidelineReducer } from './sidelineReducer';
+import { storageReducer } from './storageReducer';
 
+// The three that answer a tap are plain reducers: Immer would walk and freeze every new event.
 const slicesReducer = combineReducers({
   teams: teamsSlice.reducer,
   goalies: goaliesSlice.reducer,
   seasons: seasonsSlice.reducer,
   games: gamesReducer,
   preferences: preferencesSlice.reducer,
-  storage: storageSlice.reducer,
-  sideline: sidelineSlice.reducer,
+  storage: storageReducer,
+  sideline: sidelineReducer,
   messages: messagesSlice.reducer,
 });
 
