@@ -20,8 +20,8 @@ export function usePressOnRelease(onPress) {
     onPointerCancel: () => (isScrolling.current = true),
     onTouchEnd(event) {
       if (!onPress || isScrolling.current || !liftedInside(event)) return;
-      // Or the click would count the play again.
-      event.preventDefault();
+      // Or the click would count the play again. A smear can't be cancelled, but brings no click.
+      if (event.cancelable) event.preventDefault();
       onPress();
     },
   };
