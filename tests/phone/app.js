@@ -1,6 +1,7 @@
 import './mocks';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import App from '../../App';
 import { disk } from './fileSystem';
 
@@ -12,7 +13,12 @@ beforeEach(async () => {
 });
 
 /** Lets writes, screen transitions and haptic pulses finish. */
-const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
+export const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
+
+/** `describe`, for what exists on one platform only. */
+export const describeOn = (platform, name, tests) => {
+  if (Platform.OS === platform) describe(name, tests);
+};
 
 export async function openApp() {
   render(<App />);
@@ -32,4 +38,24 @@ export async function tap(label) {
 export async function fillIn(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await settle();
+}
+
+export async function tapAll(...labels) {
+  for (const label of labels) await tap(label);
+}
+
+/** From a fresh install to New Game, with a team, a goalie and an opponent filled in. */
+export async function prepareGame() {
+  await openApp();
+  await tap('Add team');
+  await fillIn('Team name', 'Riverside');
+  await tapAll('Save team', 'Add goalie');
+  await fillIn('Goalie name', 'Sam');
+  await tapAll('Save goalie', 'New game');
+  await fillIn('Opponent', 'Hilltop');
+}
+
+export async function startGame() {
+  await prepareGame();
+  await tap('Start game');
 }

@@ -1,14 +1,12 @@
-import { fillIn, openApp, restartApp, tap } from './app';
-import { screen } from '@testing-library/react-native';
+import { restartApp, startGame, tap, tapAll } from './app';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync, notificationAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 
 const HAPTICS = Object.entries({ impactAsync, notificationAsync, performAndroidHapticsAsync });
 const savePct = () => screen.getByTestId('live-save-pct');
-
-async function tapAll(...labels) {
-  for (const label of labels) await tap(label);
-}
 
 /** The haptic calls that one tap makes. */
 async function feelOf(label) {
@@ -17,16 +15,7 @@ async function feelOf(label) {
   return HAPTICS.flatMap(([name, haptic]) => haptic.mock.calls.map(([kind]) => `${name} ${kind}`));
 }
 
-beforeEach(async () => {
-  await openApp();
-  await tap('Add team');
-  await fillIn('Team name', 'Riverside');
-  await tapAll('Save team', 'Add goalie');
-  await fillIn('Goalie name', 'Sam');
-  await tapAll('Save goalie', 'New game');
-  await fillIn('Opponent', 'Hilltop');
-  await tap('Start game');
-});
+beforeEach(startGame);
 
 test('three saves and a goal make 75.0%, and Undo makes it 100.0%', async () => {
   await tapAll('Save', 'Save', 'Save', 'Goal Against');
@@ -56,4 +45,24 @@ test('a game resumes with its plays after a restart, and Undo still works', asyn
   expect(savePct()).toHaveTextContent('75.0%');
   await tap('Undo Goal Against');
   expect(savePct()).toHaveTextContent('100.0%');
+});
+
+test('a tap writes one key and redraws neither the grid nor Home behind it', async () => {
+  const iconsDrawn = () => MaterialDesignIcons.mock.calls.map(([{ name }]) => name);
+  const saveButtonAndHomeCog = ['shield-check', 'cog'];
+  expect(iconsDrawn()).toEqual(expect.arrayContaining(saveButtonAndHomeCog));
+  jest.clearAllMocks();
+  await tap('Save');
+  expect(AsyncStorage.multiSet.mock.calls).toEqual([
+    [[[expect.stringContaining('/game/'), expect.any(String)]], undefined],
+  ]);
+  expect(iconsDrawn().filter((name) => saveButtonAndHomeCog.includes(name))).toEqual([]);
+});
+
+test("the header and Undo answer within the tap's own frame", async () => {
+  fireEvent.press(screen.getByLabelText('Goal Against'));
+  expect(savePct()).toHaveTextContent('0.0%');
+  expect(screen.getByTestId('live-score')).toHaveTextContent('0–1');
+  await tap(/^Undo/);
+  expect(screen.getByTestId('live-score')).toHaveTextContent('0–0');
 });

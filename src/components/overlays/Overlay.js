@@ -12,6 +12,12 @@ const coveredProps = (isCovered) => ({
   ...(Platform.OS === 'web' && { inert: isCovered }),
 });
 
+/**
+ * For a Paper modal's surface. On iOS that is two views, and `maxHeight` reaches only the inner one,
+ * so anything under 100% would cut every sheet short by that share of its own height.
+ */
+export const WITHIN_SCREEN = { flexShrink: 1, maxHeight: '100%', marginTop: 32 };
+
 export function OverlayHost({ children }) {
   const [open, setOpen] = useState([]);
   return (

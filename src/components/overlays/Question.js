@@ -5,7 +5,7 @@ import { GAP, GUTTER, RADIUS } from '../../theme';
 import { ActionButton } from '../buttons';
 import { Row } from '../layout';
 import { Body, Heading } from '../Typography';
-import { Overlay } from './Overlay';
+import { Overlay, WITHIN_SCREEN } from './Overlay';
 
 /**
  * A dialog, open for as long as it is rendered. It closes before `onConfirm` runs, so a double
@@ -51,7 +51,12 @@ export function Question({
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: RADIUS, maxHeight: '85%', marginHorizontal: GUTTER },
+  dialog: {
+    ...WITHIN_SCREEN,
+    marginBottom: GUTTER,
+    marginHorizontal: GUTTER,
+    borderRadius: RADIUS,
+  },
   content: { paddingHorizontal: 24, paddingBottom: GAP, gap: 12 },
   actions: { justifyContent: 'flex-end', padding: GUTTER },
 });

@@ -8,7 +8,7 @@ import { GUTTER, RADIUS, themedStyles } from '../../theme';
 import { GlyphButton } from '../buttons';
 import { Column, Grow, Row } from '../layout';
 import { Heading } from '../Typography';
-import { Overlay } from './Overlay';
+import { Overlay, WITHIN_SCREEN } from './Overlay';
 
 const SLIDE = { distance: 40, ms: 160 };
 
@@ -26,7 +26,7 @@ export function Sheet({ title, onClose, children, list, footer }) {
         visible
         onDismiss={onClose}
         style={styles.backdrop}
-        contentContainerStyle={styles.frame}
+        contentContainerStyle={WITHIN_SCREEN}
       >
         <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, sliding]}>
           <Row style={styles.titleRow}>
@@ -45,7 +45,6 @@ export function Sheet({ title, onClose, children, list, footer }) {
 
 const useStyles = themedStyles((colors) => ({
   backdrop: { justifyContent: 'flex-end', marginBottom: 0 },
-  frame: { maxHeight: '92%' },
   sheet: {
     flexShrink: 1,
     backgroundColor: colors.card,
