@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '../strings';
 import { GAP, GUTTER, themedStyles, useColors } from '../theme';
@@ -9,8 +9,8 @@ import { Row } from './layout';
 import { Heading } from './Typography';
 import { UnsavedBanner } from './UnsavedBanner';
 
-// Room under a focused field for its error and for suggestions.
-const KEYBOARD_CLEARANCE = 80;
+// Room under a focused field for its error or suggestions, and for the footer.
+const KEYBOARD_CLEARANCE = 150;
 
 /** A screen under the app's header. A tab has no Back button, and the tab bar covers its inset. */
 export function Page({ title, isTab, action, children }) {
@@ -46,9 +46,10 @@ export function Page({ title, isTab, action, children }) {
   );
 }
 
-/** A page whose content scrolls and stays clear of the keyboard, above an optional fixed footer. */
+/** A page whose content scrolls above an optional fixed footer. Both stay clear of the keyboard. */
 export function ScrollPage({ children, footer, ...page }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <Page {...page}>
       <KeyboardAwareScrollView
@@ -57,7 +58,11 @@ export function ScrollPage({ children, footer, ...page }) {
       >
         <View style={styles.content}>{children}</View>
       </KeyboardAwareScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.footer}>
+          {footer}
+        </KeyboardStickyView>
+      )}
     </Page>
   );
 }

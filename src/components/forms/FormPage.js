@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { strings } from '../../strings';
 import { ActionButton } from '../buttons';
 import { Question } from '../overlays/Question';
@@ -41,6 +42,7 @@ export function FormPage({ title, schema, defaultValues, saveLabel, onSave, onSa
   const save = async (values) => {
     if (isSaving.current) return;
     isSaving.current = true;
+    Keyboard.dismiss();
     const id = await onSave(values);
     if (!id) isSaving.current = false;
     else if (onSaved) onSaved(id);
