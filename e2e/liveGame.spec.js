@@ -137,6 +137,31 @@ test('the benchmark mark shows from the fifth shot', async ({ user }) => {
   await expect(user.id('live-benchmark')).toHaveText(/^Elite for /);
 });
 
+test('the game total and the recent shots follow the goalie in the cage', async ({
+  user,
+  page,
+}) => {
+  const strip = page.getByRole('img', { name: /^Recent shots/ });
+  await user.press('Save', 'Clear', 'Should-Save Goal', 'Man-Up Save');
+  await expect(strip).toHaveAccessibleName(/: save, goal, save$/);
+  await expect(user.id('live-game-save-pct')).toBeHidden();
+  await user.switchTo('Goalie B');
+  await expect(strip).toHaveAccessibleName(/: none yet$/);
+  await expect(user.id('live-game-save-pct')).toHaveText('66.7%');
+});
+
+test('a screen reader is told each play and the new save %', async ({ user, page }) => {
+  await user.press('Save', 'Goal Against', UNDO);
+  await expect(page.getByRole('status')).toHaveText('Undid Goal Against. Save percentage 100.');
+});
+
+test("End game's question shows the score, and can be declined", async ({ user, page }) => {
+  await user.press('Team Goal', 'Team Goal', 'Goal Against', 'End game');
+  await expect(page.getByRole('dialog')).toContainText('Riverside 2–1 Lakeshore');
+  await user.press('Keep recording', 'Save');
+  await expect(user.id('live-saves')).toHaveText('1');
+});
+
 test('the layout follows a window that shrinks', async ({ user, page }) => {
   await page.setViewportSize({ width: 360, height: 568 });
   await expect(user.button('Save')).toBeInViewport({ ratio: 1 });

@@ -1,12 +1,16 @@
 import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { packages } from '../../package-lock.json';
+
+const ROOT = path.join(__dirname, '../..');
 
 let android;
 let ios;
 
 beforeAll(() => {
   const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
-    cwd: path.join(__dirname, '../..'),
+    cwd: ROOT,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     encoding: 'utf8',
   });
@@ -17,6 +21,19 @@ test('every Android permission is removed from the manifest', () => {
   const permissions = android.manifest.manifest['uses-permission'].map(({ $ }) => $);
   expect(permissions.map((each) => each['android:name'])).toContain('android.permission.INTERNET');
   expect(permissions.filter((each) => each['tools:node'] !== 'remove')).toEqual([]);
+});
+
+test('no library merges a permission back into the manifest', () => {
+  const asked = Object.keys(packages)
+    .map((folder) => path.join(ROOT, folder, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .flatMap((file) => [
+      ...readFileSync(file, 'utf8').matchAll(/<uses-permission[^>]*?name="(.+?)"/g),
+    ])
+    .map(([, name]) => name);
+  const removed = android.manifest.manifest['uses-permission'].map(({ $ }) => $['android:name']);
+  expect(asked).toContain('android.permission.VIBRATE');
+  expect(removed).toEqual(expect.arrayContaining(asked));
 });
 
 test("Android does not copy the app's data to a cloud backup", () => {

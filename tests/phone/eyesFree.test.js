@@ -1,0 +1,66 @@
+import { describeOn, settle, startGame, tap, tapAll } from './app';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+import nativeKeepAwake from '../../node_modules/expo-keep-awake/src/ExpoKeepAwake';
+import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
+
+const announced = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+
+beforeEach(startGame);
+
+test('the screen stays awake until the game is left', async () => {
+  const { activate, deactivate } = nativeKeepAwake;
+  expect(activate).toHaveBeenCalledTimes(1);
+  await tapAll('Save', 'Guide', 'Back');
+  expect(deactivate).not.toHaveBeenCalled();
+  await tap('Leave');
+  expect(deactivate.mock.calls).toEqual(activate.mock.calls);
+});
+
+test('a screen reader hears each play once, with the new save %', async () => {
+  await tapAll('Clear', 'Save', 'Save', 'Goal Against', 'Undo Goal Against');
+  expect(announced()).toEqual([
+    'Clear. No shots yet.',
+    'Save. Save percentage 100.',
+    'Save. Save percentage 100.',
+    'Goal Against. Save percentage 66.7.',
+    'Undid Goal Against. Save percentage 100.',
+  ]);
+});
+
+test('a screen reader hears of a failed write before it hears the play', async () => {
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Write failed'));
+  await tap('Save');
+  expect(announced()).toEqual(["Couldn't save, retrying", 'Save. Save percentage 100.']);
+});
+
+test('large system text grows no label past what its row can hold', async () => {
+  await tap('Save');
+  const scales = screen.getAllByText(/./).map((text) => text.props.maxFontSizeMultiplier);
+  expect(scales.length).toBeGreaterThan(20);
+  expect(scales.filter((scale) => !(scale >= 1 && scale <= 1.15))).toEqual([]);
+});
+
+describeOn('android', 'the back button', () => {
+  async function pressBack() {
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await settle();
+  }
+
+  test('leaves the game in progress, on Home', async () => {
+    await tap('Save');
+    await pressBack();
+    await tap(/^Resume game/);
+    expect(screen.getByTestId('live-saves')).toHaveTextContent('1');
+  });
+
+  test.each(['All plays', 'Switch goalie', 'End game', 'Guide'])(
+    'closes %s and stays in the game',
+    async (opener) => {
+      await tap(opener);
+      expect(screen.queryByTestId('live-saves')).toBeNull();
+      await pressBack();
+      expect(screen.getByTestId('live-saves')).toBeOnTheScreen();
+    },
+  );
+});

@@ -1,0 +1,117 @@
+import { fillIn, restartApp, settle, startGame, tap, tapAll } from './app';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { act, screen } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { AppState } from 'react-native';
+import { disk } from './fileSystem';
+
+const stored = async () =>
+  Object.fromEntries(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+const keyOf = async (name) => (await AsyncStorage.getAllKeys()).find((key) => key.includes(name));
+const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+
+async function playsInBackup() {
+  await tap('Export full backup');
+  return JSON.parse(disk.get(shareAsync.mock.lastCall[0])).events.map(({ type }) => type);
+}
+
+async function expectSavesAfterRestart(saves) {
+  await restartApp();
+  await tap(/^Resume game/);
+  expect(screen.getByTestId('live-saves')).toHaveTextContent(saves);
+}
+
+/** Gives a mock other behaviour until the function that it returns is called. */
+function breakMock(mock, behaviour) {
+  const original = mock.getMockImplementation();
+  mock.mockImplementation(behaviour);
+  return () => mock.mockImplementation(original);
+}
+
+let mend;
+afterEach(() => mend?.());
+
+beforeEach(async () => {
+  await startGame();
+  await tap('Save');
+});
+
+test('a screen that throws offers a way back, a backup and another try', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  mend = breakMock(MaterialDesignIcons, ({ name }) => {
+    if (name === 'chevron-right') throw new Error('A fault in the Guide');
+    return null;
+  });
+  await tap('Guide');
+  expectText('Something went wrong on this screen');
+  expect(await playsInBackup()).toEqual(['save']);
+  await tapAll('Back', 'Save', 'Guide');
+  mend();
+  await tap('Try again');
+  expect(screen.getByTestId('guide-whichButton')).toBeOnTheScreen();
+  await expectSavesAfterRestart('2');
+  logged.mockRestore();
+});
+
+test('storage that cannot be read is not shown as empty, and Try again opens it', async () => {
+  const before = await stored();
+  AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('Database is locked'));
+  await restartApp();
+  expectText(/Database is locked.*Nothing has been changed/);
+  expect(screen.queryByLabelText('Add team')).toBeNull();
+  expect(await stored()).toEqual(before);
+  await tapAll('Try again', /^Resume game/);
+  expect(screen.getByTestId('live-saves')).toHaveTextContent('1');
+});
+
+test('a store from a newer version is left alone', async () => {
+  await AsyncStorage.setItem(await keyOf('head'), JSON.stringify({ version: 2 }));
+  const before = await stored();
+  await restartApp();
+  await tap('Try again');
+  expectText(/stored by a newer version/);
+  expect(await stored()).toEqual(before);
+});
+
+test('a damaged roster stays until it is discarded, and its games then get a goalie', async () => {
+  const key = await keyOf('goalies');
+  await AsyncStorage.setItem(key, '[{"id":');
+  await restartApp();
+  await tap('Add goalie');
+  await fillIn('Goalie name', 'Alex');
+  await tap('Save goalie');
+  expectText(/would change stored data that couldn't be read/);
+  expect(await AsyncStorage.getItem(key)).toBe('[{"id":');
+
+  await restartApp();
+  await tapAll('Discard unreadable data', 'Discard');
+  expect(screen.queryByText("Some data couldn't be read")).toBeNull();
+  await expectSavesAfterRestart('1');
+  expect(screen.getByTestId('live-goalie')).toHaveTextContent('Goalie 1');
+});
+
+describe('with the store full', () => {
+  beforeEach(async () => {
+    mend = breakMock(AsyncStorage.multiSet, async () => {
+      throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+    });
+    await tapAll('Save', 'Goal Against');
+  });
+
+  test('taps stay on screen, the notice follows the user, and a backup holds them', async () => {
+    expectText('Storage is full');
+    expect(screen.getByTestId('live-save-pct')).toHaveTextContent('66.7%');
+    await tapAll('Leave', 'Settings');
+    expectText('2 taps not saved');
+    expect(await playsInBackup()).toEqual(['save', 'save', 'goal_against']);
+  });
+
+  test('going to the background stores them once there is room', async () => {
+    mend();
+    const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
+    act(() => listeners.forEach(([, listener]) => listener('background')));
+    await settle();
+    await expectSavesAfterRestart('2');
+  });
+});
