@@ -11,7 +11,8 @@ import { Overlay } from './Overlay';
 import { Question } from './Question';
 
 const NOTE_MS = 4000;
-const ABOVE_TAB_BAR = 60;
+// Clear of the tab bar and of Home's New game button.
+const NOTE_BOTTOM = 124;
 
 function Note({ text }) {
   const dispatch = useDispatch();
@@ -63,7 +64,7 @@ export function RootMessages() {
 }
 
 const styles = StyleSheet.create({
-  note: { ...StyleSheet.absoluteFill, bottom: ABOVE_TAB_BAR },
+  note: { ...StyleSheet.absoluteFill, bottom: NOTE_BOTTOM },
   dialog: { borderRadius: RADIUS },
   busy: { paddingHorizontal: 24, paddingBottom: 24, gap: 16 },
 });
