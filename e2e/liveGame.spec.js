@@ -49,6 +49,28 @@ test.describe('on the smallest phone', () => {
   });
 });
 
+for (const [width, height] of [
+  [360, 568],
+  [375, 740],
+  [385, 740],
+]) {
+  test(`the widest figures are shown whole at ${width}×${height}`, async ({ user, page }) => {
+    await page.setViewportSize({ width, height });
+    await user.press('Save');
+    await user.switchTo('Goalie B');
+    await user.press(...Array(10).fill('Save'));
+    await expect(user.id('live-game-save-pct')).toHaveText('100.0%');
+    const cutShort = await page
+      .getByTestId(/^live-(?!benchmark)/)
+      .evaluateAll((texts) =>
+        texts
+          .filter((text) => text.scrollWidth > text.clientWidth)
+          .map((text) => text.dataset.testid),
+      );
+    expect(cutShort).toEqual([]);
+  });
+}
+
 test('a slow press records one play', async ({ user }) => {
   await user.button('Save').click({ delay: 900 });
   await expect(user.id('live-saves')).toHaveText('1');

@@ -7,5 +7,5 @@ export * from './selectors';
 export { deleteEverything, discardDamaged, reload } from './loading';
 export { noteShown, problemShown } from './messagesSlice';
 export { storeWaiting } from './saving';
-export { selectSideline, selectToast, toastCleared } from './sidelineReducer';
+export { selectIsAtUndoLimit, selectSideline, selectToast, toastCleared } from './sidelineReducer';
 export { createAppStore } from './store';

@@ -11,7 +11,7 @@ import { strings } from '../strings';
 import { problemShown } from './messagesSlice';
 import { queueLiveStep } from './saving';
 import { selectGame, selectGoalieName } from './selectors';
-import { selectSideline } from './sidelineReducer';
+import { selectIsAtUndoLimit, selectSideline } from './sidelineReducer';
 
 const say = strings.live.toast;
 const BOUNCE_MS = 500;
@@ -72,9 +72,8 @@ function removal(game, position, { byUndo }) {
 }
 
 export const undoPlay = liveStep(
-  ({ game, sideline }) =>
-    sideline.undosInARow < LIMITS.undosInARow &&
-    removal(game, game.events.length - 1, { byUndo: true }),
+  ({ game, state }) =>
+    !selectIsAtUndoLimit(state, game.id) && removal(game, game.events.length - 1, { byUndo: true }),
 );
 
 export const deletePlay = liveStep(({ game }, eventId) =>

@@ -1,4 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
+import { LIMITS } from '../lacrosse';
 import { changesQueued, queuedChangesStored } from './actions';
 
 const FRESH = { undosInARow: 0, removed: [], lastTap: null };
@@ -42,5 +43,7 @@ export function sidelineReducer(state = { games: {}, toast: null }, { type, payl
 }
 
 export const selectSideline = ({ sideline }, gameId) => sideline.games[gameId] ?? FRESH;
+export const selectIsAtUndoLimit = (state, gameId) =>
+  selectSideline(state, gameId).undosInARow >= LIMITS.undosInARow;
 export const selectToast = ({ sideline: { toast } }, gameId) =>
   toast?.gameId === gameId ? toast : null;

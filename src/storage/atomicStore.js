@@ -1,7 +1,7 @@
 import { isLargerThan, Refusal } from '../lacrosse';
 import { strings } from '../strings';
 
-export const STORE_VERSION = 1;
+const STORE_VERSION = 1;
 
 const HEAD_KEY = 'goalie-tracker/head';
 const VALUE_KEY = /^goalie-tracker\/(.+)@(\d+)$/;

@@ -52,7 +52,7 @@ const buildTheme = (roles, paper, navigation) => ({
   },
 });
 
-export const THEMES = {
+const THEMES = {
   light: buildTheme(lightRoles, MD3LightTheme, DefaultTheme),
   dark: buildTheme(darkRoles, MD3DarkTheme, DarkTheme),
 };

@@ -36,6 +36,7 @@ function GameTotal() {
         label={strings.live.gameTotal}
         testID="live-game-save-pct"
         size={15}
+        maxFontSizeMultiplier={1}
         pick={sharedSavePct}
         style={styles.total}
       />

@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useCallback, useEffect } from 'react';
-import { BackHandler, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useEffect } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { noteShown, selectGame, toastCleared } from '../../redux';
@@ -14,13 +13,13 @@ import { PlayGrid } from './PlayGrid';
 import { PlaysRow } from './PlaysRow';
 import { Scoreboard } from './Scoreboard';
 import { ShotStrip } from './ShotStrip';
+import { useWaysOut } from './useWaysOut';
 
 // Usable heights: what the layout needs, and what earns the shot strip and larger figures.
 const HEIGHT = { least: 568, withStrip: 600, roomy: 700 };
 
 /** Draws only the frame. Each figure subscribes by itself, so a tap re-renders no button. */
 export function LiveGameScreen({
-  navigation,
   route: {
     params: { gameId },
   },
@@ -30,25 +29,9 @@ export function LiveGameScreen({
   const insets = useSafeAreaInsets();
   const frame = useWindowDimensions();
   const status = useSelector((state) => selectGame(state, gameId)?.status);
-  const leave = useCallback(() => navigation.popTo('Tabs', { screen: 'Home' }), [navigation]);
+  const leave = useWaysOut(gameId, status);
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  useFocusEffect(
-    useCallback(() => {
-      if (status === 'final') navigation.replace('GameDetail', { gameId });
-      else if (!status) leave();
-    }, [status, navigation, gameId, leave]),
-  );
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        leave();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [leave]),
-  );
   useEffect(() => {
     // A note from an earlier screen would lie over the two large buttons.
     dispatch(noteShown(null));

@@ -1,6 +1,6 @@
 import { Glyph, Row } from '../../components';
 import { EVENT_TYPES, LIMITS } from '../../lacrosse';
-import { selectGoalieName, selectSideline, undoPlay } from '../../redux';
+import { selectGoalieName, selectIsAtUndoLimit, undoPlay } from '../../redux';
 import { strings } from '../../strings';
 import { themedStyles, useColors } from '../../theme';
 import { feel } from './haptics';
@@ -11,8 +11,7 @@ const say = strings.live;
 
 function whyNoUndo(game, state) {
   if (game.events.length === 0) return say.nothingToUndo;
-  const isAtLimit = selectSideline(state, game.id).undosInARow >= LIMITS.undosInARow;
-  return isAtLimit ? say.undoLimit(LIMITS.undosInARow) : null;
+  return selectIsAtUndoLimit(state, game.id) ? say.undoLimit(LIMITS.undosInARow) : null;
 }
 
 /** What Undo would take, or why it can't. */
