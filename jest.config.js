@@ -5,16 +5,21 @@ const ES_MODULES = [
   'redux',
   'reselect',
   'react-error-boundary',
+  '@shopify/react-native-skia',
+  'victory-native',
+  'd3-',
+  'internmap',
+  'its-fine',
 ];
 
 function phone(platform) {
-  const [untransformed, ...others] = require(
-    `jest-expo/${platform}/jest-preset`,
-  ).transformIgnorePatterns;
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [untransformed, ...others] = preset.transformIgnorePatterns;
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/**/*.test.js'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [untransformed.replace('.pnpm', ES_MODULES.join('|')), ...others],
   };
 }

@@ -1,6 +1,7 @@
 import './mocks';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 import App from '../../App';
 import { disk } from './fileSystem';
@@ -42,6 +43,15 @@ export async function fillIn(label, text) {
 
 export async function tapAll(...labels) {
   for (const label of labels) await tap(label);
+}
+
+export const PICKED = 'file:///cache/DocumentPicker/backup.json';
+
+/** Taps Import backup and picks a file that holds `text`. */
+export async function pickFile(text) {
+  disk.set(PICKED, text);
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: PICKED }] });
+  await tap('Import backup');
 }
 
 /** From a fresh install to New Game, with a team, a goalie and an opponent filled in. */

@@ -1,4 +1,4 @@
-import { openApp, restartApp, tap } from './app';
+import { openApp, PICKED, pickFile, restartApp, tap } from './app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
@@ -6,14 +6,6 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import backup from '../fixtures/backups/current.json';
 import { disk, File } from './fileSystem';
-
-const PICKED = 'file:///cache/DocumentPicker/backup.json';
-
-async function pick(text) {
-  disk.set(PICKED, text);
-  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: PICKED }] });
-  await tap('Import backup');
-}
 
 function lastShared() {
   const [uri, options] = shareAsync.mock.lastCall;
@@ -24,7 +16,7 @@ beforeEach(openApp);
 
 describe('with a backup imported', () => {
   beforeEach(async () => {
-    await pick(JSON.stringify(backup));
+    await pickFile(JSON.stringify(backup));
     await tap('Import');
     await restartApp();
     await tap('Settings');
@@ -75,7 +67,7 @@ test('a cancelled pick does nothing', async () => {
 
 test('a file over 64 MB is refused without being read', async () => {
   const read = jest.spyOn(File.prototype, 'text');
-  await pick(' '.repeat(64 * 1024 * 1024 + 1));
+  await pickFile(' '.repeat(64 * 1024 * 1024 + 1));
   expect(screen.getByText('This file is over the 64 MB limit for a backup.')).toBeOnTheScreen();
   expect(read).not.toHaveBeenCalled();
   expect(disk.has(PICKED)).toBe(false);
