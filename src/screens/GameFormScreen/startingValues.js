@@ -17,7 +17,7 @@ function likeLastGame(state) {
   const rosterIds = pickable(selectGoalies(state)).map((goalie) => goalie.id);
   const returning = last?.goalieIds.filter((id) => rosterIds.includes(id)) ?? [];
   const goalieIds = rosterIds.length === 1 ? rosterIds : returning;
-  // The first play comes first: it is corrected when a game was started with the wrong goalie.
+  // If the wrong goalie was started, the first play gets corrected and the switch does not.
   const lastStarter = (last?.events[0] ?? last?.switches?.[0])?.goalieId;
   return {
     teamId: teamIds.includes(last?.teamId) ? last.teamId : (teamIds[0] ?? ''),
