@@ -1,4 +1,4 @@
-import { restartApp, startGame, tap, tapAll } from './app';
+import { restartApp, settle, startGame, tap, tapAll } from './app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -65,4 +65,15 @@ test("the header and Undo answer within the tap's own frame", async () => {
   expect(screen.getByTestId('live-score')).toHaveTextContent('0–1');
   await tap(/^Undo/);
   expect(screen.getByTestId('live-score')).toHaveTextContent('0–0');
+});
+
+test('a repeated play gets a toast of its own, for the full time', async () => {
+  await tap('Save');
+  await settle();
+  await tap('Save');
+  await settle();
+  expect(screen.getByTestId('toast')).toHaveTextContent('Save');
+  await settle();
+  await settle();
+  expect(screen.queryByTestId('toast')).toBeNull();
 });

@@ -60,8 +60,11 @@ function Trouble({ trouble: { headline, isStalled, isFull } }) {
 
 function Headline() {
   const { caption } = useColors();
-  const toast = useLiveGame((game, state) => selectToast(state, game.id));
-  const trouble = useLiveGame((game, state) => selectWriteTrouble(state));
+  // Inside an object the toast is compared by identity, so a second "Save" restarts its timer.
+  const { toast, trouble } = useLiveGame((game, state) => ({
+    toast: selectToast(state, game.id),
+    trouble: selectWriteTrouble(state),
+  }));
   if (trouble) return <Trouble trouble={trouble} />;
   if (toast) return <Toast toast={toast} />;
   return (
