@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { EVENT_TYPES, formatSigned, ggsItems } from '../lacrosse';
+import { formatSigned, ggsItems, playLabel } from '../lacrosse';
 import { strings } from '../strings';
 import { themedStyles } from '../theme';
 import { Grow, Row } from './layout';
@@ -15,7 +15,7 @@ export function GgsBreakdown({ stats }) {
         <Row key={type} testID="ggs-item" style={styles.item}>
           <PlayBadge type={type} />
           <Grow>
-            <Body>{EVENT_TYPES[type].label}</Body>
+            <Body>{playLabel(type)}</Body>
           </Grow>
           <Caption>{`${count} × ${formatSigned(each)}`}</Caption>
           <Strong style={styles.points}>{formatSigned(points)}</Strong>

@@ -2,11 +2,11 @@ import { memo, useMemo } from 'react';
 import { SectionList, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
-  EVENT_TYPES,
   eventsByPeriod,
-  formatPercent,
+  formatStatLine,
   formatTime,
   periodLabel,
+  playLabel,
   statsOf,
 } from '../lacrosse';
 import { selectGoalieName } from '../redux';
@@ -18,11 +18,10 @@ import { PlayBadge } from './PlayBadge';
 import { Body, Caption, Strong } from './Typography';
 
 function PeriodHeading({ period, events }) {
-  const { saves, goalsAgainst, savePct } = statsOf(events);
   return (
     <Row testID="timeline-period" style={useStyles().period}>
       <Strong>{periodLabel(period)}</Strong>
-      <Caption>{strings.stats.line(saves, goalsAgainst, formatPercent(savePct))}</Caption>
+      <Caption>{formatStatLine(statsOf(events))}</Caption>
     </Row>
   );
 }
@@ -40,7 +39,7 @@ const PlayLine = memo(function PlayLine({ event, onPress }) {
     >
       <PlayBadge type={event.type} />
       <Grow>
-        <Body>{EVENT_TYPES[event.type].label}</Body>
+        <Body>{playLabel(event.type)}</Body>
         <Caption numberOfLines={1}>{`${formatTime(event.createdAt)} · ${goalie}`}</Caption>
       </Grow>
       {onPress && <Glyph name="pencil" size={20} color={colors.caption} />}

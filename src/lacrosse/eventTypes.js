@@ -84,5 +84,7 @@ export const EVENT_TYPES = {
 
 export const EVENT_TYPE_IDS = Object.keys(EVENT_TYPES);
 
+export const playLabel = (type) => EVENT_TYPES[type].label;
+
 export const typesOfShot = (shot) =>
   EVENT_TYPE_IDS.filter((type) => EVENT_TYPES[type].shot === shot);

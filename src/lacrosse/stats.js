@@ -1,3 +1,4 @@
+import { strings } from '../strings';
 import { EVENT_TYPES, EVENT_TYPE_IDS, typesOfShot } from './eventTypes';
 
 const SAVE_TYPES = typesOfShot('save');
@@ -11,6 +12,9 @@ export const percent = (part, whole) =>
   whole === 0 ? null : Math.floor((2000 * part + whole) / (2 * whole)) / 10;
 
 export const formatPercent = (value) => (value === null ? '—' : `${value.toFixed(1)}%`);
+
+export const formatStatLine = ({ saves, goalsAgainst, savePct }) =>
+  strings.stats.line(saves, goalsAgainst, formatPercent(savePct));
 
 export const formatSigned = (value) => (value > 0 ? `+${value}` : String(value).replace('-', '−'));
 

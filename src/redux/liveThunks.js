@@ -1,10 +1,10 @@
 import {
   afterPeriodChange,
   afterSwitch,
-  EVENT_TYPES,
   LIMITS,
   periodLabel,
   PERIODS,
+  playLabel,
 } from '../lacrosse';
 import { patchingGame, putting, removing } from '../storage';
 import { strings } from '../strings';
@@ -16,7 +16,6 @@ import { selectIsAtUndoLimit, selectSideline } from './sidelineReducer';
 const say = strings.live.toast;
 const BOUNCE_MS = 500;
 
-const labelOf = (event) => EVENT_TYPES[event.type].label;
 const patch = (game, fields) =>
   patchingGame(game.id, { ...fields, updatedAt: new Date().toISOString() });
 
@@ -56,7 +55,7 @@ export const recordPlay = liveStep(({ game, sideline: { lastTap }, dispatch, new
   return {
     changes: [putting('events', event)],
     step: { kind: 'tap', tap: { type, at, repeats } },
-    toast: { text: say.recorded(labelOf(event), repeats) },
+    toast: { text: say.recorded(playLabel(type), repeats) },
   };
 });
 
@@ -66,7 +65,10 @@ function removal(game, position, { byUndo }) {
     event && {
       changes: [removing('events', event)],
       step: { kind: 'remove', play: { event, position, byUndo } },
-      toast: { text: (byUndo ? say.undone : say.deleted)(labelOf(event)), offersPutBack: true },
+      toast: {
+        text: (byUndo ? say.undone : say.deleted)(playLabel(event.type)),
+        offersPutBack: true,
+      },
     }
   );
 }
@@ -94,7 +96,7 @@ export const putPlayBack = liveStep(({ game, sideline: { removed } }) => {
   return {
     changes: [...rejoin, putting('events', event, position)],
     step: { kind: 'putBack' },
-    toast: { text: say.putBack(labelOf(event)), offersPutBack: removed.length > 1 },
+    toast: { text: say.putBack(playLabel(event.type)), offersPutBack: removed.length > 1 },
   };
 });
 
@@ -104,7 +106,7 @@ export const correctPlay = liveStep(({ game }, eventId, { type, goalieId, period
   const corrected = { ...event, type, goalieId, period };
   return {
     changes: [putting('events', corrected)],
-    toast: { text: say.corrected(labelOf(corrected)) },
+    toast: { text: say.corrected(playLabel(type)) },
   };
 });
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { OptionsSheet, pickable } from '../../components';
-import { formatPercent, goalieStats, OVERTIME } from '../../lacrosse';
+import { formatStatLine, goalieStats, OVERTIME } from '../../lacrosse';
 import { movePeriod, selectGoalies, switchGoalie } from '../../redux';
 import { strings } from '../../strings';
 import { GAP, TARGET, themedStyles, useColors } from '../../theme';
@@ -20,18 +20,13 @@ function SwitchGoalieSheet({ onClose }) {
   const goalies = pickable(useSelector(selectGoalies), game.goalieIds);
   const isOnGame = ({ id }) => game.goalieIds.includes(id);
 
-  const noteFor = (goalie) => {
-    if (!isOnGame(goalie)) return say.fromRoster;
-    const { saves, goalsAgainst, savePct } = goalieStats(game, goalie.id);
-    return strings.stats.line(saves, goalsAgainst, formatPercent(savePct));
-  };
   const options = [
     ...goalies.filter(isOnGame),
     ...goalies.filter((goalie) => !isOnGame(goalie)),
   ].map((goalie) => ({
     icon: isOnGame(goalie) ? 'account' : 'account-plus-outline',
     label: strings.common.withJersey(goalie.name, goalie.jersey),
-    note: noteFor(goalie),
+    note: isOnGame(goalie) ? formatStatLine(goalieStats(game, goalie.id)) : say.fromRoster,
     isChosen: goalie.id === game.activeGoalieId,
     onPress: () => act(switchGoalie, goalie.id),
   }));

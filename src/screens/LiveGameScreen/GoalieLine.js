@@ -6,16 +6,9 @@ import { selectGoalieName } from '../../redux';
 import { strings } from '../../strings';
 import { useColors } from '../../theme';
 import { activeStats, sharedSavePct } from './figures';
-import { AtOnce, useLiveGameAtOnce } from './liveGame';
+import { HeaderFigure } from './HeaderFigure';
+import { useLiveGameAtOnce } from './liveGame';
 import { LiveText } from './parts';
-
-function Value({ pick, ...text }) {
-  return (
-    <LiveText {...text} color={useColors().header.ink}>
-      <AtOnce pick={pick} />
-    </LiveText>
-  );
-}
 
 function Labelled({ label, style, ...value }) {
   return (
@@ -23,7 +16,7 @@ function Labelled({ label, style, ...value }) {
       <LiveText plain size={12} color={useColors().header.ink}>
         {label}
       </LiveText>
-      <Value {...value} />
+      <HeaderFigure {...value} />
     </View>
   );
 }
@@ -52,13 +45,13 @@ export function GoalieLine({ isRoomy }) {
   return (
     <View style={[styles.line, isRoomy && styles.roomyLine]}>
       <Grow style={styles.goalie}>
-        <Value
+        <HeaderFigure
           testID="live-goalie"
           size={isRoomy ? 16 : 14}
           pick={(game, state) => selectGoalieName(state, game.activeGoalieId)}
         />
         <View style={styles.percents}>
-          <Value
+          <HeaderFigure
             testID="live-save-pct"
             size={isRoomy ? 44 : 35}
             pick={(game) => formatPercent(activeStats(game).savePct)}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
 import { Glyph } from '../../components';
-import { EVENT_TYPES } from '../../lacrosse';
+import { playLabel } from '../../lacrosse';
 import { selectToast, selectWriteTrouble, toastCleared } from '../../redux';
 import { strings } from '../../strings';
 import { useColors } from '../../theme';
@@ -80,7 +80,7 @@ function PlayNames() {
     names: game.events
       .slice(-PLAYS_SHOWN)
       .reverse()
-      .map((event) => EVENT_TYPES[event.type].label)
+      .map((event) => playLabel(event.type))
       .join(' · '),
     hasRoom: !selectToast(state, game.id) && !state.storage.trouble,
   }));

@@ -18,7 +18,7 @@ import { useWaysOut } from './useWaysOut';
 // Usable heights: what the layout needs, and what earns the shot strip and larger figures.
 const HEIGHT = { least: 568, withStrip: 600, roomy: 700 };
 
-/** Draws only the frame. Each figure subscribes by itself, so a tap re-renders no button. */
+/** Draws only the frame. Each figure subscribes by itself, so a tap leaves the grid alone. */
 export function LiveGameScreen({
   route: {
     params: { gameId },

@@ -6,7 +6,8 @@ import { endGame, movePeriod, selectTeamName } from '../../redux';
 import { strings } from '../../strings';
 import { TARGET, useColors } from '../../theme';
 import { scoreText } from './figures';
-import { AtOnce, useLiveAction, useLiveGame } from './liveGame';
+import { HeaderFigure } from './HeaderFigure';
+import { useLiveAction, useLiveGame } from './liveGame';
 import { LiveButton, LiveText } from './parts';
 
 const say = strings.live;
@@ -31,13 +32,13 @@ function ScoreButton({ onPress }) {
       style={styles.score}
     >
       <Row>
-        <LiveText testID="live-score" size={24} color={ink}>
-          <AtOnce pick={scoreText} />
-        </LiveText>
+        <HeaderFigure testID="live-score" size={24} pick={scoreText} />
         <View style={styles.period}>
-          <LiveText testID="live-period" size={18} color={ink}>
-            <AtOnce pick={(game) => periodLabel(game.currentPeriod)} />
-          </LiveText>
+          <HeaderFigure
+            testID="live-period"
+            size={18}
+            pick={(game) => periodLabel(game.currentPeriod)}
+          />
           <Glyph name="menu-down" size={20} color={ink} />
         </View>
       </Row>
@@ -60,6 +61,7 @@ function PeriodSheet({ onClose }) {
       <Body>{period > 1 ? say.periodHelp : say.firstPeriod}</Body>
       {period > 1 && (
         <ActionButton
+          testID="confirm"
           mode="contained"
           label={say.goBackTo(periodLabel(period - 1))}
           onPress={goBack}

@@ -1,5 +1,5 @@
 import { Glyph, Row } from '../../components';
-import { EVENT_TYPES, LIMITS } from '../../lacrosse';
+import { LIMITS, playLabel } from '../../lacrosse';
 import { selectGoalieName, selectIsAtUndoLimit, undoPlay } from '../../redux';
 import { strings } from '../../strings';
 import { themedStyles, useColors } from '../../theme';
@@ -20,7 +20,7 @@ function nextUndo(game, state) {
   if (reason) return { what: reason };
   const { type, goalieId } = game.events.at(-1);
   const goalie = goalieId === game.activeGoalieId ? undefined : selectGoalieName(state, goalieId);
-  return { what: EVENT_TYPES[type].label, goalie };
+  return { what: playLabel(type), goalie };
 }
 
 export function UndoButton() {

@@ -37,9 +37,6 @@ export const useLiveGame = gameHookOn(createSelectorHook(AfterFrame));
 /** The same within the tap's own frame. Each use of it adds to how long a tap takes to show. */
 export const useLiveGameAtOnce = gameHookOn(useSelector);
 
-/** Goes inside a text. It changes within the tap's frame and leaves that text unrendered. */
-export const AtOnce = ({ pick }) => useLiveGameAtOnce(pick);
-
 /** Gives `act(thunk, ...args)`, which dispatches a live step for this game. */
 export function useLiveAction() {
   const gameId = useContext(GameId);

@@ -1,4 +1,4 @@
-import { EVENT_TYPES, formatSigned, MIN_SHOTS_FOR_BAND } from '../../../lacrosse';
+import { formatSigned, MIN_SHOTS_FOR_BAND } from '../../../lacrosse';
 
 // The Guide's headings, opening and benchmark notes. Figures that the app scores with are read
 // from its tables, never typed here.
@@ -90,5 +90,3 @@ export const page = {
     ],
   },
 };
-
-export const labelOf = (type) => EVENT_TYPES[type].label;

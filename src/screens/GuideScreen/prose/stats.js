@@ -2,15 +2,15 @@ import {
   EVENT_TYPES,
   formatPercent,
   formatSigned,
+  playLabel,
   statsFromCounts,
   typesOfShot,
 } from '../../../lacrosse';
-import { labelOf } from './page';
 
-const sumOfTypes = (shot) => typesOfShot(shot).map(labelOf).join(' + ');
+const sumOfTypes = (shot) => typesOfShot(shot).map(playLabel).join(' + ');
 const tally = (shot, { counts }) =>
   typesOfShot(shot)
-    .map((type) => `${counts[type]} × ${labelOf(type)}`)
+    .map((type) => `${counts[type]} × ${playLabel(type)}`)
     .join(' + ');
 
 const game = statsFromCounts({
