@@ -12,6 +12,7 @@ import {
   switchGoalie,
   undoPlay,
 } from '../../src/redux';
+import { activeStats, scoreText } from '../../src/screens/LiveGameScreen/figures';
 import { createDatabase } from '../../src/storage';
 import { madeUpBackup } from '../support/madeUpBackup';
 import { createMemoryStore } from '../support/memoryStore';
@@ -29,6 +30,18 @@ const summaryOf = ({ events, activeGoalieId, currentPeriod }) => ({
   goalieId: activeGoalieId,
   period: currentPeriod,
 });
+
+/** What the header should say, counted from the model's plays by their names alone. */
+function headerOf({ plays, goalieId }) {
+  const count = (some, name) => some.filter(({ type }) => name.test(type)).length;
+  const own = plays.filter((play) => play.goalieId === goalieId);
+  const CONCEDED = /goal_against$|^should_save_goal$/;
+  const [saves, goalsAgainst] = [count(own, /save$/), count(own, CONCEDED)];
+  const shots = saves + goalsAgainst;
+  const savePct = shots === 0 ? null : Math.round((1000 * saves) / shots) / 10;
+  const score = `${count(plays, /^team_goal$/)}–${count(plays, CONCEDED)}`;
+  return { saves, goalsAgainst, shots, savePct, score };
+}
 
 /** A live game beside a simple model of it. Each step acts on both and does not wait for writes. */
 async function startGame() {
@@ -92,6 +105,10 @@ async function startGame() {
     steps,
     model,
     shown: () => summaryOf(selectGame(app.getState(), game.id)),
+    header() {
+      const shown = selectGame(app.getState(), game.id);
+      return { ...activeStats(shown), score: scoreText(shown) };
+    },
     stored: async () => summaryOf((await createDatabase(keyValues).load()).games[0]),
     trouble: () => selectWriteTrouble(app.getState()),
   };
@@ -119,10 +136,11 @@ const anyStep = fc.oneof(
 test('any run of taps, corrections, failed writes and restarts matches the model', () =>
   fc.assert(
     fc.asyncProperty(fc.array(anyStep, { maxLength: 30, size: 'max' }), async (script) => {
-      const { steps, model, shown, stored, trouble } = await startGame();
+      const { steps, model, shown, header, stored, trouble } = await startGame();
       for (const [name, argument, times] of script) {
         await Promise.all(Array.from({ length: times }, () => steps[name](argument)));
         expect(shown()).toEqual(model);
+        expect(header()).toMatchObject(headerOf(model));
       }
       await jest.runAllTimersAsync();
       // Whatever is shown is stored, unless the user is told that it is not.
