@@ -22,7 +22,12 @@ function Note({ text }) {
   }, [dispatch, text]);
   return (
     <View pointerEvents="none" style={styles.note}>
-      <Snackbar visible duration={Infinity} onDismiss={() => dispatch(noteShown(null))}>
+      <Snackbar
+        testID="note"
+        visible
+        duration={Infinity}
+        onDismiss={() => dispatch(noteShown(null))}
+      >
         {text}
       </Snackbar>
     </View>
