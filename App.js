@@ -9,14 +9,14 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
-import { Glyph, OverlayHost, RootMessages } from './src/components';
+import { Icon, OverlayHost, RootMessages } from './src/components';
 import { RootNavigator } from './src/navigation';
 import { createAppStore, reload, storeWaiting } from './src/redux';
 import { CrashScreen } from './src/screens';
 import { connectDevice } from './src/storage/device';
 import { ColorsContext, FONT_FILES, useSystemTheme } from './src/theme';
 
-const PAPER_SETTINGS = { icon: (props) => <Glyph {...props} /> };
+const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
 const thisDevice = connectDevice();
 
 function useAppStore(device) {

@@ -4,10 +4,17 @@ import { strings } from '../strings';
 import { ChipsField } from './forms/ChipsField';
 import { labelOptions } from './forms/options';
 
-const say = strings.benchmarks;
 const CHOICES = [
-  { preference: 'benchmarkGame', label: say.game, options: labelOptions(say.games) },
-  { preference: 'benchmarkLevel', label: say.level, options: labelOptions(say.levels) },
+  {
+    preference: 'benchmarkGame',
+    label: strings.benchmarks.game,
+    options: labelOptions(strings.benchmarks.games),
+  },
+  {
+    preference: 'benchmarkLevel',
+    label: strings.benchmarks.level,
+    options: labelOptions(strings.benchmarks.levels),
+  },
 ];
 
 export function BenchmarkChoice() {

@@ -1,12 +1,12 @@
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { GUTTER, themedStyles } from '../theme';
-import { Prompt } from './Prompt';
+import { EmptyState } from './EmptyState';
 
 /** A whole screen that says what went wrong. It needs neither Redux nor a navigator. */
 export function FaultScreen(prompt) {
   return (
     <SafeAreaView style={useStyles().screen}>
-      <Prompt icon="alert-circle-outline" isProblem {...prompt} />
+      <EmptyState icon="alert-circle-outline" isProblem {...prompt} />
     </SafeAreaView>
   );
 }

@@ -3,11 +3,9 @@ import { useDispatch } from 'react-redux';
 import { importBackup, pickBackup } from '../redux';
 import { strings } from '../strings';
 import { ActionButton } from './buttons';
-import { Question } from './overlays/Question';
+import { ConfirmDialog } from './overlays/ConfirmDialog';
 import { Caption } from './Typography';
 import { useOneAtATime } from './useOneAtATime';
-
-const say = strings.backup;
 
 /** Picks a backup, shows its counts, and imports it once the user confirms. */
 export function ImportButton({ mode }) {
@@ -17,17 +15,22 @@ export function ImportButton({ mode }) {
   const pick = () => oneAtATime(async () => setPicked(await dispatch(pickBackup())));
   return (
     <>
-      <ActionButton mode={mode} icon="tray-arrow-down" label={say.import} onPress={pick} />
+      <ActionButton
+        mode={mode}
+        icon="tray-arrow-down"
+        label={strings.backup.import}
+        onPress={pick}
+      />
       {picked && (
-        <Question
-          title={say.confirmTitle}
-          body={picked.counts.map(say.countLine).join('\n')}
-          confirmLabel={say.confirm}
+        <ConfirmDialog
+          title={strings.backup.confirmTitle}
+          body={picked.counts.map(strings.backup.countLine).join('\n')}
+          confirmLabel={strings.backup.confirm}
           onConfirm={() => dispatch(importBackup(picked.records))}
           onClose={() => setPicked(null)}
         >
-          <Caption>{say.confirmNote}</Caption>
-        </Question>
+          <Caption>{strings.backup.confirmNote}</Caption>
+        </ConfirmDialog>
       )}
     </>
   );

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '../strings';
 import { GAP, GUTTER, themedStyles, useColors } from '../theme';
-import { GlyphButton } from './buttons';
+import { IconAction } from './buttons';
 import { Row } from './layout';
 import { Heading } from './Typography';
 import { UnsavedBanner } from './UnsavedBanner';
@@ -23,7 +23,7 @@ export function Page({ title, isTab, action, children }) {
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <Row style={styles.bar}>
           {!isTab && (
-            <GlyphButton
+            <IconAction
               icon="arrow-left"
               label={strings.common.back}
               color={ink}
@@ -37,7 +37,7 @@ export function Page({ title, isTab, action, children }) {
           >
             {title}
           </Heading>
-          {action && <GlyphButton {...action} color={ink} />}
+          {action && <IconAction {...action} color={ink} />}
         </Row>
       </View>
       <UnsavedBanner />

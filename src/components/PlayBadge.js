@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { EVENT_TYPES } from '../lacrosse';
 import { useColors } from '../theme';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Strong } from './Typography';
 
 /** A play's icon in its Live Game colour; `labelled`, a small copy of its button. */
@@ -10,7 +10,7 @@ export function PlayBadge({ type, labelled }) {
   const { fill, ink } = useColors().plays[tone];
   return (
     <View style={[styles.badge, labelled && styles.labelled, { backgroundColor: fill }]}>
-      <Glyph name={icon} size={20} color={ink} />
+      <Icon name={icon} size={20} color={ink} />
       {labelled && <Strong style={[styles.label, { color: ink }]}>{label}</Strong>}
     </View>
   );

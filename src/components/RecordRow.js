@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { strings } from '../strings';
 import { GUTTER } from '../theme';
-import { GlyphButton } from './buttons';
+import { IconAction } from './buttons';
 import { Panel, Touchable } from './layout';
 import { OptionsSheet } from './overlays/OptionsSheet';
 import { Caption, Strong } from './Typography';
@@ -17,7 +17,7 @@ export function RecordRow({ name, note, onEdit, options, children }) {
         {note ? <Caption>{note}</Caption> : null}
       </Touchable>
       {children}
-      <GlyphButton
+      <IconAction
         icon="dots-vertical"
         label={strings.common.moreFor(name)}
         onPress={() => setMenuOpen(true)}

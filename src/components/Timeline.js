@@ -12,7 +12,7 @@ import {
 import { selectGoalieName } from '../redux';
 import { strings } from '../strings';
 import { GUTTER, themedStyles, useColors } from '../theme';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Grow, Row, Touchable } from './layout';
 import { PlayBadge } from './PlayBadge';
 import { Body, Caption, Strong } from './Typography';
@@ -42,7 +42,7 @@ const PlayLine = memo(function PlayLine({ event, onPress }) {
         <Body>{playLabel(event.type)}</Body>
         <Caption numberOfLines={1}>{`${formatTime(event.createdAt)} · ${goalie}`}</Caption>
       </Grow>
-      {onPress && <Glyph name="pencil" size={20} color={colors.caption} />}
+      {onPress && <Icon name="pencil" size={20} color={colors.caption} />}
     </Line>
   );
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { RADIUS, TARGET, useColors } from '../theme';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Touchable } from './layout';
 
 /** Paper's button at thumb size. `mode` is Paper's: contained, contained-tonal, outlined or text. */
@@ -23,11 +23,11 @@ export function ActionButton({ label, danger, mode = 'contained-tonal', style, .
   );
 }
 
-export function GlyphButton({ icon, label, color, onPress }) {
+export function IconAction({ icon, label, color, onPress }) {
   const colors = useColors();
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.glyph}>
-      <Glyph name={icon} color={color ?? colors.caption} />
+      <Icon name={icon} color={color ?? colors.caption} />
     </Touchable>
   );
 }

@@ -3,32 +3,31 @@ import { strings } from '../strings';
 import { LIMITS } from './limits';
 
 // Each field's rules, shared by the forms and the backup reader.
-const say = strings.rules;
 
 // U+FFFD is what is left of a letter after a file was saved in another encoding.
 const text = (maxLength) =>
   z
-    .string({ error: say.text })
+    .string({ error: strings.rules.text })
     .trim()
-    .max(maxLength, say.tooLong(maxLength))
-    .refine((value) => !value.includes('\uFFFD'), say.garbled);
+    .max(maxLength, strings.rules.tooLong(maxLength))
+    .refine((value) => !value.includes('\uFFFD'), strings.rules.garbled);
 
 export function wholeNumber(min, max) {
-  const error = say.wholeNumber(min, max);
+  const error = strings.rules.wholeNumber(min, max);
   return z.int({ error }).min(min, error).max(max, error);
 }
 
-export const oneOf = (values) => z.enum(values, { error: say.oneOf(values) });
+export const oneOf = (values) => z.enum(values, { error: strings.rules.oneOf(values) });
 
 export const fields = {
-  name: text(LIMITS.nameLength).min(1, say.blank),
+  name: text(LIMITS.nameLength).min(1, strings.rules.blank),
   nameOrBlank: text(LIMITS.nameLength),
-  seasonLabel: text(LIMITS.seasonLabelLength).min(1, say.blank),
+  seasonLabel: text(LIMITS.seasonLabelLength).min(1, strings.rules.blank),
   location: text(LIMITS.locationLength),
   notes: text(LIMITS.notesLength),
   jersey: wholeNumber(0, 99),
   gradYear: wholeNumber(1900, 2200),
-  day: z.iso.date({ error: say.day }),
+  day: z.iso.date({ error: strings.rules.day }),
   teamKind: oneOf(['own', 'opponent']),
   homeAway: oneOf(['home', 'away']),
   status: oneOf(['in_progress', 'final']),
@@ -39,5 +38,5 @@ export const daysInOrder = (from, to) => !from || !to || from <= to;
 export const withDatesInOrder = (season) =>
   season.refine(({ startDate, endDate }) => daysInOrder(startDate, endDate), {
     path: ['endDate'],
-    error: say.endBeforeStart,
+    error: strings.rules.endBeforeStart,
   });

@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { strings } from '../strings';
 import { fields, withDatesInOrder } from './fields';
 
-const say = strings.rules;
-
 /** A number typed as text, or nothing. Only plain digits count: "1e1" is not jersey 10. */
 const typedNumber = (rule) =>
   z.preprocess((typed) => {
@@ -26,14 +24,14 @@ export const seasonForm = withDatesInOrder(
 );
 
 export const gameForm = z.object({
-  teamId: z.string().min(1, say.chooseTeam),
+  teamId: z.string().min(1, strings.rules.chooseTeam),
   opponentName: fields.name,
   opponentId: z.string(),
-  startedAt: z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d$/, say.dayAndTime),
+  startedAt: z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d$/, strings.rules.dayAndTime),
   location: fields.location,
   seasonId: z.string(),
   homeAway: fields.homeAway,
-  goalieIds: z.array(z.string()).min(1, say.chooseGoalie),
+  goalieIds: z.array(z.string()).min(1, strings.rules.chooseGoalie),
   activeGoalieId: z.string(),
   notes: fields.notes,
 });

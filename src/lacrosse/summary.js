@@ -4,9 +4,8 @@ import { formatPeriods, periodsInCage, playedIn } from './periods';
 import { goalieName, teamName } from './roster';
 import { formatPercent, formatScore, goalieStats, statsOf } from './stats';
 
-const say = strings.summary;
-
-const statLine = (stats) => say.line({ ...stats, savePct: formatPercent(stats.savePct) });
+const statLine = (stats) =>
+  strings.summary.line({ ...stats, savePct: formatPercent(stats.savePct) });
 
 /** One game, short enough for a text message. */
 export function buildSummary(game, roster) {
@@ -18,10 +17,12 @@ export function buildSummary(game, roster) {
   });
   const lines = [
     `${teamName(roster, game.teamId)} ${formatScore(game)} ${teamName(roster, game.opponentId)}`,
-    [say.final, formatDay(game.startedAt), game.location].filter(Boolean).join(' · '),
+    [strings.summary.final, formatDay(game.startedAt), game.location].filter(Boolean).join(' · '),
     '',
     ...goalieLines,
-    ...(goalieIds.length > 1 ? [`${say.total}: ${statLine(statsOf(game.events))}`] : []),
+    ...(goalieIds.length > 1
+      ? [`${strings.summary.total}: ${statLine(statsOf(game.events))}`]
+      : []),
   ];
   return `${lines.join('\n')}\n`;
 }

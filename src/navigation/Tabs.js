@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Glyph } from '../components';
+import { Icon } from '../components';
 import { HistoryScreen, HomeScreen, RosterScreen, TrendsScreen } from '../screens';
 import { strings } from '../strings';
 import { useColors } from '../theme';
@@ -22,7 +22,7 @@ const TABS = [
   options: {
     title: strings.tabs[name],
     tabBarAccessibilityLabel: strings.tabs[name],
-    tabBarIcon: ({ color }) => <Glyph name={icon} color={color} />,
+    tabBarIcon: ({ color }) => <Icon name={icon} color={color} />,
   },
 }));
 

@@ -1,9 +1,7 @@
-import { buildBackup, buildCsv, buildSummary, Refusal, toDay } from '../lacrosse';
+import { buildBackup, buildCsv, buildSummary, UserError, toDay } from '../lacrosse';
 import { strings } from '../strings';
 import { problemShown } from './messagesSlice';
 import { selectAllRecords, selectGame, selectGames, selectRoster } from './selectors';
-
-const say = strings.exports;
 
 const FILE_TYPES = {
   csv: { mimeType: 'text/csv', uti: 'public.comma-separated-values-text' },
@@ -21,15 +19,17 @@ const shareExport =
       const name = `${title}-${toDay(dated)}.${extension}`;
       await files.shareFile({ name, text, ...FILE_TYPES[extension] });
     } catch (error) {
-      const body = error instanceof Refusal ? error.message : say.shareFailed(error.message);
-      dispatch(problemShown({ title: say.notExported, body }));
+      const body =
+        error instanceof UserError ? error.message : strings.exports.shareFailed(error.message);
+      dispatch(problemShown({ title: strings.exports.notExported, body }));
     }
   };
 
 export const exportCsv = (filters) =>
   shareExport((state) => {
     const text = buildCsv(selectGames(state), selectRoster(state), filters);
-    if (!text) throw new Refusal(filters ? say.noMatchingRows : say.noRows);
+    if (!text)
+      throw new UserError(filters ? strings.exports.noMatchingRows : strings.exports.noRows);
     return { title: 'goalie-stats', extension: 'csv', text };
   });
 

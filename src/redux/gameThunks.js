@@ -1,5 +1,5 @@
 import { opponentNamed, withoutBlanks } from '../lacrosse';
-import { patchingGame, putting } from '../storage';
+import { patchingGame, putChange } from '../storage';
 import { strings } from '../strings';
 import { gameDeleted } from './actions';
 import { attempt, storeChanges, storeWaiting } from './saving';
@@ -10,11 +10,11 @@ function resolveOpponent(state, { opponentId, opponentName }, newId, createdAt) 
   const saved = state.teams.entities[opponentId] ?? opponentNamed(selectTeams(state), opponentName);
   if (saved) return { id: saved.id, changes: [] };
   const team = { id: newId(), name: opponentName, kind: 'opponent', archived: false, createdAt };
-  return { id: team.id, changes: [putting('teams', team)] };
+  return { id: team.id, changes: [putChange('teams', team)] };
 }
 
 const newGame = (id, fields) =>
-  putting(
+  putChange(
     'games',
     withoutBlanks({
       id,

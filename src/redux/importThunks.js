@@ -1,11 +1,10 @@
-import { countMerge, mergeBackup, parseBackup, Refusal } from '../lacrosse';
-import { putting } from '../storage';
+import { countMerge, mergeBackup, parseBackup, UserError } from '../lacrosse';
+import { putChange } from '../storage';
 import { strings } from '../strings';
 import { busyShown, noteShown, problemShown } from './messagesSlice';
 import { storeChanges } from './saving';
 import { selectAllRecords } from './selectors';
 
-const say = strings.backup;
 const PAINT_MS = 30;
 
 async function whileBusy(dispatch, message, work) {
@@ -26,33 +25,34 @@ export const pickBackup =
     try {
       const text = await files.pickBackupText();
       if (text === null) return null;
-      return await whileBusy(dispatch, say.reading, () => {
+      return await whileBusy(dispatch, strings.backup.reading, () => {
         const device = selectAllRecords(getState());
         const { ok, cause, records } = parseBackup(text, device);
         if (ok) return { records, counts: countMerge(records, device) };
-        dispatch(problemShown({ title: say.invalid, body: cause }));
+        dispatch(problemShown({ title: strings.backup.invalid, body: cause }));
         return null;
       });
     } catch (error) {
-      const body = error instanceof Refusal ? error.message : say.unreadable(error.message);
-      dispatch(problemShown({ title: say.notImported, body }));
+      const body =
+        error instanceof UserError ? error.message : strings.backup.unreadable(error.message);
+      dispatch(problemShown({ title: strings.backup.notImported, body }));
       return null;
     }
   };
 
 function importChanges(records, state) {
   const changes = Object.entries(mergeBackup(records, selectAllRecords(state))).flatMap(
-    ([kind, merged]) => merged.map((record) => putting(kind, record)),
+    ([kind, merged]) => merged.map((record) => putChange(kind, record)),
   );
   if (Object.keys(records.preferences).length === 0) return changes;
-  return [...changes, putting('preferences', { ...state.preferences, ...records.preferences })];
+  return [...changes, putChange('preferences', { ...state.preferences, ...records.preferences })];
 }
 
 export const importBackup = (records) => (dispatch) =>
-  whileBusy(dispatch, say.importing, async () => {
+  whileBusy(dispatch, strings.backup.importing, async () => {
     const imported = await dispatch(
-      storeChanges((state) => importChanges(records, state), say.notImported),
+      storeChanges((state) => importChanges(records, state), strings.backup.notImported),
     );
-    if (imported) dispatch(noteShown(say.imported));
+    if (imported) dispatch(noteShown(strings.backup.imported));
     return imported;
   });

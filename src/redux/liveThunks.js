@@ -6,14 +6,13 @@ import {
   PERIODS,
   playLabel,
 } from '../lacrosse';
-import { patchingGame, putting, removing } from '../storage';
+import { patchingGame, putChange, removeChange } from '../storage';
 import { strings } from '../strings';
 import { problemShown } from './messagesSlice';
 import { queueLiveStep } from './saving';
 import { selectGame, selectGoalieName } from './selectors';
 import { selectIsAtUndoLimit, selectSideline } from './sidelineReducer';
 
-const say = strings.live.toast;
 const BOUNCE_MS = 500;
 
 const patch = (game, fields) =>
@@ -53,9 +52,9 @@ export const recordPlay = liveStep(({ game, sideline: { lastTap }, dispatch, new
   const at = performance.now();
   const repeats = lastTap?.type === type && at - lastTap.at <= BOUNCE_MS ? lastTap.repeats + 1 : 1;
   return {
-    changes: [putting('events', event)],
+    changes: [putChange('events', event)],
     step: { kind: 'tap', tap: { type, at, repeats } },
-    toast: { text: say.recorded(playLabel(type), repeats) },
+    toast: { text: strings.live.toast.recorded(playLabel(type), repeats) },
   };
 });
 
@@ -63,10 +62,12 @@ function removal(game, position, { byUndo }) {
   const event = game.events[position];
   return (
     event && {
-      changes: [removing('events', event)],
+      changes: [removeChange('events', event)],
       step: { kind: 'remove', play: { event, position, byUndo } },
       toast: {
-        text: (byUndo ? say.undone : say.deleted)(playLabel(event.type)),
+        text: (byUndo ? strings.live.toast.undone : strings.live.toast.deleted)(
+          playLabel(event.type),
+        ),
         offersPutBack: true,
       },
     }
@@ -94,9 +95,12 @@ export const putPlayBack = liveStep(({ game, sideline: { removed } }) => {
     ? []
     : [patch(game, { goalieIds: [...game.goalieIds, event.goalieId] })];
   return {
-    changes: [...rejoin, putting('events', event, position)],
+    changes: [...rejoin, putChange('events', event, position)],
     step: { kind: 'putBack' },
-    toast: { text: say.putBack(playLabel(event.type)), offersPutBack: removed.length > 1 },
+    toast: {
+      text: strings.live.toast.putBack(playLabel(event.type)),
+      offersPutBack: removed.length > 1,
+    },
   };
 });
 
@@ -105,8 +109,8 @@ export const correctPlay = liveStep(({ game }, eventId, { type, goalieId, period
   if (!event) return null;
   const corrected = { ...event, type, goalieId, period };
   return {
-    changes: [putting('events', corrected)],
-    toast: { text: say.corrected(playLabel(type)) },
+    changes: [putChange('events', corrected)],
+    toast: { text: strings.live.toast.corrected(playLabel(type)) },
   };
 });
 
@@ -114,7 +118,7 @@ export const switchGoalie = liveStep(
   ({ game, state }, goalieId) =>
     goalieId !== game.activeGoalieId && {
       changes: [patch(game, afterSwitch(game, goalieId))],
-      toast: { text: say.switched(selectGoalieName(state, goalieId)) },
+      toast: { text: strings.live.toast.switched(selectGoalieName(state, goalieId)) },
     },
 );
 
@@ -124,7 +128,7 @@ export const movePeriod = liveStep(({ game }, by) => {
   return (
     PERIODS.includes(period) && {
       changes: [patch(game, afterPeriodChange(game, period))],
-      toast: { text: say.period(periodLabel(period)) },
+      toast: { text: strings.live.toast.period(periodLabel(period)) },
     }
   );
 });

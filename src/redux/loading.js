@@ -1,5 +1,5 @@
 import { recoverRoster } from '../lacrosse';
-import { explainFailure, putting } from '../storage';
+import { explainFailure, putChange } from '../storage';
 import { strings } from '../strings';
 import { everythingDeleted, recordsLoaded } from './actions';
 import { noteShown } from './messagesSlice';
@@ -44,7 +44,7 @@ export const discardDamaged = () => async (dispatch) => {
   await dispatch(
     storeChanges((state) =>
       Object.entries(recoverRoster({ ...selectAllRecords(state), events: [] })).flatMap(
-        ([kind, records]) => records.map((record) => putting(kind, record)),
+        ([kind, records]) => records.map((record) => putChange(kind, record)),
       ),
     ),
   );

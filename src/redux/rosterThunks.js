@@ -1,5 +1,5 @@
 import { withOnlyActive, withoutBlanks } from '../lacrosse';
-import { explainFailure, putting, removing } from '../storage';
+import { explainFailure, putChange, removeChange } from '../storage';
 import { strings } from '../strings';
 import { noteShown } from './messagesSlice';
 import { preferencesChosen } from './preferencesSlice';
@@ -19,7 +19,7 @@ export const saveRecord =
     const saved = await dispatch(
       storeChanges((state) => {
         const before = state[kind].entities[recordId] ?? startingFields(state, kind);
-        return [putting(kind, withoutBlanks({ id: recordId, ...before, ...fields }))];
+        return [putChange(kind, withoutBlanks({ id: recordId, ...before, ...fields }))];
       }),
     );
     return saved ? recordId : null;
@@ -28,17 +28,17 @@ export const saveRecord =
 /** Deletes a team or goalie, or archives one that a game uses. */
 export const retireRecord = (kind, record) =>
   storeChanges((state) => {
-    if (selectIsInAGame(state, record.id)) return [putting(kind, { ...record, archived: true })];
+    if (selectIsInAGame(state, record.id)) return [putChange(kind, { ...record, archived: true })];
     const teamless = selectGoalies(state)
       .filter((goalie) => kind === 'teams' && goalie.teamId === record.id)
-      .map(({ teamId, ...goalie }) => putting('goalies', goalie));
-    return [removing(kind, record), ...teamless];
+      .map(({ teamId, ...goalie }) => putChange('goalies', goalie));
+    return [removeChange(kind, record), ...teamless];
   }, strings.storage.notDeleted);
 
 /** A blank id leaves no season active. */
 export const setActiveSeason = (id) =>
   storeChanges((state) =>
-    withOnlyActive(selectSeasons(state), id).map((season) => putting('seasons', season)),
+    withOnlyActive(selectSeasons(state), id).map((season) => putChange('seasons', season)),
   );
 
 /** Takes effect even when it cannot be stored, so that a full store never traps a filter on. */

@@ -1,4 +1,4 @@
-import { groupBy, Refusal } from '../lacrosse';
+import { groupBy, UserError } from '../lacrosse';
 import { explainFailure, isStoreFull } from '../storage';
 import { strings } from '../strings';
 import { changesQueued, changesStored, queuedChangesStored } from './actions';
@@ -67,7 +67,7 @@ export const storeChanges =
       attempt(failureTitle, async (database) => {
         // A waiting step written later would undo a newer change to the same game.
         const failure = await writeWaiting(dispatch, getState, database);
-        if (failure) throw new Refusal(strings.storage.playsFirst(explainFailure(failure)));
+        if (failure) throw new UserError(strings.storage.playsFirst(explainFailure(failure)));
         const changes = changesFor(getState());
         await database.apply(changes);
         dispatch(changesStored({ changes }));

@@ -12,9 +12,6 @@ import { goalieForm } from '../lacrosse';
 import { saveRecord, selectRoster, selectTeams, switchGoalie } from '../redux';
 import { strings } from '../strings';
 
-const say = strings.goalieForm;
-const { optional } = strings.forms;
-
 /** With `joinGameId`, the new goalie goes straight into that game's cage. */
 export function GoalieFormScreen({ navigation, route: { params: { id, joinGameId } = {} } }) {
   const dispatch = useDispatch();
@@ -25,7 +22,7 @@ export function GoalieFormScreen({ navigation, route: { params: { id, joinGameId
   const onlyTeamId = !goalie && teams.length === 1 ? teams[0].id : '';
   return (
     <FormPage
-      title={goalie ? say.editTitle : say.newTitle}
+      title={goalie ? strings.goalieForm.editTitle : strings.goalieForm.newTitle}
       schema={goalieForm}
       defaultValues={{
         name: goalie?.name ?? '',
@@ -33,7 +30,7 @@ export function GoalieFormScreen({ navigation, route: { params: { id, joinGameId
         gradYear: String(goalie?.gradYear ?? ''),
         teamId: goalie?.teamId ?? onlyTeamId,
       }}
-      saveLabel={say.save}
+      saveLabel={strings.goalieForm.save}
       onSave={({ name, jersey, gradYear, teamId }) =>
         dispatch(saveRecord('goalies', { name, jersey, gradYear, teamId }, id))
       }
@@ -42,13 +39,23 @@ export function GoalieFormScreen({ navigation, route: { params: { id, joinGameId
         navigation.goBack();
       }}
     >
-      <Field as={TextField} name="name" label={say.name} autoCapitalize="words" />
-      <Field as={TextField} name="jersey" label={optional(say.jersey)} inputMode="numeric" />
-      <Field as={TextField} name="gradYear" label={optional(say.gradYear)} inputMode="numeric" />
+      <Field as={TextField} name="name" label={strings.goalieForm.name} autoCapitalize="words" />
+      <Field
+        as={TextField}
+        name="jersey"
+        label={strings.forms.optional(strings.goalieForm.jersey)}
+        inputMode="numeric"
+      />
+      <Field
+        as={TextField}
+        name="gradYear"
+        label={strings.forms.optional(strings.goalieForm.gradYear)}
+        inputMode="numeric"
+      />
       <Field
         as={PickerField}
         name="teamId"
-        label={say.team}
+        label={strings.goalieForm.team}
         options={withBlank(strings.common.none, recordOptions(teams))}
       />
     </FormPage>

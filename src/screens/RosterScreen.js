@@ -9,7 +9,7 @@ import {
   Heading,
   Page,
   pickable,
-  Question,
+  ConfirmDialog,
   RecordRow,
 } from '../components';
 import {
@@ -24,8 +24,6 @@ import {
 import { strings } from '../strings';
 import { GAP, GUTTER } from '../theme';
 
-const say = strings.roster;
-
 function RosterRow({ record }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -36,7 +34,7 @@ function RosterRow({ record }) {
 
   const restore = {
     icon: 'restore',
-    label: say.restore,
+    label: strings.roster.restore,
     onPress: () => dispatch(saveRecord(kind, { archived: false }, record.id)),
   };
   const retire = {
@@ -45,10 +43,14 @@ function RosterRow({ record }) {
     onPress: () => setAsking(true),
   };
   const question = isInAGame
-    ? { title: say.archiveTitle(record.name), body: say.archiveBody, confirmLabel: say.archive }
+    ? {
+        title: strings.roster.archiveTitle(record.name),
+        body: strings.roster.archiveBody,
+        confirmLabel: strings.roster.archive,
+      }
     : {
-        title: say.deleteTitle(record.name),
-        body: say.deleteBody,
+        title: strings.roster.deleteTitle(record.name),
+        body: strings.roster.deleteBody,
         confirmLabel: strings.common.delete,
         danger: true,
       };
@@ -56,7 +58,7 @@ function RosterRow({ record }) {
   return (
     <RecordRow
       name={strings.common.withJersey(record.name, record.jersey)}
-      note={[team?.name, record.gradYear && say.classOf(record.gradYear)]
+      note={[team?.name, record.gradYear && strings.roster.classOf(record.gradYear)]
         .filter(Boolean)
         .join(' · ')}
       onEdit={() => navigation.navigate(form, { id: record.id })}
@@ -65,7 +67,7 @@ function RosterRow({ record }) {
       )}
     >
       {isAsking && (
-        <Question
+        <ConfirmDialog
           {...question}
           onConfirm={() => dispatch(retireRecord(kind, record))}
           onClose={() => setAsking(false)}
@@ -78,9 +80,9 @@ function RosterRow({ record }) {
 function SectionHeading({ section: { key, data, onAdd } }) {
   return (
     <Column style={styles.heading}>
-      <Heading>{say.sections[key]}</Heading>
-      {data.length === 0 && <Caption>{say.empty[key]}</Caption>}
-      {onAdd && <ActionButton icon="plus" label={say.add[key]} onPress={onAdd} />}
+      <Heading>{strings.roster.sections[key]}</Heading>
+      {data.length === 0 && <Caption>{strings.roster.empty[key]}</Caption>}
+      {onAdd && <ActionButton icon="plus" label={strings.roster.add[key]} onPress={onAdd} />}
     </Column>
   );
 }

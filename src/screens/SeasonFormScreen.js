@@ -4,22 +4,20 @@ import { seasonAround, seasonForm } from '../lacrosse';
 import { saveRecord, selectRoster } from '../redux';
 import { strings } from '../strings';
 
-const say = strings.seasonForm;
-
 export function SeasonFormScreen({ route: { params: { id } = {} } }) {
   const dispatch = useDispatch();
   const season = useSelector(selectRoster).seasons[id];
   return (
     <FormPage
-      title={season ? say.editTitle : say.newTitle}
+      title={season ? strings.seasonForm.editTitle : strings.seasonForm.newTitle}
       schema={seasonForm}
       defaultValues={season ?? seasonAround(new Date().toISOString())}
-      saveLabel={say.save}
+      saveLabel={strings.seasonForm.save}
       onSave={(values) => dispatch(saveRecord('seasons', values, id))}
     >
-      <Field as={TextField} name="label" label={say.label} autoCapitalize="words" />
-      <Field as={DateField} name="startDate" label={say.startDate} />
-      <Field as={DateField} name="endDate" label={say.endDate} />
+      <Field as={TextField} name="label" label={strings.seasonForm.label} autoCapitalize="words" />
+      <Field as={DateField} name="startDate" label={strings.seasonForm.startDate} />
+      <Field as={DateField} name="endDate" label={strings.seasonForm.endDate} />
     </FormPage>
   );
 }

@@ -4,23 +4,26 @@ import { teamForm } from '../lacrosse';
 import { saveRecord, selectRoster } from '../redux';
 import { strings } from '../strings';
 
-const say = strings.teamForm;
-
 export function TeamFormScreen({ route: { params: { id, kind = 'own' } = {} } }) {
   const dispatch = useDispatch();
   const team = useSelector(selectRoster).teams[id];
   return (
     <FormPage
-      title={team ? say.editTitle : say.newTitle}
+      title={team ? strings.teamForm.editTitle : strings.teamForm.newTitle}
       schema={teamForm}
       defaultValues={{ name: team?.name ?? '', kind: team?.kind ?? kind }}
-      saveLabel={say.save}
+      saveLabel={strings.teamForm.save}
       onSave={(values) => dispatch(saveRecord('teams', values, id))}
     >
-      <Field as={TextField} name="name" label={say.name} autoCapitalize="words" />
+      <Field as={TextField} name="name" label={strings.teamForm.name} autoCapitalize="words" />
       {/* Games and goalies rely on a saved team's side. */}
       {!team && (
-        <Field as={ChipsField} name="kind" label={say.kind} options={labelOptions(say.kinds)} />
+        <Field
+          as={ChipsField}
+          name="kind"
+          label={strings.teamForm.kind}
+          options={labelOptions(strings.teamForm.kinds)}
+        />
       )}
     </FormPage>
   );

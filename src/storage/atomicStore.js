@@ -1,4 +1,4 @@
-import { isLargerThan, Refusal } from '../lacrosse';
+import { isLargerThan, UserError } from '../lacrosse';
 import { strings } from '../strings';
 
 const STORE_VERSION = 1;
@@ -20,7 +20,7 @@ function parseHead(text) {
   } catch {
     return null;
   }
-  if (head?.version > STORE_VERSION) throw new Refusal(strings.storage.newerVersion);
+  if (head?.version > STORE_VERSION) throw new UserError(strings.storage.newerVersion);
   return Number.isInteger(head?.revision) && Number.isInteger(head.floor) ? head : null;
 }
 
@@ -105,7 +105,7 @@ export function createAtomicStore(keyValues) {
     async write(texts) {
       const entries = texts.map(([name, text]) => [name, padded(text)]);
       if (entries.some(([, text]) => isLargerThan(text, MAX_VALUE_BYTES))) {
-        throw new Refusal(strings.storage.valueTooLarge);
+        throw new UserError(strings.storage.valueTooLarge);
       }
       await prepareToWrite();
       if (entries.length > 1) return nextRevision(entries, { keepOthers: true });

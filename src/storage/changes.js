@@ -4,9 +4,9 @@ import { withoutBlanks } from '../lacrosse';
 // after a failed write, and does no harm when applied twice.
 
 /** Adds a record or replaces the one with its id. A new event goes last unless given a position. */
-export const putting = (kind, record, position) => ({ op: 'put', kind, record, position });
+export const putChange = (kind, record, position) => ({ op: 'put', kind, record, position });
 
-export const removing = (kind, record) => ({ op: 'remove', kind, record });
+export const removeChange = (kind, record) => ({ op: 'remove', kind, record });
 
 /** Sets some fields of a game; a blank one is removed. */
 export const patchingGame = (id, fields) => ({

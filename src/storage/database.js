@@ -1,7 +1,7 @@
-import { groupBy, Refusal } from '../lacrosse';
+import { groupBy, UserError } from '../lacrosse';
 import { strings } from '../strings';
 import { createAtomicStore } from './atomicStore';
-import { changeGame, changeList, gameIdOf, putting, removing } from './changes';
+import { changeGame, changeList, gameIdOf, putChange, removeChange } from './changes';
 import { createQueue } from './queue';
 import { gameValueName, isGameValue, LIST_KINDS, parseValue } from './storedValues';
 
@@ -28,7 +28,7 @@ export function createDatabase(keyValues, exclusively = (task) => task()) {
     const text = await store.read(name);
     if (text === null && !store.has(name) && !damaged.has(name)) return null;
     const value = parseValue(name, text);
-    if (!value) throw new Refusal(strings.storage.damaged);
+    if (!value) throw new UserError(strings.storage.damaged);
     return value;
   }
 
@@ -48,12 +48,12 @@ export function createDatabase(keyValues, exclusively = (task) => task()) {
 
   async function changedText(name, changes) {
     // Even if it reads now, the change was decided without seeing it.
-    if (damaged.has(name)) throw new Refusal(strings.storage.damaged);
+    if (damaged.has(name)) throw new UserError(strings.storage.damaged);
     const stored = await readValue(name);
     const value = isGameValue(name)
       ? changes.reduce(changeGame, stored)
       : changeList(stored ?? [], changes);
-    if (!value) throw new Refusal(strings.storage.gameMissing);
+    if (!value) throw new UserError(strings.storage.gameMissing);
     return [name, JSON.stringify(value)];
   }
 
@@ -77,7 +77,7 @@ export function createDatabase(keyValues, exclusively = (task) => task()) {
     const all = await load();
     const inGames = kind === 'games' || kind === 'events';
     if (all.damaged.some((name) => (inGames ? isGameValue(name) : name === kind))) {
-      throw new Refusal(strings.storage.damaged);
+      throw new UserError(strings.storage.damaged);
     }
     if (kind === 'events') return all.games.flatMap((game) => game.events);
     return kind === 'games' ? all.games.map(({ events, ...game }) => game) : all[kind];
@@ -90,12 +90,12 @@ export function createDatabase(keyValues, exclusively = (task) => task()) {
     // An event is stored with its game, and its id alone does not say which.
     const record =
       kind === 'events' ? (await getAll(kind)).find((event) => event.id === id) : { id };
-    if (record) await apply([removing(kind, record)]);
+    if (record) await apply([removeChange(kind, record)]);
   }
 
   return {
     getAll,
-    put: (kind, record) => apply([putting(kind, record)]),
+    put: (kind, record) => apply([putChange(kind, record)]),
     remove,
     removeGameWithEvents,
     load,

@@ -1,4 +1,4 @@
-import { Refusal } from '../lacrosse';
+import { UserError } from '../lacrosse';
 import { strings } from '../strings';
 
 // A browser throws QuotaExceededError; Android's SQLite says "database or disk is full".
@@ -7,6 +7,6 @@ export const isStoreFull = (error) =>
 
 /** What to tell the user about a failed read or write. */
 export function explainFailure(error) {
-  if (error instanceof Refusal) return error.message;
+  if (error instanceof UserError) return error.message;
   return isStoreFull(error) ? strings.storage.full : strings.storage.failed(error?.message);
 }

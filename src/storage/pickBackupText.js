@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { LIMITS, MAX_BACKUP_BYTES, Refusal } from '../lacrosse';
+import { LIMITS, MAX_BACKUP_BYTES, UserError } from '../lacrosse';
 import { strings } from '../strings';
 import { openPicked } from './files';
 
@@ -11,7 +11,7 @@ export async function pickBackupText() {
   const file = openPicked(assets[0]);
   try {
     if (file.size > MAX_BACKUP_BYTES) {
-      throw new Refusal(strings.limits.backupToRead(LIMITS.backupMegabytes));
+      throw new UserError(strings.limits.backupToRead(LIMITS.backupMegabytes));
     }
     return await file.text();
   } finally {

@@ -1,6 +1,6 @@
 import asyncStorageMock from '@react-native-async-storage/async-storage/jest/async-storage-mock';
 import { deleteEverything } from '../../src/redux';
-import { createDatabase, putting } from '../../src/storage';
+import { createDatabase, putChange } from '../../src/storage';
 import { strings } from '../../src/strings';
 import { madeUpBackup } from '../support/madeUpBackup';
 import { createMemoryStore } from '../support/memoryStore';
@@ -111,7 +111,7 @@ describe('killed at any write', () => {
         { ...sample.teams[0], id: 'new' },
         { ...sample.goalies[0], id: 'new' },
       ];
-      await restarted.apply([putting('teams', team), putting('goalies', goalie)]);
+      await restarted.apply([putChange('teams', team), putChange('goalies', goalie)]);
       expect(await restarted.load()).toEqual({
         ...expected,
         teams: [...expected.teams, team],

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { RADIUS, themedStyles, useColors } from '../../theme';
-import { Glyph } from '../Glyph';
+import { Icon } from '../Icon';
 import { Row, Touchable } from '../layout';
 import { Caption, Strong } from '../Typography';
 import { FieldError } from './FieldError';
@@ -11,7 +11,7 @@ export function Chip({ label, isChosen, icon, ...touchable }) {
   const { ink } = isChosen ? colors.chosen : colors.control;
   return (
     <Touchable aria-label={label} {...touchable} style={[styles.chip, isChosen && styles.chosen]}>
-      {icon && <Glyph name={icon} size={20} color={ink} />}
+      {icon && <Icon name={icon} size={20} color={ink} />}
       <Strong numberOfLines={1} style={[styles.label, { color: ink }]}>
         {label}
       </Strong>

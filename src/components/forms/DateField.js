@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { formatDay, formatDayAndTime, toDay, toJsDate, toLocalMinute } from '../../lacrosse';
 import { strings } from '../../strings';
-import { ActionButton, GlyphButton } from '../buttons';
+import { ActionButton, IconAction } from '../buttons';
 import { Sheet } from '../overlays/Sheet';
 import { FieldBox, FieldButton } from './FieldBox';
 
@@ -54,7 +54,7 @@ export function DateField({ label, value, onChange, error, withTime, isOptional 
         onPress={open}
       />
       {isOptional && value ? (
-        <GlyphButton
+        <IconAction
           icon="close"
           label={strings.common.clearField(label)}
           onPress={() => onChange('')}

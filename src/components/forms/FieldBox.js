@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { themedStyles, useColors } from '../../theme';
-import { Glyph } from '../Glyph';
+import { Icon } from '../Icon';
 import { Grow, Touchable } from '../layout';
 import { Body, Caption } from '../Typography';
 import { FieldError } from './FieldError';
@@ -26,7 +26,7 @@ export function FieldButton({ label, text, icon, onPress }) {
         <Caption>{label}</Caption>
         <Body numberOfLines={1}>{text}</Body>
       </Grow>
-      <Glyph name={icon} color={colors.caption} />
+      <Icon name={icon} color={colors.caption} />
     </Touchable>
   );
 }

@@ -5,11 +5,9 @@ import { FormProvider, useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { strings } from '../../strings';
 import { ActionButton } from '../buttons';
-import { Question } from '../overlays/Question';
+import { ConfirmDialog } from '../overlays/ConfirmDialog';
 import { ScrollPage } from '../Page';
 import { FieldError } from './FieldError';
-
-const say = strings.forms;
 
 /** Connects a field component, given as `as`, to the value `name` of the FormPage around it. */
 export function Field({ as: Component, name, onChange, ...props }) {
@@ -51,7 +49,7 @@ export function FormPage({ title, schema, defaultValues, saveLabel, onSave, onSa
 
   const footer = (
     <>
-      <FieldError message={Object.keys(errors).length > 0 && say.fixFields} />
+      <FieldError message={Object.keys(errors).length > 0 && strings.forms.fixFields} />
       <ActionButton mode="contained" label={saveLabel} onPress={() => form.handleSubmit(save)()} />
     </>
   );
@@ -61,12 +59,12 @@ export function FormPage({ title, schema, defaultValues, saveLabel, onSave, onSa
         {children}
       </ScrollPage>
       {blockedExit && (
-        <Question
+        <ConfirmDialog
           danger
-          title={say.discardTitle}
-          body={say.discardBody}
-          confirmLabel={say.discard}
-          cancelLabel={say.keepEditing}
+          title={strings.forms.discardTitle}
+          body={strings.forms.discardBody}
+          confirmLabel={strings.forms.discard}
+          cancelLabel={strings.forms.keepEditing}
           onConfirm={() => navigation.dispatch(blockedExit)}
           onClose={() => setBlockedExit(null)}
         />

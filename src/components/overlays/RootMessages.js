@@ -8,7 +8,7 @@ import { RADIUS, useColors } from '../../theme';
 import { Row } from '../layout';
 import { Body } from '../Typography';
 import { Overlay } from './Overlay';
-import { Question } from './Question';
+import { ConfirmDialog } from './ConfirmDialog';
 
 const NOTE_MS = 4000;
 // Clear of the tab bar and of Home's New game button.
@@ -57,7 +57,7 @@ export function RootMessages() {
       {note && <Note text={note} />}
       {busy && <Busy text={busy} />}
       {problem && (
-        <Question
+        <ConfirmDialog
           {...problem}
           confirmLabel={strings.common.ok}
           cancelLabel={null}

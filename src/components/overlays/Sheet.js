@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '../../strings';
 import { GUTTER, RADIUS, themedStyles } from '../../theme';
-import { GlyphButton } from '../buttons';
+import { IconAction } from '../buttons';
 import { Column, Grow, Row } from '../layout';
 import { Heading } from '../Typography';
 import { Overlay, WITHIN_SCREEN } from './Overlay';
@@ -33,7 +33,7 @@ export function Sheet({ title, onClose, children, list, footer }) {
             <Grow>
               <Heading numberOfLines={2}>{title}</Heading>
             </Grow>
-            <GlyphButton icon="close" label={strings.common.close} onPress={onClose} />
+            <IconAction icon="close" label={strings.common.close} onPress={onClose} />
           </Row>
           {list ?? <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>}
           {footer && <Column style={styles.footer}>{footer}</Column>}

@@ -1,5 +1,5 @@
 import { GUTTER, RADIUS, themedStyles, useColors } from '../../theme';
-import { Glyph } from '../Glyph';
+import { Icon } from '../Icon';
 import { Grow, Touchable } from '../layout';
 import { Body, Caption } from '../Typography';
 
@@ -14,12 +14,12 @@ export function SheetOption({ icon, label, note, isChosen, onPress }) {
       onPress={onPress}
       style={[styles.option, isChosen && styles.chosen]}
     >
-      {icon && <Glyph name={icon} color={colors.link} />}
+      {icon && <Icon name={icon} color={colors.link} />}
       <Grow>
         <Body>{label}</Body>
         {note && <Caption>{note}</Caption>}
       </Grow>
-      {isChosen && <Glyph name="check" color={colors.running.ink} />}
+      {isChosen && <Icon name="check" color={colors.running.ink} />}
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import { strings } from '../../strings';
 import { oldestFirst } from '../filters';
-import { isLargerThan, LIMITS, MAX_BACKUP_BYTES, Refusal } from '../limits';
+import { isLargerThan, LIMITS, MAX_BACKUP_BYTES, UserError } from '../limits';
 import { scoreOf } from '../stats';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './schema';
 
@@ -25,7 +25,7 @@ export function buildBackup({ teams, goalies, seasons, games, preferences }, exp
   });
   // A backup that could not be imported would only look like safety.
   if (isLargerThan(text, MAX_BACKUP_BYTES)) {
-    throw new Refusal(strings.limits.backupToWrite(LIMITS.backupMegabytes));
+    throw new UserError(strings.limits.backupToWrite(LIMITS.backupMegabytes));
   }
   return text;
 }

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { strings } from '../../strings';
-import { LIMITS, Refusal } from '../limits';
+import { LIMITS, UserError } from '../limits';
 import { byId, groupBy, withoutBlanks } from '../records';
 import { withOnlyActive } from '../roster';
 import { statsOf } from '../stats';
@@ -44,7 +44,7 @@ function mergeEvents(stored, incoming) {
 
 function mergeGame(record, events, seasonIds) {
   if (events.length > LIMITS.eventsPerGame) {
-    throw new Refusal(strings.limits.eventsPerGame(LIMITS.eventsPerGame));
+    throw new UserError(strings.limits.eventsPerGame(LIMITS.eventsPerGame));
   }
   const { teamGoals, ...game } = record;
   // A stored game that the file only adds events to has no `teamGoals` to match.

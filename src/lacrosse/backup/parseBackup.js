@@ -1,5 +1,5 @@
 import { strings } from '../../strings';
-import { LIMITS, MAX_BACKUP_BYTES, Refusal } from '../limits';
+import { LIMITS, MAX_BACKUP_BYTES, UserError } from '../limits';
 import { withoutBlanks } from '../records';
 import { recoverRoster } from './recoverRoster';
 import {
@@ -10,18 +10,17 @@ import {
   RECORD_SCHEMAS,
 } from './schema';
 
-const say = strings.backup;
 const EMPTY_DEVICE = { teams: [], goalies: [], games: [] };
 
 function readJson(text) {
   if (text.length > MAX_BACKUP_BYTES) {
-    throw new Refusal(strings.limits.backupToRead(LIMITS.backupMegabytes));
+    throw new UserError(strings.limits.backupToRead(LIMITS.backupMegabytes));
   }
   try {
     // trim() also drops a byte-order mark.
     return JSON.parse(text.trim());
   } catch {
-    throw new Refusal(say.notJson);
+    throw new UserError(strings.backup.notJson);
   }
 }
 
@@ -30,24 +29,24 @@ function checked(schema, value, describePlace) {
   if (result.success) return result.data;
   const [{ path, message }] = result.error.issues;
   const found = path.reduce((inner, key) => inner?.[key], value);
-  throw new Refusal(say.badField(describePlace(), path.join('.'), found, message));
+  throw new UserError(strings.backup.badField(describePlace(), path.join('.'), found, message));
 }
 
 function readEnvelope(text) {
   const file = readJson(text);
-  if (file?.format !== BACKUP_FORMAT) throw new Refusal(say.otherFormat);
+  if (file?.format !== BACKUP_FORMAT) throw new UserError(strings.backup.otherFormat);
   if (Number.isInteger(file.version) && file.version > BACKUP_VERSION) {
-    throw new Refusal(say.newerVersion);
+    throw new UserError(strings.backup.newerVersion);
   }
-  return checked(envelopeSchema, file, () => say.theFile);
+  return checked(envelopeSchema, file, () => strings.backup.theFile);
 }
 
 function readRecords(kind, entries) {
   const seenIds = new Set();
   return (entries ?? []).map((entry, index) => {
-    const place = () => say.place(kind, index + 1);
+    const place = () => strings.backup.place(kind, index + 1);
     const record = withoutBlanks(checked(RECORD_SCHEMAS[kind], entry, place));
-    if (seenIds.has(record.id)) throw new Refusal(say.repeatedId(place(), record.id));
+    if (seenIds.has(record.id)) throw new UserError(strings.backup.repeatedId(place(), record.id));
     seenIds.add(record.id);
     return record;
   });
@@ -56,7 +55,8 @@ function readRecords(kind, entries) {
 function refuseStrayEvents(events, games) {
   const gameIds = new Set(games.map((game) => game.id));
   const stray = events.findIndex((event) => !gameIds.has(event.gameId));
-  if (stray >= 0) throw new Refusal(say.strayEvent(say.place('events', stray + 1)));
+  if (stray >= 0)
+    throw new UserError(strings.backup.strayEvent(strings.backup.place('events', stray + 1)));
 }
 
 /** Older backups carry names on games and events; once recovered, those are the roster's. */
@@ -99,7 +99,7 @@ export function parseBackup(text, device = EMPTY_DEVICE) {
     const counts = Object.fromEntries(BACKUP_KINDS.map((kind) => [kind, records[kind].length]));
     return { ok: true, counts, records };
   } catch (error) {
-    if (error instanceof Refusal) return { ok: false, cause: error.message };
+    if (error instanceof UserError) return { ok: false, cause: error.message };
     throw error;
   }
 }

@@ -10,33 +10,31 @@ export const BACKUP_FORMAT = 'goalie-tracker-backup';
 export const BACKUP_VERSION = 1;
 export const BACKUP_KINDS = ['teams', 'goalies', 'seasons', 'games', 'events'];
 
-const say = strings.rules;
-
 // The app writes UUIDs. Ids become storage keys and object keys, so "constructor" is not one.
 const RESERVED = Object.getOwnPropertyNames(Object.prototype).join('|');
 const id = z
-  .string({ error: say.id })
-  .regex(new RegExp(`^(?!(?:${RESERVED})$)[\\w.:-]{1,64}$`), say.id);
+  .string({ error: strings.rules.id })
+  .regex(new RegExp(`^(?!(?:${RESERVED})$)[\\w.:-]{1,64}$`), strings.rules.id);
 
 const STORED_INSTANT = /^.{10}T.{8}\.\d{3}Z$/;
 const unlessStored = (rewrite) => (value) => (STORED_INSTANT.test(value) ? value : rewrite(value));
 const instant = z
-  .string({ error: say.instant })
+  .string({ error: strings.rules.instant })
   // Other tools write a space for the T, or +0200 for +02:00.
   .overwrite(unlessStored((value) => value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')))
   .pipe(
     z.iso
-      .datetime({ offset: true, error: say.instant, abort: true })
+      .datetime({ offset: true, error: strings.rules.instant, abort: true })
       .overwrite(unlessStored((value) => new Date(value).toISOString())),
   );
 
 const flag = z
-  .boolean({ error: say.flag })
+  .boolean({ error: strings.rules.flag })
   .nullish()
   .transform((value) => value ?? false);
 const period = wholeNumber(1, OVERTIME);
-const record = (shape) => z.object(shape, { error: say.record });
-const list = (item) => z.array(item, { error: say.list });
+const record = (shape) => z.object(shape, { error: strings.rules.record });
+const list = (item) => z.array(item, { error: strings.rules.list });
 
 export const RECORD_SCHEMAS = {
   teams: record({
@@ -96,7 +94,7 @@ export const RECORD_SCHEMAS = {
 };
 
 // Records are checked one by one, so a large bad file is refused at its first fault.
-const unchecked = z.custom(Array.isArray, say.list);
+const unchecked = z.custom(Array.isArray, strings.rules.list);
 
 export const envelopeSchema = record({
   version: wholeNumber(0, BACKUP_VERSION),

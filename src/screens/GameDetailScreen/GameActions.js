@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { ActionButton, Column, Question, useOneAtATime } from '../../components';
+import { ActionButton, Column, ConfirmDialog, useOneAtATime } from '../../components';
 import { deleteGame, reopenGame, shareSummary } from '../../redux';
 import { strings } from '../../strings';
-
-const say = strings.detail;
 
 export function MainAction({ game }) {
   const dispatch = useDispatch();
@@ -15,7 +13,7 @@ export function MainAction({ game }) {
     game.status === 'final'
       ? {
           icon: 'share-variant',
-          label: say.shareSummary,
+          label: strings.detail.shareSummary,
           onPress: () => oneAtATime(() => dispatch(shareSummary(game.id))),
         }
       : {
@@ -32,9 +30,9 @@ export function GameActions({ game, opponent }) {
   const [question, setQuestion] = useState(null);
 
   const reopening = {
-    title: say.reopenTitle,
-    body: say.reopenBody,
-    confirmLabel: say.reopen,
+    title: strings.detail.reopenTitle,
+    body: strings.detail.reopenBody,
+    confirmLabel: strings.detail.reopen,
     onConfirm() {
       dispatch(reopenGame(game.id));
       navigation.replace('LiveGame', { gameId: game.id });
@@ -42,9 +40,9 @@ export function GameActions({ game, opponent }) {
   };
   const deleting = {
     danger: true,
-    title: say.deleteTitle,
-    body: say.deleteBody(opponent, strings.common.plays(game.events.length)),
-    confirmLabel: say.delete,
+    title: strings.detail.deleteTitle,
+    body: strings.detail.deleteBody(opponent, strings.common.plays(game.events.length)),
+    confirmLabel: strings.detail.delete,
     async onConfirm() {
       if (await dispatch(deleteGame(game.id))) navigation.goBack();
     },
@@ -54,20 +52,24 @@ export function GameActions({ game, opponent }) {
     <Column>
       <ActionButton
         icon="pencil"
-        label={say.edit}
+        label={strings.detail.edit}
         onPress={() => navigation.navigate('GameForm', { gameId: game.id })}
       />
       {game.status === 'final' && (
-        <ActionButton icon="restore" label={say.reopen} onPress={() => setQuestion(reopening)} />
+        <ActionButton
+          icon="restore"
+          label={strings.detail.reopen}
+          onPress={() => setQuestion(reopening)}
+        />
       )}
       <ActionButton
         danger
         mode="outlined"
         icon="delete-outline"
-        label={say.delete}
+        label={strings.detail.delete}
         onPress={() => setQuestion(deleting)}
       />
-      {question && <Question {...question} onClose={() => setQuestion(null)} />}
+      {question && <ConfirmDialog {...question} onClose={() => setQuestion(null)} />}
     </Column>
   );
 }

@@ -31,18 +31,16 @@ import { GUTTER } from '../../theme';
 import { GameActions, MainAction } from './GameActions';
 import { TotalsCard } from './TotalsCard';
 
-const { common, detail: say } = strings;
-
 function Result({ game, roster }) {
   const facts = [
     formatDayAndTime(game.startedAt),
-    common.homeAway[game.homeAway],
+    strings.common.homeAway[game.homeAway],
     game.location,
     seasonLabel(roster, game.seasonId),
   ];
   return (
     <Panel>
-      <Caption style={styles.centred}>{common.outcomes[outcomeOf(game)]}</Caption>
+      <Caption style={styles.centred}>{strings.common.outcomes[outcomeOf(game)]}</Caption>
       <Row>
         <Strong style={styles.side}>{teamName(roster, game.teamId)}</Strong>
         <Figure testID="detail-score" style={styles.score}>
@@ -52,7 +50,7 @@ function Result({ game, roster }) {
       </Row>
       <Caption style={styles.centred}>{facts.filter(Boolean).join(' · ')}</Caption>
       {game.untappedGoals > 0 && (
-        <Caption style={styles.centred}>{say.untappedGoals(game.untappedGoals)}</Caption>
+        <Caption style={styles.centred}>{strings.detail.untappedGoals(game.untappedGoals)}</Caption>
       )}
       {game.notes && <Body>{game.notes}</Body>}
     </Panel>
@@ -60,9 +58,9 @@ function Result({ game, roster }) {
 }
 
 function cageNote(game, goalieId) {
-  if (!playedIn(game, goalieId)) return say.didNotPlay;
+  if (!playedIn(game, goalieId)) return strings.detail.didNotPlay;
   const periods = formatPeriods(periodsInCage(game, goalieId));
-  return periods ? say.inCage(periods) : undefined;
+  return periods ? strings.detail.inCage(periods) : undefined;
 }
 
 export function GameDetailScreen({
@@ -74,8 +72,8 @@ export function GameDetailScreen({
   const roster = useSelector(selectRoster);
   if (!game) {
     return (
-      <Page title={say.title}>
-        <Caption style={styles.gone}>{say.gone}</Caption>
+      <Page title={strings.detail.title}>
+        <Caption style={styles.gone}>{strings.detail.gone}</Caption>
       </Page>
     );
   }
@@ -95,14 +93,18 @@ export function GameDetailScreen({
         />
       ))}
       {game.goalieIds.length > 1 && (
-        <TotalsCard testID="game-totals" title={say.total} stats={statsOf(game.events)} />
+        <TotalsCard
+          testID="game-totals"
+          title={strings.detail.total}
+          stats={statsOf(game.events)}
+        />
       )}
       <GameActions game={game} opponent={teamName(roster, game.opponentId)} />
-      <Heading>{say.timeline}</Heading>
+      <Heading>{strings.detail.timeline}</Heading>
     </Column>
   );
   return (
-    <Page title={say.title}>
+    <Page title={strings.detail.title}>
       <Timeline events={game.events} ListHeaderComponent={summary} />
     </Page>
   );

@@ -19,8 +19,6 @@ import { EVENT_TYPES, formatPercent } from '../../lacrosse';
 import { strings } from '../../strings';
 import { themedStyles } from '../../theme';
 
-const say = strings.detail;
-
 const HEADLINE_STATS = {
   savePct: formatPercent,
   ggs: String,
@@ -47,7 +45,7 @@ export function TotalsCard({ title, note, stats, explainsGgs, testID }) {
   const [isExplaining, setExplaining] = useState(false);
   const openGuide = (entry) => navigation.navigate('Guide', { entry });
   const link = (entry, label, value) => ({
-    'aria-label': say.aboutStat(label, value),
+    'aria-label': strings.detail.aboutStat(label, value),
     onPress: () => openGuide(entry),
   });
   const openGgsInGuide = () => {
@@ -64,7 +62,7 @@ export function TotalsCard({ title, note, stats, explainsGgs, testID }) {
         </Grow>
         <View style={styles.fraction}>
           <Figure testID="saves-of-shots">{`${stats.saves}/${stats.shots}`}</Figure>
-          <Caption>{say.savesOfShots}</Caption>
+          <Caption>{strings.detail.savesOfShots}</Caption>
         </View>
       </Row>
       <Row wrap>
@@ -97,17 +95,17 @@ export function TotalsCard({ title, note, stats, explainsGgs, testID }) {
         <ActionButton
           mode="text"
           icon="help-circle-outline"
-          label={say.whyGgs}
+          label={strings.detail.whyGgs}
           onPress={() => setExplaining(true)}
         />
       )}
       {isExplaining && (
         <Sheet
-          title={say.ggsOf(title)}
+          title={strings.detail.ggsOf(title)}
           onClose={() => setExplaining(false)}
-          footer={<ActionButton label={say.ggsInGuide} onPress={openGgsInGuide} />}
+          footer={<ActionButton label={strings.detail.ggsInGuide} onPress={openGgsInGuide} />}
         >
-          <Body>{say.ggsIntro}</Body>
+          <Body>{strings.detail.ggsIntro}</Body>
           <GgsBreakdown stats={stats} />
         </Sheet>
       )}

@@ -19,9 +19,6 @@ import { GoalieFields } from './GoalieFields';
 import { OpponentField } from './OpponentField';
 import { startingValues } from './startingValues';
 
-const say = strings.gameForm;
-const { optional } = strings.forms;
-
 /** New Game, or with `gameId` that game's details. */
 export function GameFormScreen({ navigation, route: { params: { gameId } = {} } }) {
   const dispatch = useDispatch();
@@ -40,27 +37,32 @@ export function GameFormScreen({ navigation, route: { params: { gameId } = {} } 
 
   return (
     <FormPage
-      title={gameId ? say.editTitle : say.newTitle}
+      title={gameId ? strings.gameForm.editTitle : strings.gameForm.newTitle}
       schema={gameForm}
       defaultValues={{ ...start, startedAt: startMinute }}
-      saveLabel={gameId ? say.save : say.start}
+      saveLabel={gameId ? strings.gameForm.save : strings.gameForm.start}
       onSave={save}
       onSaved={gameId ? undefined : (id) => navigation.replace('LiveGame', { gameId: id })}
     >
       <OpponentField />
       <GoalieFields gameId={gameId} />
-      <Field as={PickerField} name="teamId" label={say.team} options={recordOptions(teams)} />
+      <Field
+        as={PickerField}
+        name="teamId"
+        label={strings.gameForm.team}
+        options={recordOptions(teams)}
+      />
       <Field
         as={ChipsField}
         name="homeAway"
-        label={say.homeAway}
+        label={strings.gameForm.homeAway}
         options={labelOptions(strings.common.homeAway)}
       />
-      <Field as={DateField} withTime name="startedAt" label={say.startedAt} />
+      <Field as={DateField} withTime name="startedAt" label={strings.gameForm.startedAt} />
       <Field
         as={TextField}
         name="location"
-        label={optional(strings.common.location)}
+        label={strings.forms.optional(strings.common.location)}
         autoCapitalize="words"
       />
       <Field
@@ -73,7 +75,7 @@ export function GameFormScreen({ navigation, route: { params: { gameId } = {} } 
         <Field
           as={TextField}
           name="notes"
-          label={optional(say.notes)}
+          label={strings.forms.optional(strings.gameForm.notes)}
           multiline
           numberOfLines={4}
           autoCorrect

@@ -12,8 +12,6 @@ import { eventsOfGoalie } from '../../lacrosse';
 import { selectGame, selectGoalies } from '../../redux';
 import { strings } from '../../strings';
 
-const say = strings.gameForm;
-
 /** Who is on the game and, for a new one, who starts. */
 export function GoalieFields({ gameId }) {
   const { setValue } = useFormContext();
@@ -35,16 +33,16 @@ export function GoalieFields({ gameId }) {
       <Field
         as={CheckChipsField}
         name="goalieIds"
-        label={say.goalies}
+        label={strings.gameForm.goalies}
         options={options}
         onChange={keepStarterOnGame}
       />
-      {game && <Caption>{say.lockedGoalies}</Caption>}
+      {game && <Caption>{strings.gameForm.lockedGoalies}</Caption>}
       {!game && goalieIds.length > 1 && (
         <Field
           as={ChipsField}
           name="activeGoalieId"
-          label={say.starter}
+          label={strings.gameForm.starter}
           options={options.filter(({ value }) => goalieIds.includes(value))}
         />
       )}

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Body, Caption, Glyph, Grow, Heading, Page, Panel, Touchable } from '../../components';
+import { Body, Caption, Icon, Grow, Heading, Page, Panel, Touchable } from '../../components';
 import { GUTTER, useColors } from '../../theme';
 import { Anchor, AnchorsContext, useAnchors } from './anchors';
 import { Benchmarks } from './Benchmarks';
@@ -39,7 +39,7 @@ function Contents({ onJump }) {
           <Grow>
             <Body style={{ color: link }}>{label}</Body>
           </Grow>
-          <Glyph name="chevron-right" color={link} />
+          <Icon name="chevron-right" color={link} />
         </Touchable>
       ))}
     </Anchor>

@@ -15,8 +15,6 @@ import { distinctLocations, NO_SEASON } from '../../lacrosse';
 import { selectGames, selectGoalies, selectOpponents, selectSeasons } from '../../redux';
 import { strings } from '../../strings';
 
-const { common, history: say } = strings;
-
 /** Each choice applies at once, so closing the sheet any way keeps it. */
 export function FilterSheet({ filters, matches, onChange, onClose }) {
   const goalies = useSelector(selectGoalies);
@@ -27,7 +25,7 @@ export function FilterSheet({ filters, matches, onChange, onClose }) {
 
   const field = (name, label, options) => ({
     label,
-    options: withBlank(common.any, options),
+    options: withBlank(strings.common.any, options),
     value: filters[name],
     onChange: (value) => onChange({ ...filters, [name]: value }),
   });
@@ -37,27 +35,34 @@ export function FilterSheet({ filters, matches, onChange, onClose }) {
   };
   const footer = (
     <Row wrap>
-      <ActionButton mode="text" label={say.clear} onPress={clear} />
+      <ActionButton mode="text" label={strings.history.clear} onPress={clear} />
       <Grow />
-      <ActionButton testID="confirm" mode="contained" label={say.show(matches)} onPress={onClose} />
+      <ActionButton
+        testID="confirm"
+        mode="contained"
+        label={strings.history.show(matches)}
+        onPress={onClose}
+      />
     </Row>
   );
 
   return (
-    <Sheet title={say.filters} onClose={onClose} footer={footer}>
-      <ChipsField {...field('status', say.status, labelOptions(common.statuses))} />
-      <PickerField {...field('goalieId', common.goalie, recordOptions(goalies))} />
-      <PickerField {...field('opponentId', common.opponent, recordOptions(opponents))} />
+    <Sheet title={strings.history.filters} onClose={onClose} footer={footer}>
+      <ChipsField
+        {...field('status', strings.history.status, labelOptions(strings.common.statuses))}
+      />
+      <PickerField {...field('goalieId', strings.common.goalie, recordOptions(goalies))} />
+      <PickerField {...field('opponentId', strings.common.opponent, recordOptions(opponents))} />
       <PickerField
-        {...field('seasonId', common.season, [
+        {...field('seasonId', strings.common.season, [
           ...recordOptions(seasons),
-          { value: NO_SEASON, label: common.noSeason },
+          { value: NO_SEASON, label: strings.common.noSeason },
         ])}
       />
       <PickerField
         {...field(
           'location',
-          common.location,
+          strings.common.location,
           locations.map((label) => ({ value: label, label })),
         )}
       />

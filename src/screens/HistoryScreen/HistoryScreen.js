@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { ActionButton, Caption, GameRow, Grow, Page, Prompt, Row } from '../../components';
+import { ActionButton, Caption, GameRow, Grow, Page, EmptyState, Row } from '../../components';
 import { countFilters } from '../../lacrosse';
 import { choosePreferences, selectFilteredGames, selectFilters, selectGames } from '../../redux';
 import { strings } from '../../strings';
 import { GAP, GUTTER } from '../../theme';
 import { FilterSheet } from './FilterSheet';
-
-const say = strings.history;
 
 export function HistoryScreen() {
   const dispatch = useDispatch();
@@ -20,11 +18,11 @@ export function HistoryScreen() {
   const setFilters = (lastFilters) => dispatch(choosePreferences({ lastFilters }));
 
   const empty = filtersOn ? (
-    <Prompt icon="filter-variant" title={say.noMatch}>
-      <ActionButton mode="contained" label={say.clear} onPress={() => setFilters({})} />
-    </Prompt>
+    <EmptyState icon="filter-variant" title={strings.history.noMatch}>
+      <ActionButton mode="contained" label={strings.history.clear} onPress={() => setFilters({})} />
+    </EmptyState>
   ) : (
-    <Prompt icon="history" title={say.emptyTitle} body={say.empty} />
+    <EmptyState icon="history" title={strings.history.emptyTitle} body={strings.history.empty} />
   );
 
   return (
@@ -33,12 +31,12 @@ export function HistoryScreen() {
         <ActionButton
           mode={filtersOn ? 'contained' : 'contained-tonal'}
           icon="filter-variant"
-          label={filtersOn ? say.filtersOn(filtersOn) : say.filters}
+          label={filtersOn ? strings.history.filtersOn(filtersOn) : strings.history.filters}
           onPress={() => setFiltering(true)}
         />
         <Grow />
         {filtersOn > 0 && games.length > 0 && (
-          <ActionButton mode="text" label={say.clear} onPress={() => setFilters({})} />
+          <ActionButton mode="text" label={strings.history.clear} onPress={() => setFilters({})} />
         )}
       </Row>
       <FlatList
@@ -48,7 +46,11 @@ export function HistoryScreen() {
         )}
         ListHeaderComponent={
           games.length > 0 && (
-            <Caption>{filtersOn ? say.someGames(games.length, total) : say.games(total)}</Caption>
+            <Caption>
+              {filtersOn
+                ? strings.history.someGames(games.length, total)
+                : strings.history.games(total)}
+            </Caption>
           )
         }
         ListEmptyComponent={empty}

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { ActionButton, Prompt, Question } from '../../components';
+import { ActionButton, EmptyState, ConfirmDialog } from '../../components';
 import { discardDamaged, reload } from '../../redux';
 import { isGameValue } from '../../storage';
 import { strings } from '../../strings';
-
-const say = strings.storage;
 
 export function DamageNotice() {
   const dispatch = useDispatch();
@@ -14,24 +12,29 @@ export function DamageNotice() {
   if (damaged.length === 0) return null;
   const lists = damaged.filter((name) => !isGameValue(name));
   return (
-    <Prompt
+    <EmptyState
       isProblem
       icon="alert-circle-outline"
-      title={say.damagedTitle}
-      body={say.damagedBody(damaged.length - lists.length, lists)}
+      title={strings.storage.damagedTitle}
+      body={strings.storage.damagedBody(damaged.length - lists.length, lists)}
     >
       <ActionButton label={strings.common.tryAgain} onPress={() => dispatch(reload())} />
-      <ActionButton danger mode="text" label={say.discard} onPress={() => setAsking(true)} />
+      <ActionButton
+        danger
+        mode="text"
+        label={strings.storage.discard}
+        onPress={() => setAsking(true)}
+      />
       {isAsking && (
-        <Question
+        <ConfirmDialog
           danger
-          title={say.discardTitle}
-          body={say.discardBody}
+          title={strings.storage.discardTitle}
+          body={strings.storage.discardBody}
           confirmLabel={strings.forms.discard}
           onConfirm={() => dispatch(discardDamaged())}
           onClose={() => setAsking(false)}
         />
       )}
-    </Prompt>
+    </EmptyState>
   );
 }

@@ -7,7 +7,7 @@ import {
   Heading,
   ImportButton,
   pickable,
-  Prompt,
+  EmptyState,
   ScrollPage,
 } from '../../components';
 import { selectGames, selectGoalies, selectOwnTeams } from '../../redux';
@@ -15,7 +15,6 @@ import { strings } from '../../strings';
 import { DamageNotice } from './DamageNotice';
 import { ResumeCard } from './ResumeCard';
 
-const say = strings.home;
 const RECENT_GAMES = 5;
 
 export function HomeScreen({ navigation }) {
@@ -33,14 +32,14 @@ export function HomeScreen({ navigation }) {
     <ActionButton
       mode="contained"
       icon="plus"
-      label={say.newGame}
+      label={strings.home.newGame}
       disabled={!isReady}
       onPress={() => navigation.navigate('GameForm')}
     />
   );
 
   return (
-    <ScrollPage isTab title={say.title} action={cog} footer={newGame}>
+    <ScrollPage isTab title={strings.home.title} action={cog} footer={newGame}>
       <DamageNotice />
       {games
         .filter((game) => game.status === 'in_progress')
@@ -48,32 +47,32 @@ export function HomeScreen({ navigation }) {
           <ResumeCard key={game.id} game={game} />
         ))}
       {!isReady && (
-        <Prompt icon="shield-account" title={say.emptyPrompt}>
+        <EmptyState icon="shield-account" title={strings.home.emptyPrompt}>
           {!hasTeam && (
             <ActionButton
               mode="contained"
-              label={say.addTeam}
+              label={strings.home.addTeam}
               onPress={() => navigation.navigate('TeamForm')}
             />
           )}
           {!hasGoalie && (
             <ActionButton
               mode="contained"
-              label={say.addGoalie}
+              label={strings.home.addGoalie}
               onPress={() => navigation.navigate('GoalieForm')}
             />
           )}
           <ImportButton mode="text" />
-        </Prompt>
+        </EmptyState>
       )}
       {isReady && games.length === 0 && (
-        <Prompt icon="whistle" title={say.noGamesTitle} body={say.noGames}>
+        <EmptyState icon="whistle" title={strings.home.noGamesTitle} body={strings.home.noGames}>
           <GuideButton />
-        </Prompt>
+        </EmptyState>
       )}
       {recent.length > 0 && (
         <Column>
-          <Heading>{say.recent}</Heading>
+          <Heading>{strings.home.recent}</Heading>
           {recent.map((game) => (
             <GameRow key={game.id} game={game} />
           ))}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { Body, Caption, Figure, Glyph, Grow, Panel, Strong } from '../../components';
+import { Body, Caption, Figure, Icon, Grow, Panel, Strong } from '../../components';
 import { formatDayAndTime, formatScore, periodLabel } from '../../lacrosse';
 import { selectTeamName } from '../../redux';
 import { strings } from '../../strings';
@@ -18,7 +18,7 @@ export function ResumeCard({ game }) {
       onPress={() => navigation.navigate('LiveGame', { gameId: game.id })}
       style={styles.card}
     >
-      <Glyph name="play-circle" size={40} color={ink} />
+      <Icon name="play-circle" size={40} color={ink} />
       <Grow>
         <Strong style={styles.ink}>{strings.home.resume}</Strong>
         <Body numberOfLines={2} style={styles.ink}>

@@ -11,8 +11,6 @@ import { useLiveAction, useLiveGame } from './liveGame';
 import { LiveButton, LiveText } from './parts';
 import { PlayButton } from './PlayButton';
 
-const say = strings.live;
-
 function SwitchGoalieSheet({ onClose }) {
   const act = useLiveAction();
   const navigation = useNavigation();
@@ -26,7 +24,7 @@ function SwitchGoalieSheet({ onClose }) {
   ].map((goalie) => ({
     icon: isOnGame(goalie) ? 'account' : 'account-plus-outline',
     label: strings.common.withJersey(goalie.name, goalie.jersey),
-    note: isOnGame(goalie) ? formatStatLine(goalieStats(game, goalie.id)) : say.fromRoster,
+    note: isOnGame(goalie) ? formatStatLine(goalieStats(game, goalie.id)) : strings.live.fromRoster,
     isChosen: goalie.id === game.activeGoalieId,
     onPress: () => act(switchGoalie, goalie.id),
   }));
@@ -36,7 +34,11 @@ function SwitchGoalieSheet({ onClose }) {
     onPress: () => navigation.navigate('GoalieForm', { joinGameId: game.id }),
   };
   return (
-    <OptionsSheet title={say.switchGoalie} options={[...options, newGoalie]} onClose={onClose} />
+    <OptionsSheet
+      title={strings.live.switchGoalie}
+      options={[...options, newGoalie]}
+      onClose={onClose}
+    />
   );
 }
 
@@ -63,13 +65,13 @@ export function GameControls() {
   const isOvertime = useLiveGame((game) => game.currentPeriod === OVERTIME);
   return (
     <View style={useStyles().row}>
-      <ControlButton label={say.switchGoalie} onPress={() => setSwitching(true)} />
+      <ControlButton label={strings.live.switchGoalie} onPress={() => setSwitching(true)} />
       <ControlButton
-        label={say.nextPeriod}
+        label={strings.live.nextPeriod}
         disabled={isOvertime}
         onPress={() => act(movePeriod, 1)}
       />
-      <PlayButton type="team_goal" caption={say.weScored} />
+      <PlayButton type="team_goal" caption={strings.live.weScored} />
       {isSwitching && <SwitchGoalieSheet onClose={() => setSwitching(false)} />}
     </View>
   );

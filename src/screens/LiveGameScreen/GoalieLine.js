@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { GlyphButton, Grow } from '../../components';
+import { IconAction, Grow } from '../../components';
 import { formatPercent } from '../../lacrosse';
 import { selectGoalieName } from '../../redux';
 import { strings } from '../../strings';
@@ -70,7 +70,7 @@ export function GoalieLine({ isRoomy }) {
           style={styles.count}
         />
       ))}
-      <GlyphButton
+      <IconAction
         icon="help-circle-outline"
         label={strings.common.guide}
         color={ink}

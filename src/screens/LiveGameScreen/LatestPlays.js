@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
-import { Glyph } from '../../components';
+import { Icon } from '../../components';
 import { playLabel } from '../../lacrosse';
 import { selectToast, selectWriteTrouble, toastCleared } from '../../redux';
 import { strings } from '../../strings';
@@ -10,7 +10,6 @@ import { useColors } from '../../theme';
 import { useLiveGame } from './liveGame';
 import { LiveText } from './parts';
 
-const say = strings.live;
 const PLAYS_SHOWN = 4;
 const TOAST_MS = 3000;
 const FADE_MS = 250;
@@ -34,7 +33,7 @@ function Toast({ toast }) {
   }, [toast, dispatch, opacity]);
   return (
     <Animated.View style={[styles.toast, fading]}>
-      <Glyph name="check-bold" size={14} color={saveMark} />
+      <Icon name="check-bold" size={14} color={saveMark} />
       <LiveText testID="toast" size={14} lines={2} color={saveMark} style={styles.toastText}>
         {toast.text}
       </LiveText>
@@ -69,7 +68,7 @@ function Headline() {
   if (toast) return <Toast toast={toast} />;
   return (
     <LiveText plain size={12} color={caption}>
-      {say.latestPlays}
+      {strings.live.latestPlays}
     </LiveText>
   );
 }
@@ -86,7 +85,7 @@ function PlayNames() {
   }));
   return (
     <LiveText plain size={13} lines={hasRoom ? 2 : 1} color={text}>
-      {names || say.noPlays}
+      {names || strings.live.noPlays}
     </LiveText>
   );
 }

@@ -13,7 +13,7 @@ import { PlayGrid } from './PlayGrid';
 import { PlaysRow } from './PlaysRow';
 import { Scoreboard } from './Scoreboard';
 import { ShotStrip } from './ShotStrip';
-import { useWaysOut } from './useWaysOut';
+import { useLeaveGame } from './useLeaveGame';
 
 // Usable heights: what the layout needs, and what earns the shot strip and larger figures.
 const HEIGHT = { least: 568, withStrip: 600, roomy: 700 };
@@ -29,7 +29,7 @@ export function LiveGameScreen({
   const insets = useSafeAreaInsets();
   const frame = useWindowDimensions();
   const status = useSelector((state) => selectGame(state, gameId)?.status);
-  const leave = useWaysOut(gameId, status);
+  const leave = useLeaveGame(gameId, status);
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => {

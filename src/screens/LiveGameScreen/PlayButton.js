@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Glyph } from '../../components';
+import { Icon } from '../../components';
 import { EVENT_TYPES } from '../../lacrosse';
 import { recordPlay } from '../../redux';
 import { useColors } from '../../theme';
-import { feel } from './haptics';
+import { playHaptic } from './haptics';
 import { useLiveAction } from './liveGame';
 import { LiveButton, LiveText } from './parts';
 
@@ -12,7 +12,7 @@ export function PlayButton({ type, isLarge, caption }) {
   const act = useLiveAction();
   const { label, icon, tone, shot } = EVENT_TYPES[type];
   const { fill, ink } = useColors().plays[tone];
-  const record = () => act(recordPlay, type) && feel(shot ?? 'other');
+  const record = () => act(recordPlay, type) && playHaptic(shot ?? 'other');
   return (
     <LiveButton
       label={label}
@@ -20,7 +20,7 @@ export function PlayButton({ type, isLarge, caption }) {
       onPress={record}
       style={[styles.button, caption && styles.sideways]}
     >
-      <Glyph name={icon} size={isLarge ? 44 : 18} color={ink} />
+      <Icon name={icon} size={isLarge ? 44 : 18} color={ink} />
       <View>
         <LiveText centred size={isLarge ? 24 : 14} color={ink} lines={2}>
           {label}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Glyph } from '../../components';
+import { Icon } from '../../components';
 import {
   putPlayBack,
   selectSideline,
@@ -11,14 +11,12 @@ import {
 } from '../../redux';
 import { strings } from '../../strings';
 import { GAP, RADIUS, themedStyles, useColors } from '../../theme';
-import { feel } from './haptics';
+import { playHaptic } from './haptics';
 import { LatestPlays } from './LatestPlays';
 import { useLiveAction, useLiveGame } from './liveGame';
 import { LiveButton, LiveText } from './parts';
 import { PlaysSheet } from './PlaysSheet';
 import { UndoButton } from './UndoButton';
-
-const say = strings.live;
 
 function offerOf(game, state) {
   if (selectWriteTrouble(state)?.isStalled) return 'retry';
@@ -40,13 +38,13 @@ function OfferButton({ onOpenPlays }) {
       onPress: () => dispatch(storeWaiting()),
     },
     putBack: {
-      label: say.putBack,
+      label: strings.live.putBack,
       icon: 'redo-variant',
       tone: colors.chosen,
-      onPress: () => act(putPlayBack) && feel('other'),
+      onPress: () => act(putPlayBack) && playHaptic('other'),
     },
     allPlays: {
-      label: say.allPlays,
+      label: strings.live.allPlays,
       icon: 'format-list-bulleted',
       tone: colors.control,
       onPress: onOpenPlays,
@@ -54,7 +52,7 @@ function OfferButton({ onOpenPlays }) {
   }[useLiveGame(offerOf)];
   return (
     <LiveButton label={label} fill={tone.fill} onPress={onPress} style={useStyles().offer}>
-      <Glyph name={icon} size={20} color={tone.ink} />
+      <Icon name={icon} size={20} color={tone.ink} />
       <LiveText size={12} color={tone.ink}>
         {label}
       </LiveText>
@@ -70,7 +68,7 @@ export function PlaysRow() {
     <View style={styles.row}>
       <View style={styles.card}>
         <LiveButton
-          label={say.latestPlays}
+          label={strings.live.latestPlays}
           onPress={open}
           testID="latest-plays"
           style={styles.latest}

@@ -15,7 +15,6 @@ import { correctPlay, deletePlay, selectGoalies } from '../../redux';
 import { strings } from '../../strings';
 import { useLiveAction, useLiveGame } from './liveGame';
 
-const say = strings.live;
 const TYPE_OPTIONS = Object.entries(EVENT_TYPES).map(([value, { label, icon }]) => ({
   value,
   label,
@@ -40,23 +39,28 @@ function PlayEditor({ event, onDone, onClose }) {
   };
   const footer = (
     <Row wrap>
-      <ActionButton danger mode="text" label={say.deletePlay} onPress={finishWith(deletePlay)} />
+      <ActionButton
+        danger
+        mode="text"
+        label={strings.live.deletePlay}
+        onPress={finishWith(deletePlay)}
+      />
       <Grow />
       <ActionButton
         testID="confirm"
         mode="contained"
-        label={say.applyEdit}
+        label={strings.live.applyEdit}
         onPress={finishWith(correctPlay)}
       />
     </Row>
   );
   return (
-    <Sheet title={say.editTitle} onClose={onClose} footer={footer}>
-      <ChipsField {...field('type', say.play, TYPE_OPTIONS)} />
+    <Sheet title={strings.live.editTitle} onClose={onClose} footer={footer}>
+      <ChipsField {...field('type', strings.live.play, TYPE_OPTIONS)} />
       {goalies.length > 1 && (
         <ChipsField {...field('goalieId', strings.common.goalie, recordOptions(goalies))} />
       )}
-      <ChipsField {...field('period', say.period, PERIOD_OPTIONS)} />
+      <ChipsField {...field('period', strings.live.period, PERIOD_OPTIONS)} />
     </Sheet>
   );
 }
@@ -67,9 +71,9 @@ export function PlaysSheet({ onClose }) {
   const [editing, setEditing] = useState(null);
   if (editing)
     return <PlayEditor event={editing} onDone={onClose} onClose={() => setEditing(null)} />;
-  const hint = events.length > 0 && <Caption>{say.playsHint}</Caption>;
+  const hint = events.length > 0 && <Caption>{strings.live.playsHint}</Caption>;
   const list = (
     <Timeline newestFirst events={events} onPressPlay={setEditing} ListHeaderComponent={hint} />
   );
-  return <Sheet title={say.allPlays} onClose={onClose} list={list} />;
+  return <Sheet title={strings.live.allPlays} onClose={onClose} list={list} />;
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, Body, Glyph, Question, Row, Sheet } from '../../components';
+import { ActionButton, Body, Icon, ConfirmDialog, Row, Sheet } from '../../components';
 import { periodLabel } from '../../lacrosse';
 import { endGame, movePeriod, selectTeamName } from '../../redux';
 import { strings } from '../../strings';
@@ -9,8 +9,6 @@ import { scoreText } from './figures';
 import { HeaderFigure } from './HeaderFigure';
 import { useLiveAction, useLiveGame } from './liveGame';
 import { LiveButton, LiveText } from './parts';
-
-const say = strings.live;
 
 const useScoreLine = () =>
   useLiveGame((game, state) => ({
@@ -27,7 +25,7 @@ function ScoreButton({ onPress }) {
   const versus = strings.common.versus(homeAway, opponent);
   return (
     <LiveButton
-      label={say.scoreboard(score, periodLabel(period), versus)}
+      label={strings.live.scoreboard(score, periodLabel(period), versus)}
       onPress={onPress}
       style={styles.score}
     >
@@ -39,7 +37,7 @@ function ScoreButton({ onPress }) {
             size={18}
             pick={(game) => periodLabel(game.currentPeriod)}
           />
-          <Glyph name="menu-down" size={20} color={ink} />
+          <Icon name="menu-down" size={20} color={ink} />
         </View>
       </Row>
       <LiveText plain size={13} color={ink} style={styles.versus}>
@@ -57,13 +55,13 @@ function PeriodSheet({ onClose }) {
     act(movePeriod, -1);
   };
   return (
-    <Sheet title={say.periodTitle(periodLabel(period))} onClose={onClose}>
-      <Body>{period > 1 ? say.periodHelp : say.firstPeriod}</Body>
+    <Sheet title={strings.live.periodTitle(periodLabel(period))} onClose={onClose}>
+      <Body>{period > 1 ? strings.live.periodHelp : strings.live.firstPeriod}</Body>
       {period > 1 && (
         <ActionButton
           testID="confirm"
           mode="contained"
-          label={say.goBackTo(periodLabel(period - 1))}
+          label={strings.live.goBackTo(periodLabel(period - 1))}
           onPress={goBack}
         />
       )}
@@ -71,15 +69,15 @@ function PeriodSheet({ onClose }) {
   );
 }
 
-function EndGameQuestion({ onClose }) {
+function EndGameDialog({ onClose }) {
   const act = useLiveAction();
   const { team, score, opponent } = useScoreLine();
   return (
-    <Question
-      title={say.endTitle}
-      body={say.endBody(team, score, opponent)}
-      confirmLabel={say.endGame}
-      cancelLabel={say.keepRecording}
+    <ConfirmDialog
+      title={strings.live.endTitle}
+      body={strings.live.endBody(team, score, opponent)}
+      confirmLabel={strings.live.endGame}
+      cancelLabel={strings.live.keepRecording}
       onConfirm={() => act(endGame)}
       onClose={onClose}
     />
@@ -102,11 +100,11 @@ export function Scoreboard({ onLeave }) {
   const close = () => setOpen(null);
   return (
     <Row style={styles.row}>
-      <CornerButton label={say.leave} onPress={onLeave} />
+      <CornerButton label={strings.live.leave} onPress={onLeave} />
       <ScoreButton onPress={() => setOpen('period')} />
-      <CornerButton label={say.endGame} onPress={() => setOpen('end')} />
+      <CornerButton label={strings.live.endGame} onPress={() => setOpen('end')} />
       {open === 'period' && <PeriodSheet onClose={close} />}
-      {open === 'end' && <EndGameQuestion onClose={close} />}
+      {open === 'end' && <EndGameDialog onClose={close} />}
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Glyph, Row } from '../../components';
+import { Icon, Row } from '../../components';
 import { EVENT_TYPES, eventsOfGoalie, savePctBand } from '../../lacrosse';
 import { selectBenchmark } from '../../redux';
 import { strings } from '../../strings';
@@ -13,7 +13,7 @@ const SHOTS_SHOWN = 9;
 const SHAPES = { save: 'circle', goal: 'close-thick' };
 
 const ShotMark = memo(function ShotMark({ shot }) {
-  return <Glyph name={SHAPES[shot]} size={16} color={useColors().shotMarks[shot]} />;
+  return <Icon name={SHAPES[shot]} size={16} color={useColors().shotMarks[shot]} />;
 });
 
 function RecentShots() {
@@ -50,7 +50,7 @@ function BenchmarkMark() {
   if (!band) return null;
   return (
     <Row style={styles.mark}>
-      <Glyph name={band === 'elite' ? 'star' : 'star-outline'} size={15} color={ink} />
+      <Icon name={band === 'elite' ? 'star' : 'star-outline'} size={15} color={ink} />
       <LiveText plain testID="live-benchmark" size={12} color={ink} style={styles.markText}>
         {`${strings.benchmarks.bands[band]} ${strings.benchmarks.forWhom(whose)}`}
       </LiveText>

@@ -1,17 +1,15 @@
-import { Glyph, Row } from '../../components';
+import { Icon, Row } from '../../components';
 import { LIMITS, playLabel } from '../../lacrosse';
 import { selectGoalieName, selectIsAtUndoLimit, undoPlay } from '../../redux';
 import { strings } from '../../strings';
 import { themedStyles, useColors } from '../../theme';
-import { feel } from './haptics';
+import { playHaptic } from './haptics';
 import { useLiveAction, useLiveGame, useLiveGameAtOnce } from './liveGame';
 import { LiveButton, LiveText } from './parts';
 
-const say = strings.live;
-
 function whyNoUndo(game, state) {
-  if (game.events.length === 0) return say.nothingToUndo;
-  return selectIsAtUndoLimit(state, game.id) ? say.undoLimit(LIMITS.undosInARow) : null;
+  if (game.events.length === 0) return strings.live.nothingToUndo;
+  return selectIsAtUndoLimit(state, game.id) ? strings.live.undoLimit(LIMITS.undosInARow) : null;
 }
 
 /** What Undo would take, or why it can't. */
@@ -33,16 +31,16 @@ export function UndoButton() {
   const ink = isEnabled ? colors.control.ink : colors.caption;
   return (
     <LiveButton
-      label={`${say.undo} ${say.undoWhat(what, goalie)}`}
+      label={`${strings.live.undo} ${strings.live.undoWhat(what, goalie)}`}
       fill={isEnabled ? colors.control.fill : undefined}
       disabled={!isEnabled}
-      onPress={() => act(undoPlay) && feel('undo')}
+      onPress={() => act(undoPlay) && playHaptic('undo')}
       style={styles.button}
     >
       <Row style={styles.title}>
-        <Glyph name="undo-variant" size={16} color={ink} />
+        <Icon name="undo-variant" size={16} color={ink} />
         <LiveText size={15} color={ink}>
-          {say.undo}
+          {strings.live.undo}
         </LiveText>
       </Row>
       <LiveText plain centred size={12} lines={goalie ? 1 : 2} color={ink} style={styles.what}>

@@ -12,7 +12,7 @@ const pulses = (effect, times) => async () => {
   }
 };
 
-const FEELS = Platform.select({
+const HAPTICS = Platform.select({
   ios: {
     save: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy),
     goal: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
@@ -29,4 +29,4 @@ const FEELS = Platform.select({
 });
 
 /** A phone that cannot vibrate must still record the tap, so failures are dropped. */
-export const feel = (kind) => FEELS[kind]?.().catch(() => {});
+export const playHaptic = (kind) => HAPTICS[kind]?.().catch(() => {});

@@ -1,31 +1,29 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { ActionButton, Question, TextField } from '../../components';
+import { ActionButton, ConfirmDialog, TextField } from '../../components';
 import { deleteEverything } from '../../redux';
 import { strings } from '../../strings';
-
-const say = strings.settings;
 
 function TypedConfirmation({ onClose }) {
   const dispatch = useDispatch();
   const [isConfirmed, setConfirmed] = useState(false);
   return (
-    <Question
+    <ConfirmDialog
       danger
-      title={say.deleteTitle}
-      body={say.deleteBody}
-      confirmLabel={say.deleteConfirm}
+      title={strings.settings.deleteTitle}
+      body={strings.settings.deleteBody}
+      confirmLabel={strings.settings.deleteConfirm}
       canConfirm={isConfirmed}
       onConfirm={() => dispatch(deleteEverything())}
       onClose={onClose}
     >
       {/* Uncontrolled: a value passed through Paper's portal arrives late and moves the cursor. */}
       <TextField
-        label={say.deleteField}
+        label={strings.settings.deleteField}
         autoCapitalize="characters"
-        onChange={(typed) => setConfirmed(typed.trim() === say.deleteWord)}
+        onChange={(typed) => setConfirmed(typed.trim() === strings.settings.deleteWord)}
       />
-    </Question>
+    </ConfirmDialog>
   );
 }
 
@@ -37,7 +35,7 @@ export function DeleteAllButton() {
         danger
         mode="outlined"
         icon="delete-outline"
-        label={say.deleteAll}
+        label={strings.settings.deleteAll}
         onPress={() => setAsking(true)}
       />
       {isAsking && <TypedConfirmation onClose={() => setAsking(false)} />}

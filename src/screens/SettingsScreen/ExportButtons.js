@@ -5,8 +5,6 @@ import { countFilters } from '../../lacrosse';
 import { exportBackup, exportCsv, selectFilters } from '../../redux';
 import { strings } from '../../strings';
 
-const say = strings.settings;
-
 export function ExportButtons() {
   const dispatch = useDispatch();
   const oneAtATime = useOneAtATime();
@@ -17,22 +15,22 @@ export function ExportButtons() {
     <>
       <ActionButton
         icon="table"
-        label={say.exportCsv}
+        label={strings.settings.exportCsv}
         onPress={() => (countFilters(filters) > 0 ? setAsking(true) : share(exportCsv()))}
       />
       <ActionButton
         icon="tray-arrow-up"
-        label={say.exportBackup}
+        label={strings.settings.exportBackup}
         onPress={() => share(exportBackup())}
       />
       {isAsking && (
         <OptionsSheet
-          title={say.whichGames}
+          title={strings.settings.whichGames}
           options={[
-            { icon: 'table', label: say.allGames, onPress: () => share(exportCsv()) },
+            { icon: 'table', label: strings.settings.allGames, onPress: () => share(exportCsv()) },
             {
               icon: 'filter-variant',
-              label: say.currentFilters,
+              label: strings.settings.currentFilters,
               onPress: () => share(exportCsv(filters)),
             },
           ]}

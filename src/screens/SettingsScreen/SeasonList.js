@@ -5,25 +5,23 @@ import { formatDay } from '../../lacrosse';
 import { selectSeasons, setActiveSeason } from '../../redux';
 import { strings } from '../../strings';
 
-const say = strings.settings;
-
 export function SeasonList() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const seasons = useSelector(selectSeasons);
   return (
     <>
-      {seasons.length === 0 && <Caption>{say.noSeasons}</Caption>}
+      {seasons.length === 0 && <Caption>{strings.settings.noSeasons}</Caption>}
       {seasons.map(({ id, label, startDate, endDate, active }) => (
         <RecordRow
           key={id}
-          name={active ? say.active(label) : label}
+          name={active ? strings.settings.active(label) : label}
           note={`${formatDay(startDate)} – ${formatDay(endDate)}`}
           onEdit={() => navigation.navigate('SeasonForm', { id })}
           options={[
             {
               icon: active ? 'close-circle-outline' : 'check-circle-outline',
-              label: active ? say.setInactive : say.setActive,
+              label: active ? strings.settings.setInactive : strings.settings.setActive,
               onPress: () => dispatch(setActiveSeason(active ? '' : id)),
             },
           ]}
@@ -31,7 +29,7 @@ export function SeasonList() {
       ))}
       <ActionButton
         icon="plus"
-        label={say.addSeason}
+        label={strings.settings.addSeason}
         onPress={() => navigation.navigate('SeasonForm')}
       />
     </>

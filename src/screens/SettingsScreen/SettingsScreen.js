@@ -13,25 +13,23 @@ import { DeleteAllButton } from './DeleteAllButton';
 import { ExportButtons } from './ExportButtons';
 import { SeasonList } from './SeasonList';
 
-const say = strings.settings;
-
 export function SettingsScreen() {
   return (
-    <ScrollPage title={say.title}>
+    <ScrollPage title={strings.settings.title}>
       <Column>
-        <Heading>{say.seasons}</Heading>
+        <Heading>{strings.settings.seasons}</Heading>
         <SeasonList />
       </Column>
       <Column>
-        <Heading>{say.benchmarks}</Heading>
+        <Heading>{strings.settings.benchmarks}</Heading>
         <Panel>
           <BenchmarkChoice />
         </Panel>
         <GuideButton />
       </Column>
       <Column>
-        <Heading>{say.data}</Heading>
-        <Caption>{say.privacy}</Caption>
+        <Heading>{strings.settings.data}</Heading>
+        <Caption>{strings.settings.privacy}</Caption>
         <ExportButtons />
         <ImportButton />
         <DeleteAllButton />

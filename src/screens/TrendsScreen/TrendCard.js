@@ -5,29 +5,34 @@ import { formatPercent, METRICS } from '../../lacrosse';
 import { strings } from '../../strings';
 import { LazyChart } from './LazyChart';
 
-const say = strings.trends;
-
 export function TrendCard({ trend: { points, pooled, gameCount }, metric, benchmark }) {
   const { benchmark: benchmarkField, unit } = METRICS[metric];
-  const goal = benchmark[benchmarkField];
+  const benchmarkValue = benchmark[benchmarkField];
   return (
     <Panel>
       {metric === 'savePct' && (
         <Strong>
-          {say.pooled(formatPercent(pooled.savePct), pooled.saves, pooled.shots, gameCount)}
+          {strings.trends.pooled(
+            formatPercent(pooled.savePct),
+            pooled.saves,
+            pooled.shots,
+            gameCount,
+          )}
         </Strong>
       )}
-      <ErrorBoundary fallback={<Caption>{say.chartFailed}</Caption>}>
+      <ErrorBoundary fallback={<Caption>{strings.trends.chartFailed}</Caption>}>
         <View
           accessible
           role="img"
-          aria-label={say.chart(say.metrics[metric], points.length)}
+          aria-label={strings.trends.chart(strings.trends.metrics[metric], points.length)}
           style={styles.chart}
         >
-          <LazyChart points={points} metric={metric} goal={goal} />
+          <LazyChart points={points} metric={metric} benchmarkValue={benchmarkValue} />
         </View>
       </ErrorBoundary>
-      {goal !== undefined && <Caption>{say.dashedLine(`${goal}${unit}`, benchmark.whose)}</Caption>}
+      {benchmarkValue !== undefined && (
+        <Caption>{strings.trends.dashedLine(`${benchmarkValue}${unit}`, benchmark.whose)}</Caption>
+      )}
     </Panel>
   );
 }

@@ -13,12 +13,15 @@ const MAX_DATE_LABELS = 4;
 const CROWDED = 40;
 
 /** Games are evenly spaced in the order played, so two on one day each get their own point. */
-export default function TrendChart({ points, metric, goal }) {
+export default function TrendChart({ points, metric, benchmarkValue }) {
   const colors = useColors();
   const font = useFont(AXIS_FONT, 12);
   const { unit, ceiling } = METRICS[metric];
   const data = points.map(({ value }, order) => ({ order, value }));
-  const marks = axisTicks([...data.map(({ value }) => value), goal ?? data[0].value], ceiling);
+  const marks = axisTicks(
+    [...data.map(({ value }) => value), benchmarkValue ?? data[0].value],
+    ceiling,
+  );
   const every = Math.ceil(data.length / MAX_DATE_LABELS);
   const dated = data.map(({ order }) => order).filter((order) => order % every === 0);
   const axis = { font, labelColor: colors.caption, lineColor: colors.divider, lineWidth: 1 };
@@ -50,10 +53,10 @@ export default function TrendChart({ points, metric, goal }) {
     >
       {({ points: plotted, chartBounds, yScale }) => (
         <>
-          {goal !== undefined && (
+          {benchmarkValue !== undefined && (
             <Rule
-              p1={{ x: chartBounds.left, y: yScale(goal) }}
-              p2={{ x: chartBounds.right, y: yScale(goal) }}
+              p1={{ x: chartBounds.left, y: yScale(benchmarkValue) }}
+              p2={{ x: chartBounds.right, y: yScale(benchmarkValue) }}
               color={colors.benchmarkLine}
               strokeWidth={2}
             >

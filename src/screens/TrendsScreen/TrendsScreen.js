@@ -15,7 +15,7 @@ import {
   Page,
   Panel,
   PickerField,
-  Prompt,
+  EmptyState,
   recordOptions,
   Row,
   Sheet,
@@ -33,7 +33,6 @@ import { strings } from '../../strings';
 import { GAP, GUTTER } from '../../theme';
 import { TrendCard } from './TrendCard';
 
-const { common, trends: say } = strings;
 const DATE_RANGE = '(dates)';
 
 function PointRow({ point: { game, value }, metric, onPress }) {
@@ -41,7 +40,7 @@ function PointRow({ point: { game, value }, metric, onPress }) {
   return (
     <Panel testID="trend-point" onPress={onPress} style={styles.point}>
       <Grow>
-        <Body numberOfLines={1}>{common.versus(game.homeAway, opponent)}</Body>
+        <Body numberOfLines={1}>{strings.common.versus(game.homeAway, opponent)}</Body>
         <Caption>{formatDay(game.startedAt)}</Caption>
       </Grow>
       <Figure>{METRICS[metric].format(value)}</Figure>
@@ -60,9 +59,9 @@ export function TrendsScreen({ navigation }) {
   const [metric, setMetric] = useState('savePct');
   const [isChoosingBenchmark, setChoosingBenchmark] = useState(false);
 
-  const spans = withBlank(say.allGames, [
+  const spans = withBlank(strings.trends.allGames, [
     ...recordOptions(seasons),
-    { value: DATE_RANGE, label: say.dateRange },
+    { value: DATE_RANGE, label: strings.trends.dateRange },
   ]);
   // A choice whose record has been deleted gives way to the default.
   const span = spans.some(({ value }) => value === chosenSpan) ? chosenSpan : '';
@@ -82,45 +81,50 @@ export function TrendsScreen({ navigation }) {
         <Row>
           <Grow>
             <PickerField
-              label={common.goalie}
+              label={strings.common.goalie}
               options={recordOptions(goalies)}
               value={goalieId}
               onChange={setGoalieId}
             />
           </Grow>
           <Grow>
-            <PickerField label={say.span} options={spans} value={span} onChange={setSpan} />
+            <PickerField
+              label={strings.trends.span}
+              options={spans}
+              value={span}
+              onChange={setSpan}
+            />
           </Grow>
         </Row>
       )}
       {span === DATE_RANGE && <DateRangeFields {...range} onChange={setRange} />}
       <ChipsField
         hideLabel
-        label={say.metric}
-        options={labelOptions(say.metrics)}
+        label={strings.trends.metric}
+        options={labelOptions(strings.trends.metrics)}
         value={metric}
         onChange={setMetric}
       />
       {hasTrend ? (
         <TrendCard trend={trend} metric={metric} benchmark={benchmark} />
       ) : (
-        <Prompt
+        <EmptyState
           icon="chart-line"
-          title={say.tooFew}
-          body={trend.gameCount > trend.points.length ? say.tooFewShots : undefined}
+          title={strings.trends.tooFew}
+          body={trend.gameCount > trend.points.length ? strings.trends.tooFewShots : undefined}
         />
       )}
       <ActionButton
         mode="text"
         icon="tune"
-        label={say.benchmark(benchmark.whose)}
+        label={strings.trends.benchmark(benchmark.whose)}
         onPress={() => setChoosingBenchmark(true)}
       />
     </Column>
   );
   const guide = {
     icon: 'help-circle-outline',
-    label: common.guide,
+    label: strings.common.guide,
     onPress: () => navigation.navigate('Guide'),
   };
 
@@ -141,7 +145,7 @@ export function TrendsScreen({ navigation }) {
         contentContainerStyle={styles.list}
       />
       {isChoosingBenchmark && (
-        <Sheet title={say.benchmarkTitle} onClose={() => setChoosingBenchmark(false)}>
+        <Sheet title={strings.trends.benchmarkTitle} onClose={() => setChoosingBenchmark(false)}>
           <BenchmarkChoice />
         </Sheet>
       )}

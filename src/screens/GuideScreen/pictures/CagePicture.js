@@ -3,7 +3,6 @@ import { useColors } from '../../../theme';
 import { page } from '../prose/page';
 import { Picture, PictureLabel } from './Picture';
 
-const say = page.cage;
 const CAGE = { left: 84, top: 26, size: 132 };
 const GROUND = CAGE.top + CAGE.size;
 const NET = [1, 2, 3, 4, 5].map((step) => (step * CAGE.size) / 6);
@@ -28,7 +27,7 @@ export function CagePicture() {
   const { left, top, size } = CAGE;
   const stroke = { stroke: colors.caption, strokeWidth: 3, strokeLinecap: 'round', fill: 'none' };
   return (
-    <Picture alt={say.alt} height={196}>
+    <Picture alt={page.cage.alt} height={196}>
       <Rect x={left} y={top} width={size} height={size} fill={colors.hint.fill} />
       {NET.map((offset) => (
         <Path
@@ -53,13 +52,13 @@ export function CagePicture() {
       {/* A defender, in the way of a shot. */}
       <Circle cx={24} cy={104} r={8} fill={colors.caption} />
       <Path d="M24 112v22l-10 22M24 134l10 22M24 118l-12 8" {...stroke} />
-      <Ball x={112} y={50} onGoal label={say.goal} />
-      <Ball x={183} y={85} onGoal label={say.save} labelAt={[-16, -20]} />
-      <Ball x={left + size + 6} y={52} label={say.pipe} labelAt={[13, 5]} />
-      <Ball x={268} y={104} label={say.wide} />
-      <Ball x={38} y={122} label={say.block} labelAt={[-34, -36]} />
-      <Ball x={12} y={182} onGoal label={say.onGoal} labelAt={[13, 5]} />
-      <Ball x={150} y={182} label={say.notOnGoal} labelAt={[13, 5]} />
+      <Ball x={112} y={50} onGoal label={page.cage.goal} />
+      <Ball x={183} y={85} onGoal label={page.cage.save} labelAt={[-16, -20]} />
+      <Ball x={left + size + 6} y={52} label={page.cage.pipe} labelAt={[13, 5]} />
+      <Ball x={268} y={104} label={page.cage.wide} />
+      <Ball x={38} y={122} label={page.cage.block} labelAt={[-34, -36]} />
+      <Ball x={12} y={182} onGoal label={page.cage.onGoal} labelAt={[13, 5]} />
+      <Ball x={150} y={182} label={page.cage.notOnGoal} labelAt={[13, 5]} />
     </Picture>
   );
 }

@@ -11,7 +11,7 @@ import { Overlay, WITHIN_SCREEN } from './Overlay';
  * A dialog, open for as long as it is rendered. It closes before `onConfirm` runs, so a double
  * tap cannot confirm twice. A null `cancelLabel` makes it a plain notice.
  */
-export function Question({
+export function ConfirmDialog({
   title,
   body,
   children,

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Gives `leave`, which Android's back button also calls. A game that ends or is gone leaves too. */
-export function useWaysOut(gameId, status) {
+export function useLeaveGame(gameId, status) {
   const navigation = useNavigation();
   const leave = useCallback(() => navigation.popTo('Tabs', { screen: 'Home' }), [navigation]);
   useFocusEffect(

@@ -1,15 +1,15 @@
 import { themedStyles, useColors } from '../theme';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Column, Panel } from './layout';
 import { Body, Heading } from './Typography';
 
 /** An empty or failed state: what happened, and under it what to do next. */
-export function Prompt({ icon, title, body, isProblem, children }) {
+export function EmptyState({ icon, title, body, isProblem, children }) {
   const styles = useStyles();
   const colors = useColors();
   return (
     <Panel style={styles.prompt}>
-      <Glyph name={icon} size={40} color={isProblem ? colors.error : colors.link} />
+      <Icon name={icon} size={40} color={isProblem ? colors.error : colors.link} />
       <Heading style={styles.centred}>{title}</Heading>
       {body && <Body style={styles.body}>{body}</Body>}
       {children && <Column style={styles.actions}>{children}</Column>}
