@@ -45,6 +45,27 @@ test("Android's storage cap is raised to 256 MB", () => {
   expect(caps.map(({ value }) => value)).toEqual(['256']);
 });
 
+test('iOS has the scene life cycle, without which iOS 27 ends the app at launch', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+});
+
+test("Android's storage library does not delete a database that fails to open", () => {
+  const source = readFileSync(
+    path.join(
+      ROOT,
+      'node_modules/@react-native-async-storage/async-storage/android/src/main/java',
+      'com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java',
+    ),
+    'utf8',
+  );
+  const [opening] = source.match(/boolean ensureDatabase\(\)[^]*?\n {2}\}/);
+  expect(opening).toContain('getWritableDatabase()');
+  expect(opening).not.toContain('deleteDatabase()');
+});
+
 test('iOS asks for no permission', () => {
   const keys = Object.keys(ios.infoPlist);
   expect(keys).toContain('CFBundleDisplayName');
