@@ -9,9 +9,9 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
-import { Icon, OverlayHost, RootMessages } from './src/components';
+import { DoubleTapGuard, Icon, OverlayHost, RootMessages } from './src/components';
 import { RootNavigator } from './src/navigation';
-import { createAppStore, reload, storeWaiting } from './src/redux';
+import { createAppStore, reload, selectHasUnsavedSteps, storeWaiting } from './src/redux';
 import { CrashScreen } from './src/screens';
 import { connectDevice } from './src/storage/device';
 import { ColorsContext, FONT_FILES, useSystemTheme } from './src/theme';
@@ -21,7 +21,11 @@ const thisDevice = connectDevice();
 
 function useAppStore(device) {
   const [app] = useState(() => createAppStore(device));
-  const { dispatch } = app.store;
+  const { dispatch, getState } = app.store;
+  useEffect(
+    () => device.askBeforeClosing(() => selectHasUnsavedSteps(getState())),
+    [device, getState],
+  );
   useEffect(() => device.onChangeInOtherTab(() => dispatch(reload())), [device, dispatch]);
   useEffect(() => {
     // Going to the background may be the last chance to store a tap whose write failed.
@@ -47,10 +51,12 @@ export default function App({ device = thisDevice }) {
                 <StatusBar style="light" />
                 <ErrorBoundary FallbackComponent={CrashScreen}>
                   <PersistGate persistor={persistor}>
-                    <OverlayHost>
-                      <RootNavigator theme={theme.navigation} />
-                      <RootMessages />
-                    </OverlayHost>
+                    <DoubleTapGuard>
+                      <OverlayHost>
+                        <RootNavigator theme={theme.navigation} />
+                        <RootMessages />
+                      </OverlayHost>
+                    </DoubleTapGuard>
                   </PersistGate>
                 </ErrorBoundary>
               </PaperProvider>

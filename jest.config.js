@@ -18,10 +18,20 @@ function phone(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/tests/**/*.test.js'],
+    testMatch: ['<rootDir>/tests/phone/*.test.js'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [untransformed.replace('.pnpm', ES_MODULES.join('|')), ...others],
   };
 }
 
-module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 120_000 };
+// The rules and the store need no phone, so they run in plain Node.
+const inNode = (folder) => ({
+  displayName: folder,
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/tests/${folder}/*.test.js`],
+});
+
+module.exports = {
+  projects: [inNode('rules'), inNode('logic'), phone('ios'), phone('android')],
+  testTimeout: 120_000,
+};

@@ -38,6 +38,7 @@ export const strings = {
     location: 'Location',
     from: 'From',
     to: 'To',
+    unnamed: 'No name',
     unknownTeam: 'Unknown team',
     unknownGoalie: 'Unknown goalie',
     archived: (name) => `${name} (archived)`,
@@ -63,7 +64,7 @@ export const strings = {
     savePct: 'Save %',
     clearPct: 'Clear %',
     ggs: 'GGS',
-    saved: (savePct) => `${savePct} saved`,
+    saved: (savePct) => (savePct === null ? 'No shots' : `${savePct.toFixed(1)}% saved`),
     line: (saves, goalsAgainst, savePct) =>
       `${count(saves, 'save')} · ${goalsAgainst} GA · ${savePct}`,
   },
@@ -230,6 +231,16 @@ export const strings = {
       goalies: 'Add each goalie you track.',
       opponent: 'Add opponents here, or type one when you start a game.',
     },
+    kinds: { own: 'Your team', goalies: 'Goalie', opponent: 'Opponent' },
+    mergeInto: 'Merge into…',
+    mergeWhich: (name) => `Merge ${name} into…`,
+    mergeTitle: (name, into) => `Merge ${name} into ${into}?`,
+    mergeBody: (games, into) =>
+      `${count(games, 'game')} will move to ${into}, and the two become one. This cannot be undone.`,
+    merge: 'Merge',
+    merging: 'Merging…',
+    merged: 'Merged.',
+    notMerged: 'Nothing was merged',
     classOf: (year) => `Class of ${year}`,
     archive: 'Archive',
     restore: 'Restore',
@@ -291,11 +302,19 @@ export const strings = {
     deleteWord: 'DELETE',
     deleteField: 'Type DELETE to confirm',
     deleteConfirm: 'Delete everything',
+    deleting: 'Deleting…',
     deleted: 'All data deleted.',
+    notErased: {
+      title: 'Not fully erased yet',
+      body: "Your data is gone from the app, but the device's storage did not remove all of it. The app finishes that the next time it starts.",
+    },
   },
 
   exports: {
     notExported: 'Nothing was exported',
+    incomplete: 'This export is incomplete',
+    leftOut: (values) =>
+      `It leaves out what couldn't be read: ${values}. Keep your earlier backups, and see the notice on Home.`,
     noRows: 'There are no finished games to export yet.',
     noMatchingRows: 'No finished games match the current filters.',
     shareFailed: (detail) => `The file could not be shared (${detail}).`,
@@ -315,8 +334,14 @@ export const strings = {
     reading: 'Reading the backup…',
     importing: 'Importing…',
     confirmTitle: 'Import this backup?',
-    countLine: ({ kind, added, replaced }) =>
-      `${KIND_NAMES[kind]}s: ${grouped(added)} new, ${grouped(replaced)} replaced`,
+    countLine: ({ kind, added, changed, same }) =>
+      `${KIND_NAMES[kind]}s: ${grouped(added)} new, ${grouped(changed)} changed, ${grouped(same)} the same`,
+    conflicts: (games) =>
+      `The file and this device have different copies of ${count(games, 'game')}. Choose which to keep; the later one is marked.`,
+    fileCopy: 'In the file',
+    deviceCopy: 'On this device',
+    copyDetails: (plays, changed) => `${count(plays, 'play')}, last changed ${changed}`,
+    leftOut: (plays) => `Left out: ${count(plays, 'play')} whose game is not in the file.`,
     confirmNote: 'Anything that is only on this device stays.',
     confirm: 'Import',
     imported: 'Backup imported.',
@@ -333,6 +358,7 @@ export const strings = {
         ? `${place}${field && `: ${field}`} is missing.`
         : `${place}${field && `: ${field}`} is ${excerpt(found)}. ${rule}`,
     repeatedId: (place, id) => `${place} has a repeated id, ${id}.`,
+    borrowedId: (id) => `A play has a repeated id, ${id}, which another game on this device uses.`,
     strayEvent: (place) =>
       `${place} belongs to a game that is neither in the file nor on this device.`,
     placeholderTeam: (number) => `Team ${number}`,
@@ -361,6 +387,8 @@ export const strings = {
   limits: {
     eventsPerGame: (limit) => `A game holds at most ${grouped(limit)} plays.`,
     backupToRead: (limit) => `This file is over the ${limit} MB limit for a backup.`,
+    backupParts: (records, values) =>
+      `It is over the limit of ${grouped(records)} records or ${grouped(values)} values.`,
     backupToWrite: (limit) =>
       `The backup would be over the ${limit} MB limit. Delete some old games first.`,
   },
@@ -373,7 +401,17 @@ export const strings = {
     notSaved: 'Not saved',
     notDeleted: 'Nothing was deleted',
     playsFirst: (cause) => `Some taps are still waiting to be saved. ${cause}`,
-    choiceNotKept: (cause) => `This choice won't be remembered. ${cause}`,
+    slow: "The device's storage is not answering.",
+    values: (games, lists) => [...(games ? [count(games, 'game')] : []), ...lists].join(', '),
+    needsMissing: (values) =>
+      `This needs stored data that couldn't be read: ${values}. See the notice on Home.`,
+    recordMissing: 'It is no longer stored on this device.',
+    held: 'The stored copy is damaged, but the app still has it whole.',
+    heldInBrief: 'Stored copy damaged',
+    heldTitle: 'Some stored data is damaged',
+    heldBody: (values) =>
+      `Damaged: ${values}. The app still has a whole copy. Store it before you close the app.`,
+    storeCopy: 'Store this copy',
     full: 'Storage is full. Export a backup, then delete old games to make room.',
     failed: (detail) => `The device's storage did not respond${detail ? ` (${detail})` : ''}.`,
     damaged: "It would change stored data that couldn't be read. See the notice on Home.",
@@ -383,8 +421,8 @@ export const strings = {
     loadFailedTitle: "Couldn't read your data",
     loadFailedBody: (cause) => `${cause} Nothing has been changed or erased.`,
     damagedTitle: "Some data couldn't be read",
-    damagedBody: (games, lists) =>
-      `Unreadable: ${[...(games ? [count(games, 'game')] : []), ...lists].join(', ')}. It is left untouched, and missing from totals and new backups. Everything else works.`,
+    damagedBody: (values) =>
+      `Unreadable: ${values}. It is left untouched, and missing from totals and new backups. Everything else works.`,
     discard: 'Discard unreadable data',
     discardTitle: 'Discard the unreadable data?',
     discardBody: 'It will be gone for good. You can then import an earlier backup to get it back.',

@@ -1,6 +1,7 @@
 import { themedStyles, useColors } from '../theme';
 import { Icon } from './Icon';
-import { Column, Panel } from './layout';
+import { Column } from './layout';
+import { Panel } from './surfaces';
 import { Body, Heading } from './Typography';
 
 /** An empty or failed state: what happened, and under it what to do next. */

@@ -1,53 +1,79 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
-  formatDay,
+  formatDayAndTime,
   formatPercent,
   formatScore,
   goalieName,
   goalieStats,
+  isInProgress,
   outcomeOf,
   statsOf,
   teamName,
 } from '../lacrosse';
-import { selectRoster } from '../redux';
+import { selectNames } from '../redux';
 import { strings } from '../strings';
-import { themedStyles } from '../theme';
-import { Grow, Panel } from './layout';
+import { useColors } from '../theme';
+import { LongName } from './LongName';
+import { ListRow } from './surfaces';
 import { Caption, Figure, Strong } from './Typography';
 
-/** A game in a list. With `goalieId`, a shared game also shows that goalie's own save %. */
-export const GameRow = memo(function GameRow({ game, goalieId, testID }) {
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const roster = useSelector(selectRoster);
+/** A list row that says which game it is: the opponent, the own team, the day and the time. */
+export function GameListRow({ game, heading, note, ...row }) {
+  const names = useSelector(selectNames);
+  const versus = strings.common.versus(game.homeAway, teamName(names, game.opponentId));
+  const title = () => (
+    <>
+      {heading && <Strong>{heading}</Strong>}
+      <LongName as={Strong} name={versus} />
+      <LongName as={Caption} name={teamName(names, game.teamId)} />
+      <Caption>{formatDayAndTime(game.startedAt)}</Caption>
+      {note && <Caption>{note}</Caption>}
+    </>
+  );
+  return <ListRow title={title} isRunning={isInProgress(game)} {...row} />;
+}
+
+/** "Final · Won", filled for a win so that a list can be read without the words. */
+export function Outcome({ game }) {
+  const outcome = outcomeOf(game);
+  const { fill, ink } = useColors().outcomes[outcome];
   return (
-    <Panel
+    <Caption style={[styles.outcome, { backgroundColor: fill, color: ink }]}>
+      {strings.common.outcomes[outcome]}
+    </Caption>
+  );
+}
+
+/** A game and its result. With `goalieId`, a shared game also shows that goalie's own save %. */
+export const GameRow = memo(function GameRow({ game, goalieId, testID }) {
+  const navigation = useNavigation();
+  const names = useSelector(selectNames);
+  const ownLine =
+    goalieId &&
+    game.goalieIds.length > 1 &&
+    `${goalieName(names, goalieId)}: ${formatPercent(goalieStats(game, goalieId).savePct)}`;
+  const result = (
+    <View style={styles.figures}>
+      <Figure>{formatScore(game)}</Figure>
+      <Outcome game={game} />
+      <Caption>{strings.stats.saved(statsOf(game.events).savePct)}</Caption>
+    </View>
+  );
+  return (
+    <GameListRow
       testID={testID}
+      game={game}
+      note={ownLine}
+      right={result}
       onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}
-      style={[styles.row, game.status === 'in_progress' && styles.running]}
-    >
-      <Grow>
-        <Strong numberOfLines={1}>
-          {strings.common.versus(game.homeAway, teamName(roster, game.opponentId))}
-        </Strong>
-        <Caption>{`${formatDay(game.startedAt)} · ${strings.common.outcomes[outcomeOf(game)]}`}</Caption>
-        {goalieId && game.goalieIds.length > 1 && (
-          <Caption>{`${goalieName(roster, goalieId)}: ${formatPercent(goalieStats(game, goalieId).savePct)}`}</Caption>
-        )}
-      </Grow>
-      <View style={styles.figures}>
-        <Figure>{formatScore(game)}</Figure>
-        <Caption>{strings.stats.saved(formatPercent(statsOf(game.events).savePct))}</Caption>
-      </View>
-    </Panel>
+    />
   );
 });
 
-const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
-  running: { backgroundColor: colors.running.fill },
+const styles = StyleSheet.create({
   figures: { alignItems: 'flex-end' },
-}));
+  outcome: { paddingHorizontal: 6, borderRadius: 6, overflow: 'hidden' },
+});

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { importBackup, pickBackup } from '../redux';
+import { pickBackup } from '../redux';
 import { strings } from '../strings';
 import { ActionButton } from './buttons';
-import { ConfirmDialog } from './overlays/ConfirmDialog';
-import { Caption } from './Typography';
-import { useOneAtATime } from './useOneAtATime';
+import { ImportSheet } from './ImportSheet';
 
-/** Picks a backup, shows its counts, and imports it once the user confirms. */
+/** Picks a backup, and imports it once the user has seen what it would change. */
 export function ImportButton({ mode }) {
   const dispatch = useDispatch();
-  const oneAtATime = useOneAtATime();
   const [picked, setPicked] = useState(null);
-  const pick = () => oneAtATime(async () => setPicked(await dispatch(pickBackup())));
+  const pick = async () => {
+    const backup = await dispatch(pickBackup());
+    if (backup) setPicked(backup);
+  };
   return (
     <>
       <ActionButton
@@ -21,17 +21,7 @@ export function ImportButton({ mode }) {
         label={strings.backup.import}
         onPress={pick}
       />
-      {picked && (
-        <ConfirmDialog
-          title={strings.backup.confirmTitle}
-          body={picked.counts.map(strings.backup.countLine).join('\n')}
-          confirmLabel={strings.backup.confirm}
-          onConfirm={() => dispatch(importBackup(picked.records))}
-          onClose={() => setPicked(null)}
-        >
-          <Caption>{strings.backup.confirmNote}</Caption>
-        </ConfirmDialog>
-      )}
+      {picked && <ImportSheet {...picked} onClose={() => setPicked(null)} />}
     </>
   );
 }

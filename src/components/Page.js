@@ -1,45 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '../strings';
 import { GAP, GUTTER, themedStyles, useColors } from '../theme';
-import { IconAction } from './buttons';
-import { Row } from './layout';
-import { Heading } from './Typography';
+import { iconTarget } from './buttons';
 import { UnsavedBanner } from './UnsavedBanner';
 
 // Room under a focused field for its error or suggestions, and for the footer.
 const KEYBOARD_CLEARANCE = 150;
 
 /** A screen under the app's header. A tab has no Back button, and the tab bar covers its inset. */
-export function Page({ title, isTab, action, children }) {
+export function Page({ title, isTab, actions = [], children }) {
   const styles = useStyles();
   const { ink } = useColors().header;
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const back = { icon: 'arrow-left', label: strings.common.back, onPress: navigation.goBack };
+  const barAction = ({ icon, label, onPress }) => (
+    <Appbar.Action
+      key={label}
+      icon={icon}
+      color={ink}
+      accessibilityLabel={label}
+      hitSlop={0}
+      onPress={() => onPress()}
+      style={iconTarget}
+    />
+  );
   return (
     <View style={[styles.page, !isTab && { paddingBottom: insets.bottom }]}>
-      <View style={[styles.header, { paddingTop: insets.top }]}>
-        <Row style={styles.bar}>
-          {!isTab && (
-            <IconAction
-              icon="arrow-left"
-              label={strings.common.back}
-              color={ink}
-              onPress={() => navigation.goBack()}
-            />
-          )}
-          <Heading
-            aria-level={1}
-            numberOfLines={1}
-            style={[styles.title, isTab && styles.tabTitle]}
-          >
-            {title}
-          </Heading>
-          {action && <IconAction {...action} color={ink} />}
-        </Row>
-      </View>
+      <Appbar.Header style={styles.header}>
+        {!isTab && barAction(back)}
+        <Appbar.Content title={title} color={ink} />
+        {actions.map(barAction)}
+      </Appbar.Header>
       <UnsavedBanner />
       {children}
     </View>
@@ -69,10 +65,7 @@ export function ScrollPage({ children, footer, ...page }) {
 
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  header: { backgroundColor: colors.header.fill },
-  bar: { minHeight: 56, paddingHorizontal: 4, gap: 4 },
-  title: { flex: 1, fontSize: 21, color: colors.header.ink },
-  tabTitle: { marginLeft: GUTTER - 4 },
+  header: { height: 56, backgroundColor: colors.header.fill },
   content: { padding: GUTTER, gap: GUTTER },
   footer: {
     paddingHorizontal: GUTTER,

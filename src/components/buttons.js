@@ -1,8 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Button } from 'react-native-paper';
+import { Button, IconButton } from 'react-native-paper';
 import { RADIUS, TARGET, useColors } from '../theme';
-import { Icon } from './Icon';
-import { Touchable } from './layout';
 
 /** Paper's button at thumb size. `mode` is Paper's: contained, contained-tonal, outlined or text. */
 export function ActionButton({ label, danger, mode = 'contained-tonal', style, ...props }) {
@@ -23,18 +21,14 @@ export function ActionButton({ label, danger, mode = 'contained-tonal', style, .
   );
 }
 
-export function IconAction({ icon, label, color, onPress }) {
-  const colors = useColors();
-  return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.glyph}>
-      <Icon name={icon} color={color ?? colors.caption} />
-    </Touchable>
-  );
+export function IconAction({ label, ...props }) {
+  return <IconButton accessibilityLabel={label} hitSlop={0} style={iconTarget} {...props} />;
 }
+
+export const iconTarget = { width: TARGET, height: TARGET, margin: 0, borderRadius: TARGET / 2 };
 
 const styles = StyleSheet.create({
   button: { borderRadius: RADIUS },
   content: { minHeight: TARGET },
   label: { fontSize: 16 },
-  glyph: { alignItems: 'center', justifyContent: 'center' },
 });

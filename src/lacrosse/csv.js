@@ -36,21 +36,26 @@ const WOULD_NOT_STAY_TEXT = new RegExp(
   'i',
 );
 
+// Many spreadsheets split on semicolons or tabs, and then a cell starts in the middle of ours.
+const FORMULA_AFTER_SEPARATOR = /([;\t\r\n])(?=[ "]*[=+\-@＝＋－＠])/g;
+const asText = (cell) =>
+  typeof cell === 'string' ? cell.replace(FORMULA_AFTER_SEPARATOR, "$1'") : cell;
+
 /** One row per goalie per final game, oldest first. Null when there is no row. */
-export function buildCsv(games, roster, filters = {}) {
+export function buildCsv(games, names, filters = {}) {
   const finalGames = filterGames(games, filters).filter((game) => game.status === 'final');
   const rows = oldestFirst(finalGames).flatMap((game) => {
     const gameCells = [
       toDay(game.startedAt),
-      seasonLabel(roster, game.seasonId),
-      teamName(roster, game.teamId),
-      teamName(roster, game.opponentId),
+      seasonLabel(names, game.seasonId),
+      teamName(names, game.teamId),
+      teamName(names, game.opponentId),
       game.location,
     ];
     return (filters.goalieId ? [filters.goalieId] : game.goalieIds).map((goalieId) => {
       const stats = goalieStats(game, goalieId);
       const statCells = STAT_COLUMNS.map(([, cell]) => cell(stats));
-      return [...gameCells, goalieName(roster, goalieId), ...statCells];
+      return [...gameCells, goalieName(names, goalieId), ...statCells].map(asText);
     });
   });
   if (rows.length === 0) return null;

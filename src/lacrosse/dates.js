@@ -11,9 +11,16 @@ export const toLocalMinute = (iso) => local(iso).toFormat("yyyy-MM-dd'T'HH:mm");
 export const toJsDate = (iso) => local(iso).toJSDate();
 
 export const formatShortDay = (iso) => local(iso).toFormat('LLL d');
+export const formatNumericDay = (iso) => local(iso).toFormat('M/d/yy');
+export const yearOf = (iso) => local(iso).year;
 export const formatDay = (iso) => local(iso).toFormat('LLL d, yyyy');
 export const formatTime = (iso) => local(iso).toFormat('h:mm a');
 export const formatDayAndTime = (iso) => `${formatDay(iso)}, ${formatTime(iso)}`;
+
+// Stored instants are UTC ISO, so they sort as text, but for the longer form after year 9999.
+export const isLater = (a, b) => (a.length === b.length ? a > b : Date.parse(a) > Date.parse(b));
+export const latestOf = (a, b) => (isLater(b, a) ? b : a);
+export const instantAfter = (instant) => new Date(Date.parse(instant) + 1).toISOString();
 
 /** A test for instants on the local days `from` to `to`, both included. Either may be blank. */
 export function withinDays(from, to) {

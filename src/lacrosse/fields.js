@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { strings } from '../strings';
+import { STATUS } from './game';
 import { LIMITS } from './limits';
 
 // Each field's rules, shared by the forms and the backup reader.
@@ -30,7 +31,7 @@ export const fields = {
   day: z.iso.date({ error: strings.rules.day }),
   teamKind: oneOf(['own', 'opponent']),
   homeAway: oneOf(['home', 'away']),
-  status: oneOf(['in_progress', 'final']),
+  status: oneOf(Object.values(STATUS)),
 };
 
 export const daysInOrder = (from, to) => !from || !to || from <= to;

@@ -1,7 +1,5 @@
-import { withinDays } from './dates';
-
-/** What two typed names share when a person would call them the same. */
-export const nameKey = (text) => text.trim().normalize().toLowerCase();
+import { isLater, withinDays } from './dates';
+import { nameKey } from './names';
 
 /** The season filter's value for games in no season. No id can look like it. */
 export const NO_SEASON = '(none)';
@@ -26,9 +24,11 @@ export const countFilters = ({ from, to, ...others }) =>
 
 export const compareText = (a, b) => Number(a > b) - Number(a < b);
 
-/** Stored instants are all UTC ISO, so they sort as text. */
+const compareStarts = ({ startedAt: a }, { startedAt: b }) =>
+  Number(isLater(a, b)) - Number(isLater(b, a));
+
 export const oldestFirst = (games) =>
-  [...games].sort((a, b) => compareText(a.startedAt, b.startedAt) || compareText(a.id, b.id));
+  [...games].sort((a, b) => compareStarts(a, b) || compareText(a.id, b.id));
 
 export function distinctLocations(games) {
   const locations = games.map((game) => game.location).filter(Boolean);

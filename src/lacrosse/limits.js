@@ -6,6 +6,9 @@ export const LIMITS = {
   eventsPerGame: 2000,
   undosInARow: 20,
   backupMegabytes: 64,
+  // About twice what a real backup of that size holds.
+  backupRecords: 1_000_000,
+  backupValues: 7_000_000,
 };
 
 export const MAX_BACKUP_BYTES = LIMITS.backupMegabytes * 1024 * 1024;

@@ -1,20 +1,45 @@
 import { strings } from '../strings';
-import { nameKey } from './filters';
+import { looksBlank, nameKey } from './names';
+import { groupBy } from './records';
 
-// A roster here is `{ teams, goalies, seasons }`, each an object of records by id. A name can be
-// missing only while a damaged stored value is waiting for the user's decision.
-export const teamName = (roster, id) => roster.teams[id]?.name ?? strings.common.unknownTeam;
-export const goalieName = (roster, id) => roster.goalies[id]?.name ?? strings.common.unknownGoalie;
-export const seasonLabel = (roster, id) => roster.seasons[id]?.label ?? '';
+export const isOwnTeam = (team) => team.kind === 'own';
 
-export const appearsIn = (game, id) =>
-  game.teamId === id || game.opponentId === id || game.goalieIds.includes(id);
+/** A version 1 name may be all invisible characters. */
+export const nameOf = ({ name }) => (looksBlank(name) ? strings.common.unnamed : name);
 
-/** The saved opponent that a typed name stands for, preferring one that is not archived. */
-export function opponentNamed(teams, name) {
+export const nameWithJersey = (goalie) => strings.common.withJersey(nameOf(goalie), goalie.jersey);
+
+const namesOf = (records, name) =>
+  Object.fromEntries(records.map((record) => [record.id, name(record)]));
+
+/** What everything is called, by id. Where two goalies share a name, the jersey follows it. */
+export function rosterNames({ teams, goalies, seasons }) {
+  const namesakes = groupBy(goalies, (goalie) => nameKey(goalie.name));
+  return {
+    teams: namesOf(teams, nameOf),
+    goalies: namesOf(goalies, (goalie) =>
+      namesakes.get(nameKey(goalie.name)).length > 1 ? nameWithJersey(goalie) : nameOf(goalie),
+    ),
+    seasons: namesOf(seasons, (season) => season.label),
+  };
+}
+
+// A name can be missing only while a damaged stored value is waiting for the user's decision.
+export const teamName = (names, id) => names.teams[id] ?? strings.common.unknownTeam;
+export const goalieName = (names, id) => names.goalies[id] ?? strings.common.unknownGoalie;
+export const seasonLabel = (names, id) => names.seasons[id] ?? '';
+
+/** Whether a game uses a record. Ids are unique only within a kind. */
+export function usesRecord(game, kind, id) {
+  if (kind === 'goalies') return game.goalieIds.includes(id);
+  return kind === 'teams' ? game.teamId === id || game.opponentId === id : game.seasonId === id;
+}
+
+/** The record that a typed name stands for, preferring one that is not archived. */
+export function recordNamed(records, name) {
   const key = nameKey(name);
-  const matches = teams.filter((team) => team.kind === 'opponent' && nameKey(team.name) === key);
-  return matches.find((team) => !team.archived) ?? matches[0];
+  const matches = records.filter((record) => nameKey(record.name ?? record.label) === key);
+  return matches.find((record) => !record.archived) ?? matches[0];
 }
 
 /** The seasons to store so that `activeId`, or none, is the only active one. */

@@ -8,15 +8,15 @@ const statLine = (stats) =>
   strings.summary.line({ ...stats, savePct: formatPercent(stats.savePct) });
 
 /** One game, short enough for a text message. */
-export function buildSummary(game, roster) {
+export function buildSummary(game, names) {
   const goalieIds = game.goalieIds.filter((id) => playedIn(game, id));
   const goalieLines = goalieIds.map((id) => {
     const periods = formatPeriods(periodsInCage(game, id));
-    const who = periods ? `${goalieName(roster, id)} (${periods})` : goalieName(roster, id);
+    const who = periods ? `${goalieName(names, id)} (${periods})` : goalieName(names, id);
     return `${who}: ${statLine(goalieStats(game, id))}`;
   });
   const lines = [
-    `${teamName(roster, game.teamId)} ${formatScore(game)} ${teamName(roster, game.opponentId)}`,
+    `${teamName(names, game.teamId)} ${formatScore(game)} ${teamName(names, game.opponentId)}`,
     [strings.summary.final, formatDay(game.startedAt), game.location].filter(Boolean).join(' · '),
     '',
     ...goalieLines,

@@ -1,3 +1,4 @@
+import { formatNumericDay, formatShortDay, yearOf } from './dates';
 import { filterGames, oldestFirst } from './filters';
 import { playedIn } from './periods';
 import { eventsOfGoalie, formatPercent, goalieStats, statsOf } from './stats';
@@ -25,6 +26,19 @@ export function trendOf(allGames, filters, metric) {
       .map((game) => ({ game, value: goalieStats(game, goalieId)[metric] }))
       .filter((point) => point.value !== null),
   };
+}
+
+const MAX_DATE_LABELS = 4;
+
+/** Which points get a date under them, counted back from the newest: a map of index to text. */
+export function dateLabels(points) {
+  const dates = points.map(({ game }) => game.startedAt);
+  const format = yearOf(dates[0]) === yearOf(dates.at(-1)) ? formatShortDay : formatNumericDay;
+  const every = Math.ceil(dates.length / MAX_DATE_LABELS);
+  const labelled = [...dates.entries()].filter(
+    ([index]) => (dates.length - 1 - index) % every === 0,
+  );
+  return new Map(labelled.map(([index, date]) => [index, format(date)]));
 }
 
 const MAX_STEPS = 5;

@@ -1,6 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useSelector } from 'react-redux';
+import { useDoubleTapGuard } from '../components';
+import { selectLoadFailure } from '../redux';
 import * as screens from '../screens';
 import { strings } from '../strings';
 import { guardedScreen } from './guardedScreen';
@@ -13,10 +15,15 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const DOCUMENT_TITLE = { formatter: () => strings.home.title };
 
 export function RootNavigator({ theme }) {
-  const loadFailure = useSelector((state) => state.storage.loadFailure);
+  const loadFailure = useSelector(selectLoadFailure);
+  const guardDoubleTap = useDoubleTapGuard();
   if (loadFailure) return <screens.LoadFailedScreen cause={loadFailure} />;
   return (
-    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+      onStateChange={guardDoubleTap}
+    >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guardedScreen}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="GameForm" component={screens.GameFormScreen} />

@@ -2,17 +2,20 @@ import { createAction } from '@reduxjs/toolkit';
 
 // Actions that several slices answer.
 
-/** `{ teams, goalies, seasons, preferences, games, damaged }`, replacing what Redux holds. */
+/**
+ * `{ teams, goalies, seasons, preferences, games, damaged, held, waitingChanges }`, replacing what
+ * Redux holds.
+ */
 export const recordsLoaded = createAction('records/loaded');
 
 /** `{ changes }` that are in storage already. */
 export const changesStored = createAction('records/changesStored');
 
-/** A live step, shown at once and stored next: `{ gameId, changes, toast, step }`. */
-export const changesQueued = createAction('records/changesQueued');
+/** A step, shown at once and stored next: `{ changes }` to one value, and Live Game's own fields. */
+export const stepQueued = createAction('records/stepQueued');
 
-/** `{ gameId, count, toast }`: that game's oldest `count` live steps are in storage. */
-export const queuedChangesStored = createAction('records/queuedChangesStored');
+/** The queued steps that have reached storage. */
+export const stepsStored = createAction('records/stepsStored');
 
 export const gameDeleted = createAction('records/gameDeleted');
 

@@ -1,7 +1,8 @@
 import { buildBackup, buildCsv, buildSummary, UserError, toDay } from '../lacrosse';
 import { strings } from '../strings';
 import { problemShown } from './messagesSlice';
-import { selectAllRecords, selectGame, selectGames, selectRoster } from './selectors';
+import { selectAllRecords, selectGame, selectGames, selectNames } from './selectors';
+import { describeValues, selectMissingValues } from './storageStatus';
 
 const FILE_TYPES = {
   csv: { mimeType: 'text/csv', uti: 'public.comma-separated-values-text' },
@@ -17,6 +18,11 @@ const shareExport =
       const now = new Date().toISOString();
       const { title, extension, text, dated = now } = describe(getState(), now);
       const name = `${title}-${toDay(dated)}.${extension}`;
+      const missing = selectMissingValues(getState());
+      if (missing.length > 0) {
+        const body = strings.exports.leftOut(describeValues(missing));
+        dispatch(problemShown({ title: strings.exports.incomplete, body }));
+      }
       await files.shareFile({ name, text, ...FILE_TYPES[extension] });
     } catch (error) {
       const body =
@@ -27,7 +33,7 @@ const shareExport =
 
 export const exportCsv = (filters) =>
   shareExport((state) => {
-    const text = buildCsv(selectGames(state), selectRoster(state), filters);
+    const text = buildCsv(selectGames(state), selectNames(state), filters);
     if (!text)
       throw new UserError(filters ? strings.exports.noMatchingRows : strings.exports.noRows);
     return { title: 'goalie-stats', extension: 'csv', text };
@@ -44,6 +50,6 @@ export const exportBackup = () =>
 export const shareSummary = (gameId) =>
   shareExport((state) => {
     const game = selectGame(state, gameId);
-    const text = buildSummary(game, selectRoster(state));
+    const text = buildSummary(game, selectNames(state));
     return { title: 'game-summary', extension: 'txt', text, dated: game.startedAt };
   });

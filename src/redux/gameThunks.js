@@ -1,58 +1,78 @@
-import { opponentNamed, withoutBlanks } from '../lacrosse';
-import { patchingGame, putChange } from '../storage';
+import { nextChangeTime, recordNamed, STATUS, UserError, withoutBlanks } from '../lacrosse';
+import { goaliesChange, patchChange, putChange } from '../storage';
 import { strings } from '../strings';
 import { gameDeleted } from './actions';
 import { attempt, storeChanges, storeWaiting } from './saving';
-import { selectGame, selectTeams } from './selectors';
+import { selectGame, selectOpponents, selectRecord } from './selectors';
 
-/** The game's opponent, and the change that adds it when the typed name is new. */
-function resolveOpponent(state, { opponentId, opponentName }, newId, createdAt) {
-  const saved = state.teams.entities[opponentId] ?? opponentNamed(selectTeams(state), opponentName);
-  if (saved) return { id: saved.id, changes: [] };
-  const team = { id: newId(), name: opponentName, kind: 'opponent', archived: false, createdAt };
-  return { id: team.id, changes: [putChange('teams', team)] };
+/** The change that sets some fields of a game, and counts as its latest change. */
+export const gamePatch = (game, fields) =>
+  patchChange('games', game.id, { ...fields, updatedAt: nextChangeTime(game) });
+
+/** The opponent that the form stands for, and the changes that add, restore or respell it. */
+function resolveOpponent(state, { opponentId, opponentName: name }, newId, game) {
+  const saved =
+    selectRecord(state, 'teams', opponentId) ?? recordNamed(selectOpponents(state), name);
+  if (!saved) {
+    const createdAt = new Date().toISOString();
+    const team = { id: newId(), name, kind: 'opponent', archived: false, createdAt };
+    return { id: team.id, changes: [putChange('teams', team)] };
+  }
+  // Retyping a game's own opponent can only be meant to correct how it is written.
+  const fields = saved.id === game?.opponentId ? { name } : { archived: false };
+  const differs = Object.entries(fields).some(([field, value]) => saved[field] !== value);
+  return { id: saved.id, changes: differs ? [patchChange('teams', saved.id, fields)] : [] };
 }
 
-const newGame = (id, fields) =>
-  putChange(
-    'games',
-    withoutBlanks({
-      id,
-      ...fields,
-      status: 'in_progress',
-      currentPeriod: 1,
-      switches: [{ goalieId: fields.activeGoalieId, period: 1 }],
-    }),
-  );
-
-const editedGame = (game, fields) =>
-  patchingGame(game.id, {
-    ...fields,
-    switches: game.switches?.filter((entry) => fields.goalieIds.includes(entry.goalieId)),
-  });
-
-/** Starts a game from the game form, or edits game `id`. Resolves to its id, or null on failure. */
-export const saveGame =
-  (form, id) =>
+/** Starts a game from the game form. Resolves to its id, or null on failure. */
+export const startGame =
+  ({ opponentName, ...details }) =>
   async (dispatch, getState, { newId }) => {
-    const gameId = id ?? newId();
+    const id = newId();
     const saved = await dispatch(
       storeChanges((state) => {
-        const { opponentName, ...details } = form;
-        const updatedAt = new Date().toISOString();
-        const opponent = resolveOpponent(state, form, newId, updatedAt);
-        const fields = { ...details, opponentId: opponent.id, updatedAt };
-        const game = id ? editedGame(selectGame(state, id), fields) : newGame(gameId, fields);
-        return [...opponent.changes, game];
+        const opponent = resolveOpponent(state, { ...details, opponentName }, newId);
+        const game = withoutBlanks({
+          id,
+          ...details,
+          opponentId: opponent.id,
+          status: STATUS.inProgress,
+          currentPeriod: 1,
+          switches: [{ goalieId: details.activeGoalieId, period: 1 }],
+          updatedAt: new Date().toISOString(),
+        });
+        return [...opponent.changes, putChange('games', game)];
       }),
     );
-    return saved ? gameId : null;
+    return saved ? id : null;
+  };
+
+/**
+ * Stores the fields that were edited, and only those. `opponent` is `{ opponentId, opponentName }`
+ * and `goalies` is `{ added, removed }`. Resolves to the game's id, or null on failure.
+ */
+export const editGame =
+  (id, { opponent, goalies, ...fields }) =>
+  async (dispatch, getState, { newId }) => {
+    const saved = await dispatch(
+      storeChanges((state) => {
+        const game = selectGame(state, id);
+        if (!game) throw new UserError(strings.storage.gameMissing);
+        const resolved = opponent && resolveOpponent(state, opponent, newId, game);
+        return [
+          ...(resolved?.changes ?? []),
+          ...(goalies ? [goaliesChange(id, goalies)] : []),
+          gamePatch(game, resolved ? { ...fields, opponentId: resolved.id } : fields),
+        ];
+      }),
+    );
+    return saved ? id : null;
   };
 
 export const deleteGame = (gameId) => async (dispatch) => {
   const deleted = await dispatch(
-    attempt(strings.storage.notDeleted, async (database) => {
-      await database.removeGameWithEvents(gameId);
+    attempt(strings.storage.notDeleted, async (operations) => {
+      await operations.removeGameWithEvents(gameId);
       dispatch(gameDeleted(gameId));
     }),
   );

@@ -1,6 +1,6 @@
 import { byId } from '../lacrosse';
 import { changeGame, gameIdOf } from '../storage';
-import { changesQueued, changesStored, gameDeleted, recordsLoaded } from './actions';
+import { stepQueued, changesStored, gameDeleted, recordsLoaded } from './actions';
 
 function withChanges(games, changes) {
   const gameChanges = changes.filter(gameIdOf);
@@ -19,7 +19,7 @@ export function gamesReducer(games = {}, { type, payload }) {
   switch (type) {
     case recordsLoaded.type:
       return withChanges(byId(payload.games), payload.waitingChanges ?? []);
-    case changesQueued.type:
+    case stepQueued.type:
     case changesStored.type:
       return withChanges(games, payload.changes);
     case gameDeleted.type: {

@@ -1,37 +1,39 @@
-import { countMerge, mergeBackup, parseBackup, UserError } from '../lacrosse';
-import { putChange } from '../storage';
+import { mergeBackup, parseBackup, previewImport, rosterNames, UserError } from '../lacrosse';
+import { patchChange, putChange } from '../storage';
 import { strings } from '../strings';
-import { busyShown, noteShown, problemShown } from './messagesSlice';
-import { storeChanges } from './saving';
+import { refuseWhileMissing } from './loading';
+import { noteShown, problemShown } from './messagesSlice';
+import { PREFERENCES_ID } from './preferences';
+import { storeChanges, whileBusy } from './saving';
 import { selectAllRecords } from './selectors';
 
-const PAINT_MS = 30;
+const ROSTER_KINDS = ['teams', 'goalies', 'seasons'];
 
-async function whileBusy(dispatch, message, work) {
-  dispatch(busyShown(message));
-  try {
-    // The work blocks the thread, so the message has to be drawn first.
-    await new Promise((resolve) => setTimeout(resolve, PAINT_MS));
-    return await work();
-  } finally {
-    dispatch(busyShown(null));
-  }
+/** With a list unreadable, every record in it would look unknown and be dropped or made up. */
+function deviceRecords(state) {
+  refuseWhileMissing(state, (name) => ROSTER_KINDS.includes(name));
+  return selectAllRecords(state);
 }
 
-/** Resolves to `{ records, counts }` for the user to confirm, or null. Changes nothing. */
+const readBackup = (text) => (dispatch, getState) => {
+  const device = deviceRecords(getState());
+  const { ok, cause, records } = parseBackup(text, device);
+  if (!ok) {
+    dispatch(problemShown({ title: strings.backup.invalid, body: cause }));
+    return null;
+  }
+  const names = rosterNames({ ...device, teams: [...records.teams, ...device.teams] });
+  return { records, names, ...previewImport(records, device) };
+};
+
+/** Resolves to `{ records, names, counts, conflicts }` for the user to confirm, or null. */
 export const pickBackup =
   () =>
   async (dispatch, getState, { files }) => {
     try {
       const text = await files.pickBackupText();
       if (text === null) return null;
-      return await whileBusy(dispatch, strings.backup.reading, () => {
-        const device = selectAllRecords(getState());
-        const { ok, cause, records } = parseBackup(text, device);
-        if (ok) return { records, counts: countMerge(records, device) };
-        dispatch(problemShown({ title: strings.backup.invalid, body: cause }));
-        return null;
-      });
+      return await dispatch(whileBusy(strings.backup.reading, readBackup(text)));
     } catch (error) {
       const body =
         error instanceof UserError ? error.message : strings.backup.unreadable(error.message);
@@ -40,18 +42,20 @@ export const pickBackup =
     }
   };
 
-function importChanges(records, state) {
-  const changes = Object.entries(mergeBackup(records, selectAllRecords(state))).flatMap(
-    ([kind, merged]) => merged.map((record) => putChange(kind, record)),
+function importChanges(state, records, takesFile) {
+  const { preferences, ...merged } = mergeBackup(records, deviceRecords(state), takesFile);
+  const changes = Object.entries(merged).flatMap(([kind, incoming]) =>
+    incoming.map((record) => putChange(kind, record)),
   );
-  if (Object.keys(records.preferences).length === 0) return changes;
-  return [...changes, putChange('preferences', { ...state.preferences, ...records.preferences })];
+  if (Object.keys(preferences).length === 0) return changes;
+  return [...changes, patchChange('preferences', PREFERENCES_ID, preferences)];
 }
 
-export const importBackup = (records) => (dispatch) =>
-  whileBusy(dispatch, strings.backup.importing, async () => {
+/** `takesFile` holds, by game id, the user's choice between two copies that differ. */
+export const importBackup = (records, takesFile) =>
+  whileBusy(strings.backup.importing, async (dispatch) => {
     const imported = await dispatch(
-      storeChanges((state) => importChanges(records, state), strings.backup.notImported),
+      storeChanges((state) => importChanges(state, records, takesFile), strings.backup.notImported),
     );
     if (imported) dispatch(noteShown(strings.backup.imported));
     return imported;

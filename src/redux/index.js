@@ -4,8 +4,17 @@ export * from './importThunks';
 export * from './liveThunks';
 export * from './rosterThunks';
 export * from './selectors';
-export { deleteEverything, discardDamaged, reload } from './loading';
-export { noteShown, problemShown } from './messagesSlice';
+export { deleteEverything, discardDamaged, reload, storeHeldCopies } from './loading';
+export { noteShown, problemShown, selectMessages } from './messagesSlice';
+export { choosePreferences } from './preferences';
 export { storeWaiting } from './saving';
 export { selectIsAtUndoLimit, selectSideline, selectToast, toastCleared } from './sidelineReducer';
+export {
+  describeValues,
+  selectHasUnsavedSteps,
+  selectHeldValues,
+  selectLoadFailure,
+  selectMissingValues,
+  selectWriteFailure,
+} from './storageStatus';
 export { createAppStore } from './store';

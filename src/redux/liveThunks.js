@@ -6,17 +6,17 @@ import {
   PERIODS,
   playLabel,
 } from '../lacrosse';
-import { patchingGame, putChange, removeChange } from '../storage';
+import { gamePatch } from './gameThunks';
+import { patchChange, putChange, removeChange } from '../storage';
 import { strings } from '../strings';
 import { problemShown } from './messagesSlice';
-import { queueLiveStep } from './saving';
+import { queueStep } from './saving';
 import { selectGame, selectGoalieName } from './selectors';
 import { selectIsAtUndoLimit, selectSideline } from './sidelineReducer';
 
 const BOUNCE_MS = 500;
 
-const patch = (game, fields) =>
-  patchingGame(game.id, { ...fields, updatedAt: new Date().toISOString() });
+const patch = (game, fields) => patchChange('games', game.id, fields);
 
 /**
  * Makes a thunk from a function that describes one live step, or gives nothing to do nothing.
@@ -32,7 +32,8 @@ const liveStep =
     if (game?.status !== requiredStatus) return undefined;
     const sideline = selectSideline(state, gameId);
     const step = describe({ game, sideline, state, dispatch, newId }, ...args);
-    return step ? dispatch(queueLiveStep({ gameId, ...step })) : undefined;
+    if (!step) return undefined;
+    return dispatch(queueStep({ ...step, gameId, changes: [...step.changes, gamePatch(game)] }));
   };
 
 export const recordPlay = liveStep(({ game, sideline: { lastTap }, dispatch, newId }, type) => {

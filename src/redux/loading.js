@@ -1,43 +1,83 @@
-import { recoverRoster } from '../lacrosse';
-import { explainFailure, putChange } from '../storage';
+import { recoverRoster, UserError } from '../lacrosse';
+import { explainFailure, gameIdIn, isGameValue, putChange } from '../storage';
 import { strings } from '../strings';
-import { everythingDeleted, recordsLoaded } from './actions';
-import { noteShown } from './messagesSlice';
-import { attempt, storeChanges } from './saving';
-import { selectAllRecords } from './selectors';
-import { loadFailed } from './storageReducer';
+import { everythingDeleted, recordsLoaded, stepsStored } from './actions';
+import { noteShown, problemShown } from './messagesSlice';
+import { attempt, storeChanges, whileBusy } from './saving';
+import { selectAllRecords, selectGame } from './selectors';
+import {
+  damageGone,
+  describeValues,
+  loadFailed,
+  selectHeldValues,
+  selectLoadFailure,
+  selectMissingValues,
+  selectWaitingSteps,
+  valueNameOfStep,
+} from './storageStatus';
 
 /** The action that says what storage holds, or why it could not be read. */
-export const readStorage = (database) =>
-  database.load().then(recordsLoaded, (error) => loadFailed(explainFailure(error)));
+export const readStorage = ({ load }) =>
+  load().then(recordsLoaded, (error) => loadFailed(explainFailure(error)));
 
-/** Reads storage again, keeping on top of it the live steps that are still waiting. */
+/** Redux's copy of a stored value. */
+function copyOf(state, name) {
+  if (isGameValue(name)) return selectGame(state, gameIdIn(name));
+  return [selectAllRecords(state)[name]].flat();
+}
+
+/** What was read, with Redux's copy of each value that has become unreadable since the last read. */
+function withHeldCopies(stored, state) {
+  const wasRead = (name) => !selectLoadFailure(state) && !selectMissingValues(state).includes(name);
+  const held = stored.damaged.filter((name) => wasRead(name) && copyOf(state, name));
+  const lists = held.filter((name) => !isGameValue(name));
+  return {
+    ...stored,
+    ...Object.fromEntries(lists.map((name) => [name, copyOf(state, name)])),
+    games: [...stored.games, ...held.filter(isGameValue).map((name) => copyOf(state, name))],
+    held,
+    waitingChanges: selectWaitingSteps(state)
+      .filter((step) => !held.includes(valueNameOfStep(step)))
+      .flatMap((step) => step.changes),
+  };
+}
+
+/** Reads storage again, keeping on top of it whatever only Redux has. */
 export const reload =
   () =>
-  (dispatch, getState, { database, inOrder }) =>
-    inOrder(async () => {
-      const action = await readStorage(database);
-      if (!recordsLoaded.match(action)) return dispatch(action);
-
-      const { games, storage } = getState();
-      const stored = action.payload;
-      // A game that has become unreadable is kept as Redux has it while it has unsaved plays.
-      const unreadable = [...new Set(storage.waiting.map((step) => step.gameId))]
-        .filter((id) => stored.damaged.some((name) => name.endsWith(id)))
-        .map((id) => games[id]);
-      return dispatch(
-        recordsLoaded({
-          ...stored,
-          games: [...stored.games, ...unreadable],
-          waitingChanges: storage.waiting.flatMap((step) => step.changes),
-        }),
-      );
+  (dispatch, getState, { database }) =>
+    database.inTurn(async (operations) => {
+      const action = await readStorage(operations);
+      const isLoaded = recordsLoaded.match(action);
+      dispatch(isLoaded ? recordsLoaded(withHeldCopies(action.payload, getState())) : action);
     });
 
-/** Gives up on the damaged values. Games whose roster was in one get "Team 1" and "Goalie 1". */
-export const discardDamaged = () => async (dispatch) => {
+/** Writes Redux's copy, waiting steps and all, over each damaged value that it has one of. */
+export const storeHeldCopies = () => (dispatch, getState) =>
+  dispatch(
+    attempt(strings.storage.notSaved, async (operations) => {
+      for (const name of selectHeldValues(getState())) {
+        const state = getState();
+        const steps = selectWaitingSteps(state).filter((step) => valueNameOfStep(step) === name);
+        await operations.overwrite(name, copyOf(state, name));
+        dispatch(steps.length > 0 ? stepsStored(steps) : damageGone(name));
+      }
+    }),
+  );
+
+/** For work that would go wrong without a sight of every value that `matters`. */
+export function refuseWhileMissing(state, matters) {
+  const missing = selectMissingValues(state).filter(matters);
+  if (missing.length > 0)
+    throw new UserError(strings.storage.needsMissing(describeValues(missing)));
+}
+
+/** Gives up on the unreadable values. Games whose roster was in one get "Team 1" and "Goalie 1". */
+export const discardDamaged = () => async (dispatch, getState) => {
   const discarded = await dispatch(
-    attempt(strings.storage.notDeleted, (database) => database.discardDamaged()),
+    attempt(strings.storage.notDeleted, async (operations) => {
+      for (const name of selectMissingValues(getState())) await operations.removeValue(name);
+    }),
   );
   await dispatch(reload());
   if (!discarded) return;
@@ -50,14 +90,15 @@ export const discardDamaged = () => async (dispatch) => {
   );
 };
 
-export const deleteEverything =
-  () =>
-  (dispatch, getState, { files }) =>
+export const deleteEverything = () =>
+  whileBusy(strings.settings.deleting, (dispatch, getState, { files }) =>
     dispatch(
-      attempt(strings.storage.notDeleted, async (database) => {
+      attempt(strings.storage.notDeleted, async (operations) => {
         files.deleteExports();
-        await database.clear();
+        const isErased = await operations.clear();
         dispatch(everythingDeleted());
-        dispatch(noteShown(strings.settings.deleted));
+        if (isErased) dispatch(noteShown(strings.settings.deleted));
+        else dispatch(problemShown(strings.settings.notErased));
       }),
-    );
+    ),
+  );

@@ -12,3 +12,5 @@ export const messagesSlice = createSlice({
 });
 
 export const { noteShown, problemShown, busyShown } = messagesSlice.actions;
+
+export const selectMessages = (state) => state.messages;

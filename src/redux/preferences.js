@@ -1,23 +1,29 @@
-import { createSlice } from '@reduxjs/toolkit';
 import { DEFAULT_BENCHMARK_CHOICE } from '../lacrosse';
-import { changesStored, recordsLoaded } from './actions';
+import { changeList, patchChange } from '../storage';
+import { changesStored, recordsLoaded, stepQueued } from './actions';
+import { queueStep } from './saving';
 
-const DEFAULTS = { id: 'preferences', ...DEFAULT_BENCHMARK_CHOICE, lastFilters: {} };
+export const PREFERENCES_ID = 'preferences';
 
-export const preferencesSlice = createSlice({
-  name: 'preferences',
-  initialState: DEFAULTS,
-  reducers: {
-    preferencesChosen: (state, { payload }) => ({ ...state, ...payload }),
-  },
-  extraReducers: (builder) =>
-    builder
-      .addCase(recordsLoaded, (state, { payload }) => ({ ...DEFAULTS, ...payload.preferences[0] }))
-      .addCase(
-        changesStored,
-        (state, { payload }) =>
-          payload.changes.find((change) => change.kind === 'preferences')?.record ?? state,
-      ),
-});
+const DEFAULTS = { id: PREFERENCES_ID, ...DEFAULT_BENCHMARK_CHOICE, lastFilters: {} };
 
-export const { preferencesChosen } = preferencesSlice.actions;
+function withChanges(preferences, changes = []) {
+  const own = changes.filter((change) => change.kind === 'preferences');
+  return own.length > 0 ? changeList([preferences], own)[0] : preferences;
+}
+
+export function preferencesReducer(preferences = DEFAULTS, { type, payload }) {
+  switch (type) {
+    case recordsLoaded.type:
+      return withChanges({ ...DEFAULTS, ...payload.preferences[0] }, payload.waitingChanges);
+    case stepQueued.type:
+    case changesStored.type:
+      return withChanges(preferences, payload.changes);
+    default:
+      return preferences;
+  }
+}
+
+/** A step, so it takes effect before it is stored and a full store never traps a filter on. */
+export const choosePreferences = (choices) =>
+  queueStep({ changes: [patchChange('preferences', PREFERENCES_ID, choices)] });

@@ -1,59 +1,93 @@
 import { groupBy, UserError } from '../lacrosse';
-import { explainFailure, isStoreFull } from '../storage';
+import { DamagedError, explainFailure, isStoreFull, valueNameOf } from '../storage';
 import { strings } from '../strings';
-import { changesQueued, changesStored, queuedChangesStored } from './actions';
-import { problemShown } from './messagesSlice';
-import { writeFailed } from './storageReducer';
+import { changesStored, stepQueued, stepsStored } from './actions';
+import { busyShown, problemShown } from './messagesSlice';
+import {
+  damageFound,
+  selectHasUnsavedSteps,
+  selectWaitingSteps,
+  selectWriteFailure,
+  valueNameOfStep,
+  writeFailed,
+} from './storageStatus';
 
-// There are two ways to store. A live step shows at once and waits in Redux until it is written.
-// Anything else is written first and shown after, so a failed form keeps what was typed.
+// There are two ways to store. A step (a tap in Live Game, or a preference) shows at once and waits
+// in Redux until it is written. Anything else is written first and shown after, so a failed form
+// keeps what was typed.
 
 const RETRY_DELAY_MS = 600;
+const SLOW_WRITE_MS = 2000;
+const PAINT_MS = 30;
 
-/** Writes each game's waiting steps in order, one key a game. Returns the error if any failed. */
-async function writeWaiting(dispatch, getState, database) {
-  let failure = null;
-  for (const [gameId, steps] of groupBy(getState().storage.waiting, (step) => step.gameId)) {
-    try {
-      await database.apply(steps.flatMap((step) => step.changes));
-    } catch (error) {
-      failure = error ?? new Error();
-      continue;
-    }
-    dispatch(queuedChangesStored({ gameId, count: steps.length, toast: steps.at(-1).toast }));
-  }
-  return failure;
+const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+function noteDamage(dispatch, error) {
+  if (error instanceof DamagedError) dispatch(damageFound(error.valueName));
 }
 
-export const storeWaiting =
-  () =>
-  (dispatch, getState, { database, inOrder }) =>
-    inOrder(async () => {
-      const report = (stage, error) =>
-        dispatch(writeFailed({ stage, cause: explainFailure(error), isFull: isStoreFull(error) }));
+/** Writes each value's waiting steps in order. Gives the errors by value name. */
+async function writeWaiting(dispatch, getState, operations) {
+  const failures = new Map();
+  for (const [name, steps] of groupBy(selectWaitingSteps(getState()), valueNameOfStep)) {
+    try {
+      await operations.apply(steps.flatMap((step) => step.changes));
+    } catch (error) {
+      noteDamage(dispatch, error);
+      failures.set(name, error ?? new Error());
+      continue;
+    }
+    dispatch(stepsStored(steps));
+  }
+  return failures;
+}
 
-      let failure = await writeWaiting(dispatch, getState, database);
-      if (failure && getState().storage.trouble?.stage !== 'stalled') {
-        report('retrying', failure);
-        await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
-        failure = await writeWaiting(dispatch, getState, database);
-      }
-      if (failure) report('stalled', failure);
-    });
+/** Taps that pile up behind a slow write share one turn, instead of each waiting out its own. */
+function writeInTurn(dispatch, getState, { database, nextWrite }) {
+  nextWrite.current ??= database.inTurn(async (operations) => {
+    nextWrite.current = null;
+    const [error] = (await writeWaiting(dispatch, getState, operations)).values();
+    return error;
+  });
+  return nextWrite.current;
+}
 
-export const queueLiveStep = (step) => (dispatch) => {
-  dispatch(changesQueued(step));
+export const storeWaiting = () => async (dispatch, getState, device) => {
+  if (!selectHasUnsavedSteps(getState())) return;
+  const report = (error, isRetrying) => {
+    const cause = error instanceof DamagedError ? strings.storage.held : explainFailure(error);
+    dispatch(writeFailed({ isRetrying, cause, isFull: isStoreFull(error) }));
+  };
+  const isStalled = () => selectWriteFailure(getState())?.isRetrying === false;
+  const slow = setTimeout(
+    () => isStalled() || report(new UserError(strings.storage.slow), false),
+    SLOW_WRITE_MS,
+  );
+
+  let error = await writeInTurn(dispatch, getState, device);
+  if (error && !isStalled()) {
+    report(error, true);
+    await pause(RETRY_DELAY_MS);
+    error = await writeInTurn(dispatch, getState, device);
+  }
+  clearTimeout(slow);
+  if (error) report(error, false);
+};
+
+export const queueStep = (step) => (dispatch) => {
+  dispatch(stepQueued(step));
   return dispatch(storeWaiting());
 };
 
-/** Runs `work` after every earlier write. Resolves to whether it worked, and shows why not. */
+/** Runs `work(operations)` after every earlier write. Resolves to whether it worked, and shows why not. */
 export const attempt =
   (failureTitle, work) =>
-  async (dispatch, getState, { inOrder, database }) => {
+  async (dispatch, getState, { database }) => {
     try {
-      await inOrder(() => work(database));
+      await database.inTurn(work);
       return true;
     } catch (error) {
+      noteDamage(dispatch, error);
       dispatch(problemShown({ title: failureTitle, body: explainFailure(error) }));
       return false;
     }
@@ -64,12 +98,27 @@ export const storeChanges =
   (changesFor, failureTitle = strings.storage.notSaved) =>
   (dispatch, getState) =>
     dispatch(
-      attempt(failureTitle, async (database) => {
-        // A waiting step written later would undo a newer change to the same game.
-        const failure = await writeWaiting(dispatch, getState, database);
-        if (failure) throw new UserError(strings.storage.playsFirst(explainFailure(failure)));
+      attempt(failureTitle, async (operations) => {
+        const failures = await writeWaiting(dispatch, getState, operations);
         const changes = changesFor(getState());
-        await database.apply(changes);
+        // A waiting step written later would undo a newer change to the same value.
+        const blocked = changes.map(valueNameOf).find((name) => failures.has(name));
+        if (blocked) {
+          throw new UserError(strings.storage.playsFirst(explainFailure(failures.get(blocked))));
+        }
+        await operations.apply(changes);
         dispatch(changesStored({ changes }));
       }),
     );
+
+/** Covers the app with `message` while a thunk runs, so that nothing can be started meanwhile. */
+export const whileBusy = (message, thunk) => async (dispatch) => {
+  dispatch(busyShown(message));
+  try {
+    // The work may block the thread, so the message has to be drawn first.
+    await pause(PAINT_MS);
+    return await dispatch(thunk);
+  } finally {
+    dispatch(busyShown(null));
+  }
+};

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
-  appearsIn,
+  rosterNames,
+  usesRecord,
   benchmarkFor,
   compareText,
   filterGames,
@@ -11,8 +12,9 @@ import {
   teamName,
   withoutBlanks,
 } from '../lacrosse';
-import { strings } from '../strings';
+import { isGameValue } from '../storage';
 import { goaliesSlice, seasonsSlice, teamsSlice } from './rosterSlices';
+import { selectMissingValues } from './storageStatus';
 
 const byName = (records) =>
   [...records].sort((a, b) => compareText(nameKey(a.name), nameKey(b.name)));
@@ -27,16 +29,15 @@ export const selectSeasons = createSelector([seasonsSlice.selectors.selectAll], 
   [...seasons].sort((a, b) => compareText(b.startDate, a.startDate)),
 );
 
-export const selectRoster = createSelector(
-  [
-    (state) => state.teams.entities,
-    (state) => state.goalies.entities,
-    (state) => state.seasons.entities,
-  ],
-  (teams, goalies, seasons) => ({ teams, goalies, seasons }),
+/** A team, goalie or season. */
+export const selectRecord = (state, kind, id) => state[kind].entities[id];
+
+export const selectNames = createSelector(
+  [selectTeams, selectGoalies, selectSeasons],
+  (teams, goalies, seasons) => rosterNames({ teams, goalies, seasons }),
 );
-export const selectTeamName = (state, id) => teamName(selectRoster(state), id);
-export const selectGoalieName = (state, id) => goalieName(selectRoster(state), id);
+export const selectTeamName = (state, id) => teamName(selectNames(state), id);
+export const selectGoalieName = (state, id) => goalieName(selectNames(state), id);
 
 export const selectGame = (state, gameId) => state.games[gameId];
 
@@ -45,21 +46,25 @@ export const selectGames = createSelector([(state) => state.games], (games) =>
   oldestFirst(Object.values(games)).reverse(),
 );
 
-export const selectIsInAGame = (state, id) =>
-  selectGames(state).some((game) => appearsIn(game, id));
+export const selectIsInAGame = (state, kind, id) =>
+  selectGames(state).some((game) => usesRecord(game, kind, id));
+
+/** A game that can't be read may use any record. */
+export const selectMayBeInAGame = (state, kind, id) =>
+  selectMissingValues(state).some(isGameValue) || selectIsInAGame(state, kind, id);
 
 export const selectPreferences = (state) => state.preferences;
 export const selectBenchmark = (state) => benchmarkFor(state.preferences);
 
 /** The remembered History filters, less any whose record is gone. */
 export const selectFilters = createSelector(
-  [(state) => state.preferences.lastFilters, selectRoster],
+  [(state) => state.preferences.lastFilters, selectNames],
   ({ goalieId, opponentId, seasonId, ...others }, { teams, goalies, seasons }) =>
     withoutBlanks({
       ...others,
-      goalieId: goalies[goalieId]?.id,
-      opponentId: teams[opponentId]?.id,
-      seasonId: seasonId === NO_SEASON ? seasonId : seasons[seasonId]?.id,
+      goalieId: goalies[goalieId] && goalieId,
+      opponentId: teams[opponentId] && opponentId,
+      seasonId: seasonId === NO_SEASON || seasons[seasonId] ? seasonId : undefined,
     }),
 );
 
@@ -73,14 +78,3 @@ export const selectAllRecords = (state) => ({
   games: Object.values(state.games),
   preferences: state.preferences,
 });
-
-/** What to say while a failed write has left taps only in memory, or null. */
-export const selectWriteTrouble = createSelector(
-  [(state) => state.storage.trouble, (state) => state.storage.waiting.length],
-  (trouble, waiting) => {
-    if (!trouble) return null;
-    const isStalled = trouble.stage === 'stalled';
-    const headline = isStalled ? strings.storage.waiting(waiting) : strings.storage.retrying;
-    return { ...trouble, isStalled, headline };
-  },
-);

@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import { LIMITS } from '../lacrosse';
-import { changesQueued, queuedChangesStored } from './actions';
+import { stepQueued, stepsStored } from './actions';
 
 const FRESH = { undosInARow: 0, removed: [], lastTap: null };
 
@@ -24,17 +24,16 @@ export const toastCleared = createAction('sideline/toastCleared');
 /** What Live Game remembers until the app closes: undo runs per game, and the toast. */
 export function sidelineReducer(state = { games: {}, toast: null }, { type, payload }) {
   switch (type) {
-    case changesQueued.type: {
+    case stepQueued.type: {
       const { gameId, step } = payload;
       if (!step) return state;
       const sideline = STEPS[step.kind](state.games[gameId] ?? FRESH, step);
       return { ...state, games: { ...state.games, [gameId]: sideline } };
     }
-    case queuedChangesStored.type:
-      return {
-        ...state,
-        toast: payload.toast ? { ...payload.toast, gameId: payload.gameId } : null,
-      };
+    case stepsStored.type: {
+      const { toast, gameId } = payload.at(-1);
+      return { ...state, toast: toast ? { ...toast, gameId } : null };
+    }
     case toastCleared.type:
       return { ...state, toast: null };
     default:

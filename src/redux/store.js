@@ -1,23 +1,23 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
-import { createQueue } from '../storage';
+
 import { everythingDeleted } from './actions';
 import { gamesReducer } from './gamesReducer';
 import { readStorage } from './loading';
 import { messagesSlice } from './messagesSlice';
-import { preferencesSlice } from './preferencesSlice';
+import { preferencesReducer } from './preferences';
 import { goaliesSlice, seasonsSlice, teamsSlice } from './rosterSlices';
 import { sidelineReducer } from './sidelineReducer';
-import { storageReducer } from './storageReducer';
+import { storageStatusReducer } from './storageStatus';
 
-// The three that answer a tap are plain reducers: Immer would walk and freeze every new event.
+// Those that answer a tap are plain reducers: Immer would walk and freeze every new event.
 const slicesReducer = combineReducers({
   teams: teamsSlice.reducer,
   goalies: goaliesSlice.reducer,
   seasons: seasonsSlice.reducer,
   games: gamesReducer,
-  preferences: preferencesSlice.reducer,
-  storage: storageReducer,
+  preferences: preferencesReducer,
+  storage: storageStatusReducer,
   sideline: sidelineReducer,
   messages: messagesSlice.reducer,
 });
@@ -40,7 +40,7 @@ export function createAppStore(device) {
     devTools: false,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { ...device, inOrder: createQueue() } },
+        thunk: { extraArgument: { ...device, nextWrite: { current: null } } },
         // Both checks walk every event on every tap in a development build such as Expo Go's.
         immutableCheck: false,
         serializableCheck: false,

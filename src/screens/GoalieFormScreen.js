@@ -9,13 +9,13 @@ import {
   withBlank,
 } from '../components';
 import { goalieForm } from '../lacrosse';
-import { saveRecord, selectRoster, selectTeams, switchGoalie } from '../redux';
+import { saveRecord, selectRecord, selectTeams, switchGoalie } from '../redux';
 import { strings } from '../strings';
 
 /** With `joinGameId`, the new goalie goes straight into that game's cage. */
 export function GoalieFormScreen({ navigation, route: { params: { id, joinGameId } = {} } }) {
   const dispatch = useDispatch();
-  const goalie = useSelector(selectRoster).goalies[id];
+  const goalie = useSelector((state) => selectRecord(state, 'goalies', id));
   const teams = pickable(useSelector(selectTeams), [goalie?.teamId]).filter(
     (team) => team.kind === 'own' || team.id === goalie?.teamId,
   );
@@ -31,9 +31,7 @@ export function GoalieFormScreen({ navigation, route: { params: { id, joinGameId
         teamId: goalie?.teamId ?? onlyTeamId,
       }}
       saveLabel={strings.goalieForm.save}
-      onSave={({ name, jersey, gradYear, teamId }) =>
-        dispatch(saveRecord('goalies', { name, jersey, gradYear, teamId }, id))
-      }
+      onSave={(values, edited) => dispatch(saveRecord('goalies', id ? edited : values, id))}
       onSaved={(goalieId) => {
         if (joinGameId) dispatch(switchGoalie(joinGameId, goalieId));
         navigation.goBack();

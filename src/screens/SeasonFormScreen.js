@@ -1,22 +1,27 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { DateField, Field, FormPage, TextField } from '../components';
 import { seasonAround, seasonForm } from '../lacrosse';
-import { saveRecord, selectRoster } from '../redux';
+import { saveRecord, selectRecord } from '../redux';
 import { strings } from '../strings';
 
 export function SeasonFormScreen({ route: { params: { id } = {} } }) {
   const dispatch = useDispatch();
-  const season = useSelector(selectRoster).seasons[id];
+  const season = useSelector((state) => selectRecord(state, 'seasons', id));
   return (
     <FormPage
       title={season ? strings.seasonForm.editTitle : strings.seasonForm.newTitle}
       schema={seasonForm}
       defaultValues={season ?? seasonAround(new Date().toISOString())}
       saveLabel={strings.seasonForm.save}
-      onSave={(values) => dispatch(saveRecord('seasons', values, id))}
+      onSave={(values, edited) => dispatch(saveRecord('seasons', id ? edited : values, id))}
     >
       <Field as={TextField} name="label" label={strings.seasonForm.label} autoCapitalize="words" />
-      <Field as={DateField} name="startDate" label={strings.seasonForm.startDate} />
+      <Field
+        as={DateField}
+        name="startDate"
+        rechecks="endDate"
+        label={strings.seasonForm.startDate}
+      />
       <Field as={DateField} name="endDate" label={strings.seasonForm.endDate} />
     </FormPage>
   );

@@ -7,7 +7,7 @@ export { HistoryScreen } from './HistoryScreen/HistoryScreen';
 export { HomeScreen } from './HomeScreen/HomeScreen';
 export { LiveGameScreen } from './LiveGameScreen/LiveGameScreen';
 export { LoadFailedScreen } from './LoadFailedScreen';
-export { RosterScreen } from './RosterScreen';
+export { RosterScreen } from './RosterScreen/RosterScreen';
 export { SeasonFormScreen } from './SeasonFormScreen';
 export { SettingsScreen } from './SettingsScreen/SettingsScreen';
 export { TeamFormScreen } from './TeamFormScreen';

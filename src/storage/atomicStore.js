@@ -1,5 +1,7 @@
 import { isLargerThan, UserError } from '../lacrosse';
 import { strings } from '../strings';
+import { withConfirmedWrites } from './confirmedWrites';
+import { withTimeLimit } from './timeLimit';
 
 const STORE_VERSION = 1;
 
@@ -11,7 +13,13 @@ const keyOf = (name, revision) => `goalie-tracker/${name}@${revision}`;
 const padded = (text) => text.padEnd(1025);
 // Android writes a value over about 2 MB without complaint, and then cannot read it.
 const MAX_VALUE_BYTES = 1_900_000;
-const BATCH_SIZE = 100;
+export const BATCH_SIZE = 100;
+
+const succeeds = (work) =>
+  work.then(
+    () => true,
+    () => false,
+  );
 
 function parseHead(text) {
   let head;
@@ -33,7 +41,8 @@ function parseHead(text) {
  * place. Several are written under the next revision, and exist once the head moves to it.
  * Calls must not overlap, except reads.
  */
-export function createAtomicStore(keyValues) {
+export function createAtomicStore(deviceKeyValues) {
+  const keyValues = withConfirmedWrites(withTimeLimit(deviceKeyValues));
   let layout = null;
 
   async function scan(headText) {
@@ -48,45 +57,8 @@ export function createAtomicStore(keyValues) {
       ({ revision }) => revision >= head.floor && revision <= head.revision,
     );
     const keys = new Map(committed.map(({ name, key }) => [name, key]));
-    const leftovers = stored
-      .filter(({ name, key }) => keys.get(name) !== key)
-      .map(({ key }) => key);
+    const leftovers = stored.filter(({ name, key }) => keys.get(name) !== key);
     layout = { headText, head, keys, leftovers };
-  }
-
-  const keyFor = (name) => layout.keys.get(name) ?? keyOf(name, layout.head.revision);
-
-  async function writeHead({ floor, revision }) {
-    const text = padded(JSON.stringify({ version: STORE_VERSION, floor, revision }));
-    await keyValues.setItem(HEAD_KEY, text);
-    layout.headText = text;
-  }
-
-  async function sweep() {
-    if (layout.leftovers.length > 0) await keyValues.multiRemove(layout.leftovers);
-    layout.leftovers = [];
-  }
-
-  // Leftovers go first: a new revision would adopt them, and a removal would uncover them.
-  async function prepareToWrite() {
-    await sweep();
-    if (layout.headText === null) await writeHead(layout.head);
-  }
-
-  async function nextRevision(entries, { keepOthers }) {
-    const revision = layout.head.revision + 1;
-    const pairs = entries.map(([name, text]) => [keyOf(name, revision), text]);
-    try {
-      for (let start = 0; start < pairs.length; start += BATCH_SIZE) {
-        await keyValues.multiSet(pairs.slice(start, start + BATCH_SIZE));
-      }
-      await writeHead({ revision, floor: keepOthers ? layout.head.floor : revision });
-    } finally {
-      // The stored head says which side is now the leftover. If tidying fails, the next write does it.
-      await open({ rescan: true })
-        .then(sweep)
-        .catch(() => {});
-    }
   }
 
   /** Call before each piece of work: another browser tab may have moved the head. */
@@ -96,34 +68,86 @@ export function createAtomicStore(keyValues) {
     if (!layout || layout.headText !== headText) await scan(headText);
   }
 
+  const keyFor = (name) => layout.keys.get(name) ?? keyOf(name, layout.head.revision);
+
+  async function writeHead({ floor, revision }) {
+    const head = { version: STORE_VERSION, floor, revision };
+    const headText = padded(JSON.stringify(head));
+    await keyValues.replace(HEAD_KEY, layout.headText, headText);
+    Object.assign(layout, { head, headText });
+  }
+
+  // After a failed write the disk may hold either head, so both revisions stay until this works.
+  async function confirmHead() {
+    const isCurrent = layout.head.version === STORE_VERSION;
+    if (!isCurrent || keyValues.isInDoubt(HEAD_KEY)) await writeHead(layout.head);
+  }
+
+  async function sweep(isDue = () => true) {
+    const due = layout.leftovers.filter(isDue);
+    if (due.length === 0) return;
+    await keyValues.multiRemove(due.map(({ key }) => key));
+    layout.leftovers = layout.leftovers.filter((leftover) => !isDue(leftover));
+  }
+
+  async function tidy() {
+    await open({ rescan: true });
+    await confirmHead();
+    await sweep();
+  }
+
+  /** Resolves to whether the values that it replaced are gone too. */
+  async function nextRevision(entries, { keepOthers }) {
+    // The new revision would adopt what a killed write left behind.
+    await tidy();
+    const revision = layout.head.revision + 1;
+    const pairs = entries.map(({ name, text }) => [keyOf(name, revision), text]);
+    try {
+      for (let start = 0; start < pairs.length; start += BATCH_SIZE) {
+        await keyValues.multiSet(pairs.slice(start, start + BATCH_SIZE));
+      }
+      await writeHead({ revision, floor: keepOthers ? layout.head.floor : revision });
+    } catch (error) {
+      await succeeds(tidy());
+      throw error;
+    }
+    return succeeds(tidy());
+  }
+
+  async function writeInPlace({ name, before, text }) {
+    await confirmHead();
+    // Leftovers may be what fills the store.
+    if (layout.leftovers.length > 0) await succeeds(sweep());
+    await keyValues.replace(keyFor(name), before, text);
+    layout.keys.set(name, keyFor(name));
+  }
+
   return {
     open,
     names: () => [...layout.keys.keys()],
     has: (name) => layout.keys.has(name),
     read: (name) => keyValues.getItem(keyFor(name)),
 
-    async write(texts) {
-      const entries = texts.map(([name, text]) => [name, padded(text)]);
-      if (entries.some(([, text]) => isLargerThan(text, MAX_VALUE_BYTES))) {
+    /** Each value is `{ name, before, text }`, where `before` is what `read` gave. */
+    async write(values) {
+      const entries = values.map((value) => ({ ...value, text: padded(value.text) }));
+      if (entries.some(({ text }) => isLargerThan(text, MAX_VALUE_BYTES))) {
         throw new UserError(strings.storage.valueTooLarge);
       }
-      await prepareToWrite();
-      if (entries.length > 1) return nextRevision(entries, { keepOthers: true });
-      for (const [name, text] of entries) {
-        await keyValues.setItem(keyFor(name), text);
-        layout.keys.set(name, keyFor(name));
-      }
+      if (entries.length > 1) await nextRevision(entries, { keepOthers: true });
+      else if (entries.length === 1) await writeInPlace(entries[0]);
     },
 
     async remove(name) {
-      await sweep();
+      // Its older revisions go first, or the removal would uncover one.
+      await sweep((leftover) => leftover.name === name);
       await keyValues.multiRemove([keyFor(name)]);
       layout.keys.delete(name);
     },
 
-    async clear() {
-      await prepareToWrite();
-      await nextRevision([], { keepOthers: false });
-    },
+    clear: () => nextRevision([], { keepOthers: false }),
+
+    /** Removes what was deleted or replaced. A later revision may be another tab's work in hand. */
+    finishRemovals: () => succeeds(sweep(({ revision }) => revision <= layout.head.revision)),
   };
 }

@@ -1,19 +1,22 @@
-import { withoutBlanks } from '../lacrosse';
+import { changeGoalies, mergeInGame, patchGame, withGoalies, withoutBlanks } from '../lacrosse';
+import { gameValueName } from './storedValues';
 
-// A change is plain data. The same change is applied to Redux and to storage, can wait in memory
-// after a failed write, and does no harm when applied twice.
+// A change is plain data. The same change is applied to Redux and to storage, and can wait in
+// memory after a failed write. It names only what it alters, so it never carries a stale copy.
 
 /** Adds a record or replaces the one with its id. A new event goes last unless given a position. */
 export const putChange = (kind, record, position) => ({ op: 'put', kind, record, position });
 
 export const removeChange = (kind, record) => ({ op: 'remove', kind, record });
 
-/** Sets some fields of a game; a blank one is removed. */
-export const patchingGame = (id, fields) => ({
-  op: 'patch',
-  kind: 'games',
-  record: { ...fields, id },
-});
+/** Sets some fields of a record; a blank one is removed. */
+export const patchChange = (kind, id, fields) => ({ op: 'patch', kind, record: { ...fields, id } });
+
+/** Puts goalies on a game and takes others off: `{ added, removed }`. */
+export const goaliesChange = (id, edit) => ({ op: 'goalies', kind: 'games', record: { id }, edit });
+
+/** Joins two teams or goalies within a game: `{ kind, fromId, intoId }`. */
+export const mergeChange = (id, edit) => ({ op: 'merge', kind: 'games', record: { id }, edit });
 
 /** The id of the game that a change touches, if any. */
 export function gameIdOf({ kind, record }) {
@@ -21,31 +24,48 @@ export function gameIdOf({ kind, record }) {
   return kind === 'games' ? record.id : undefined;
 }
 
-function changeEvents(events, { op, record, position = events.length }) {
-  if (op === 'remove') return events.filter((event) => event.id !== record.id);
-  const changed = [...events];
-  const existing = events.findIndex((event) => event.id === record.id);
-  if (existing >= 0) changed[existing] = record;
-  else changed.splice(position, 0, record);
-  return changed;
+/** The name of the stored value that a change touches. */
+export function valueNameOf(change) {
+  const gameId = gameIdOf(change);
+  return gameId ? gameValueName(gameId) : change.kind;
 }
+
+function changeEvents(game, { op, record, position = game.events.length }) {
+  const events = [...game.events];
+  const index = events.findIndex((event) => event.id === record.id);
+  if (op === 'remove') return { ...game, events: events.filter((_, other) => other !== index) };
+  if (index >= 0) events[index] = record;
+  else events.splice(position, 0, record);
+  return withGoalies({ ...game, events }, [record.goalieId]);
+}
+
+const GAME_CHANGES = {
+  patch: (game, { record }) => patchGame(game, record),
+  goalies: (game, { edit }) => changeGoalies(game, edit),
+  merge: (game, { edit }) => mergeInGame(game, edit),
+};
 
 /** A game, which holds its events, after a change. Null when there is no such game any more. */
 export function changeGame(game, change) {
   const { op, kind, record } = change;
-  if (kind === 'games' && op === 'put')
+  if (kind === 'games' && op === 'put') {
     return { ...record, events: record.events ?? game?.events ?? [] };
-  if (!game || (kind === 'games' && op === 'remove')) return null;
-  if (kind === 'games') return withoutBlanks({ ...game, ...record });
-  return { ...game, events: changeEvents(game.events, change) };
+  }
+  if (!game) return null;
+  return kind === 'events' ? changeEvents(game, change) : GAME_CHANGES[op](game, change);
 }
 
 /** A list of teams, goalies, seasons or preferences after some changes. */
 export function changeList(list, changes) {
   const records = new Map(list.map((record) => [record.id, record]));
-  for (const { op, record } of changes) {
+  for (const { op, kind, record } of changes) {
+    const before = records.get(record.id);
     if (op === 'remove') records.delete(record.id);
-    else records.set(record.id, record);
+    else if (op === 'put') records.set(record.id, record);
+    // The preferences begin with the first choice. A patch brings no other record back.
+    else if (before || kind === 'preferences') {
+      records.set(record.id, withoutBlanks({ ...before, ...record }));
+    }
   }
   return [...records.values()];
 }

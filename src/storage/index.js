@@ -2,5 +2,4 @@
 export * from './changes';
 export * from './database';
 export * from './explainFailure';
-export * from './queue';
-export { isGameValue } from './storedValues';
+export { DamagedError, gameIdIn, gameValueName, isGameValue } from './storedValues';

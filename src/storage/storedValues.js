@@ -1,10 +1,12 @@
-import { EVENT_TYPES, PERIODS } from '../lacrosse';
+import { EVENT_TYPES, PERIODS, UserError } from '../lacrosse';
+import { strings } from '../strings';
 
 // The named values in the store: one JSON array for each of these kinds, and one object per game.
 export const LIST_KINDS = ['teams', 'goalies', 'seasons', 'preferences'];
 
 const GAME_PREFIX = 'game/';
 export const gameValueName = (gameId) => GAME_PREFIX + gameId;
+export const gameIdIn = (name) => name.slice(GAME_PREFIX.length);
 export const isGameValue = (name) => name.startsWith(GAME_PREFIX);
 
 // These checks catch damage that would crash a screen or skew a total. They are lighter than the
@@ -31,6 +33,14 @@ const isSoundGame = (game, name) =>
       EVENT_TYPES[event.type] !== undefined &&
       PERIODS.includes(event.period),
   );
+
+/** A stored value that can't be read. Nothing is written over it unless the user says so. */
+export class DamagedError extends UserError {
+  constructor(valueName) {
+    super(strings.storage.damaged);
+    this.valueName = valueName;
+  }
+}
 
 /** The value that `text` holds, or null when it is damaged. */
 export function parseValue(name, text) {

@@ -1,6 +1,6 @@
 export const GUTTER = 16;
 export const GAP = 8;
-export const RADIUS = 15;
+export const RADIUS = 14;
 export const TARGET = 48;
 
 /** Spread into the style of anything pressed. */

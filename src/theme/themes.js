@@ -3,21 +3,29 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 import { createContext, useContext } from 'react';
 import { BOLD, REGULAR } from './fonts';
+import { RADIUS } from './metrics';
 import { darkRoles, lightRoles } from './roles';
 import { usesOf } from './uses';
 
+// Where the app's sizes differ from Material's.
+const SIZES = {
+  titleLarge: { fontSize: 19, lineHeight: 26 },
+  headlineSmall: { fontSize: 22, lineHeight: 28 },
+};
+
 const paperFonts = (fonts) =>
   Object.fromEntries(
-    Object.entries(fonts).map(([variant, font]) => [
-      variant,
-      { ...font, ...(/^(title|label|headline)/.test(variant) ? BOLD : REGULAR), letterSpacing: 0 },
-    ]),
+    Object.entries(fonts).map(([variant, font]) => {
+      const face = /^(title|label|headline)/.test(variant) ? BOLD : REGULAR;
+      return [variant, { ...font, ...face, ...SIZES[variant], letterSpacing: 0 }];
+    }),
   );
 
 const buildTheme = (roles, paper, navigation) => ({
   colors: usesOf(roles),
   paper: {
     ...paper,
+    roundness: RADIUS,
     fonts: paperFonts(paper.fonts),
     colors: {
       ...paper.colors,
@@ -35,7 +43,7 @@ const buildTheme = (roles, paper, navigation) => ({
       outlineVariant: roles.hairline,
       error: roles.bad,
       backdrop: 'rgba(0, 0, 0, 0.6)',
-      elevation: { ...paper.colors.elevation, level3: roles.surface },
+      elevation: { ...paper.colors.elevation, level2: roles.surface, level3: roles.surface },
     },
   },
   navigation: {

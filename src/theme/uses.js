@@ -24,6 +24,12 @@ export const usesOf = (roles) => ({
   hint: { fill: roles.primaryTint, ink: roles.onPrimaryTint },
   running: { fill: roles.goodTint, ink: roles.onGoodTint },
   warning: { fill: roles.badTint, ink: roles.onBadTint },
+  outcomes: {
+    won: { fill: tones.mint[30], ink: tones.white },
+    lost: { fill: roles.badTint, ink: roles.onBadTint },
+    tied: { fill: roles.ground, ink: roles.ink },
+    in_progress: { fill: roles.goodTint, ink: roles.onGoodTint },
+  },
   plays: {
     // The two large buttons look the same by day and by night.
     save: { fill: tones.mint[30], ink: tones.white },

@@ -1,9 +1,9 @@
 import asyncStorageMock from '@react-native-async-storage/async-storage/jest/async-storage-mock';
 import { deleteEverything } from '../../src/redux';
-import { createDatabase, putChange } from '../../src/storage';
+import { createDatabase, explainFailure, putChange } from '../../src/storage';
 import { strings } from '../../src/strings';
 import { madeUpBackup } from '../support/madeUpBackup';
-import { createMemoryStore } from '../support/memoryStore';
+import { createMemoryStore, PHONES } from '../support/memoryStore';
 import { startApp } from './startApp';
 
 const sample = madeUpBackup(2);
@@ -11,7 +11,7 @@ const [game, otherGame] = sample.games;
 const playsOf = ({ id }) => sample.events.filter((event) => event.gameId === id);
 
 describe.each([
-  ['the memory store', async () => createMemoryStore()],
+  ...PHONES.map((platform) => [platform, async () => createMemoryStore([], platform)]),
   ["AsyncStorage's mock", () => asyncStorageMock.clear().then(() => asyncStorageMock)],
 ])('the database on %s', (_, emptyStore) => {
   let keyValues;
@@ -79,7 +79,68 @@ test('a failed write stores nothing and does not block the next', async () => {
   expect(await database.getAll('teams')).toEqual([sample.teams[1]]);
 });
 
-describe('killed at any write', () => {
+describe.each(PHONES)('on %s', (platform) => {
+  const [team, otherTeam] = sample.teams;
+  const ids = (records) => records.map(({ id }) => id);
+  let keyValues;
+  let database;
+  const afterRestart = () => createDatabase(keyValues.restart()).load();
+
+  beforeEach(async () => {
+    keyValues = createMemoryStore([], platform);
+    database = createDatabase(keyValues);
+    await database.apply([putChange('teams', team), putChange('games', game)]);
+  });
+
+  test.each([
+    ['fails', { failsToWrite: (key) => key.endsWith('head') }],
+    [
+      'fails once',
+      {
+        failsToWrite: (
+          (tries = 0) =>
+          (key) =>
+            key.endsWith('head') && !tries++
+        )(),
+      },
+    ],
+  ])('a batch whose head write %s leaves the old data whole', async (_, faults) => {
+    Object.assign(keyValues.faults, faults);
+    const batch = [putChange('teams', otherTeam), putChange('games', otherGame)];
+    await expect(database.apply(batch)).rejects.toBeDefined();
+    for (const { teams, games, damaged } of [await database.load(), await afterRestart()]) {
+      expect([ids(teams), ids(games), damaged]).toEqual([[team.id], [game.id], []]);
+    }
+  });
+
+  test('a new game whose first write lost the list of keys is stored by its retry', async () => {
+    keyValues.faults.failsToWrite = (key) => key === 'manifest' || platform === 'android';
+    await expect(database.put('games', otherGame)).rejects.toBeDefined();
+    keyValues.revive();
+    await database.put('games', otherGame);
+    expect(ids((await afterRestart()).games)).toEqual([game.id, otherGame.id]);
+  });
+
+  test('a full store is named as the cause, for one value and for a batch', async () => {
+    keyValues.faults.isFull = true;
+    const changes = [putChange('teams', otherTeam), putChange('games', otherGame)];
+    for (const some of [changes.slice(1), changes]) {
+      expect(await database.apply(some).catch(explainFailure)).toBe(strings.storage.full);
+    }
+    await database.removeGameWithEvents(game.id);
+    expect((await afterRestart()).games).toEqual([]);
+  });
+
+  test('a value that failed to read is not written over, though iOS then forgets it', async () => {
+    keyValues.restart().faults.failsToRead = (key) => key.includes('teams');
+    database = createDatabase(keyValues);
+    expect((await database.load()).damaged).toEqual(['teams']);
+    await expect(database.put('teams', otherTeam)).rejects.toThrow(strings.storage.damaged);
+    expect(ids((await afterRestart()).teams)).toEqual([team.id]);
+  });
+});
+
+describe.each(PHONES)('killed at any write on %s', (platform) => {
   beforeAll(() => jest.useFakeTimers());
   afterAll(() => jest.useRealTimers());
 
@@ -97,14 +158,14 @@ describe('killed at any write', () => {
 
     const outcomes = new Set();
     for (let writes = 0; writes < 20; writes += 1) {
-      const keyValues = createMemoryStore(entries);
+      const keyValues = createMemoryStore(entries, platform);
       const dying = await startApp(keyValues);
       keyValues.killAfterWrites(writes);
       const succeeded = await work(dying);
       outcomes.add(succeeded);
       const expected = succeeded ? after : before;
 
-      const restarted = createDatabase(createMemoryStore(keyValues.entries()));
+      const restarted = createDatabase(keyValues.restart());
       expect(await restarted.load()).toEqual(expected);
       // A later all-or-nothing write must not adopt what the killed one left behind.
       const [team, goalie] = [

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { EVENT_TYPE_IDS } from '../../src/lacrosse';
 import { recordPlay, selectGame, undoPlay } from '../../src/redux';
 import { madeUpBackup } from '../support/madeUpBackup';
-import { createMemoryStore } from '../support/memoryStore';
+import { createMemoryStore, PHONES } from '../support/memoryStore';
 import { startApp } from './startApp';
 
 jest.useFakeTimers();
@@ -21,10 +21,10 @@ const anyStep = fc.oneof(
   fc.record({ fault: fc.constantFrom('failNextWrite', 'killAfterWrites', 'revive') }),
 );
 
-test('a force-quit with two games in progress keeps, in order, every step reported as stored', () =>
+test.each(PHONES)('a force-quit on %s keeps, in order, every step reported as stored', (platform) =>
   fc.assert(
     fc.asyncProperty(fc.array(anyStep, { maxLength: 40, size: 'max' }), async (script) => {
-      const keyValues = createMemoryStore();
+      const keyValues = createMemoryStore([], platform);
       let lastId = 0;
       const app = await startApp(keyValues, () => `play-${(lastId += 1)}`);
       await app.importText(JSON.stringify({ ...sample, games, events: [] }));
@@ -51,4 +51,5 @@ test('a force-quit with two games in progress keeps, in order, every step report
       }
     }),
     { seed: 2027, numRuns: 100 },
-  ));
+  ),
+);

@@ -7,7 +7,7 @@ import {
   putPlayBack,
   recordPlay,
   selectGame,
-  selectWriteTrouble,
+  selectWriteFailure,
   storeWaiting,
   switchGoalie,
   undoPlay,
@@ -96,7 +96,7 @@ async function startGame() {
     async restart() {
       keyValues.revive();
       await app.run(storeWaiting());
-      expect(selectWriteTrouble(app.getState())).toBeNull();
+      expect(selectWriteFailure(app.getState())).toBeNull();
       app = await startApp(keyValues, newId);
       removed = [];
     },
@@ -110,7 +110,7 @@ async function startGame() {
       return { ...activeStats(shown), score: scoreText(shown) };
     },
     stored: async () => summaryOf((await createDatabase(keyValues).load()).games[0]),
-    trouble: () => selectWriteTrouble(app.getState()),
+    trouble: () => selectWriteFailure(app.getState()),
   };
 }
 
@@ -168,7 +168,7 @@ test('a failed write is shown, and tried again after 600 ms', async () => {
   steps.failOnce();
   steps.tap('save');
   await steps.wait(599);
-  expect(trouble()).toMatchObject({ stage: 'retrying' });
+  expect(trouble()).toMatchObject({ isRetrying: true });
   expect((await stored()).plays).toHaveLength(0);
   await steps.wait(1);
   expect(trouble()).toBeNull();

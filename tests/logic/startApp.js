@@ -1,10 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { parseBackup } from '../../src/lacrosse';
 import { createAppStore, importBackup, selectAllRecords } from '../../src/redux';
 import { createDatabase } from '../../src/storage';
 import { createMemoryStore } from '../support/memoryStore';
 
 /** The app without its screens, loaded from `keyValues`. Needs fake timers. */
-export async function startApp(keyValues = createMemoryStore(), newId) {
+export async function startApp(keyValues = createMemoryStore(), newId = randomUUID) {
   const shared = [];
   const files = { shareFile: async (file) => shared.push(file), deleteExports() {} };
   const { store } = createAppStore({ database: createDatabase(keyValues), newId, files });
@@ -22,10 +23,10 @@ export async function startApp(keyValues = createMemoryStore(), newId) {
     keyValues,
     run,
     records,
-    async importText(text) {
+    async importText(text, takesFile) {
       const parsed = parseBackup(text, records());
       if (!parsed.ok) throw new Error(parsed.cause);
-      return run(importBackup(parsed.records));
+      return run(importBackup(parsed.records, takesFile));
     },
     async exportText(thunk) {
       await run(thunk);

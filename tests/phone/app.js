@@ -1,20 +1,26 @@
 import './mocks';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import App from '../../App';
+import { installFresh, phone } from './asyncStorage';
 import { disk } from './fileSystem';
 
-beforeEach(async () => {
+beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
   disk.clear();
-  await AsyncStorage.clear();
+  installFresh();
 });
 
 /** Lets writes, screen transitions and haptic pulses finish. */
-export const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
+export const settle = () => wait(1000);
+
+export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 
 /** `describe`, for what exists on one platform only. */
 export const describeOn = (platform, name, tests) => {
@@ -28,11 +34,14 @@ export async function openApp() {
 
 export async function restartApp() {
   screen.unmount();
+  jest.clearAllTimers();
+  phone.storage.restart();
   await openApp();
 }
 
-export async function tap(label) {
-  fireEvent.press(screen.getByLabelText(label));
+/** Presses the button, tab, chip or menu item that a screen reader calls `name`. */
+export async function tap(name) {
+  fireEvent.press(screen.queryByLabelText(name) ?? screen.getByRole('button', { name }));
   await settle();
 }
 
@@ -52,6 +61,39 @@ export async function pickFile(text) {
   disk.set(PICKED, text);
   getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: PICKED }] });
   await tap('Import backup');
+}
+
+export async function importFile(backup) {
+  await pickFile(typeof backup === 'string' ? backup : JSON.stringify(backup));
+  await tap('Import');
+}
+
+/** Taps an export button and gives the text of the file that goes to the share sheet. */
+export async function exported(label) {
+  await tap(label);
+  return disk.get(shareAsync.mock.lastCall[0]);
+}
+
+/** From Home, and back. */
+export async function backUp() {
+  await tap('Settings');
+  const backup = JSON.parse(await exported('Export full backup'));
+  // A backup made while something is unreadable comes with a notice.
+  if (screen.queryByLabelText('OK')) await tap('OK');
+  await tap('Back');
+  return backup;
+}
+
+export async function endGame() {
+  await tap('End game');
+  await confirm();
+}
+
+export const confirm = () => tapId('confirm');
+
+export async function tapId(testId, index = 0) {
+  fireEvent.press(screen.getAllByTestId(testId).at(index));
+  await settle();
 }
 
 /** From a fresh install to New Game, with a team, a goalie and an opponent filled in. */

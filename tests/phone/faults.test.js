@@ -1,19 +1,16 @@
-import { fillIn, restartApp, settle, startGame, tap, tapAll } from './app';
+import { exported, expectText, fillIn, restartApp, settle, startGame, tap, tapAll } from './app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import { act, screen } from '@testing-library/react-native';
-import { shareAsync } from 'expo-sharing';
-import { AppState } from 'react-native';
-import { disk } from './fileSystem';
 
-const stored = async () =>
-  Object.fromEntries(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-const keyOf = async (name) => (await AsyncStorage.getAllKeys()).find((key) => key.includes(name));
-const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+import { AppState } from 'react-native';
+import { phone } from './asyncStorage';
+
+const stored = () => Object.fromEntries(phone.storage.entries());
+const keyOf = (name) => Object.keys(stored()).find((key) => key.includes(name));
 
 async function playsInBackup() {
-  await tap('Export full backup');
-  return JSON.parse(disk.get(shareAsync.mock.lastCall[0])).events.map(({ type }) => type);
+  return JSON.parse(await exported('Export full backup')).events.map(({ type }) => type);
 }
 
 async function expectSavesAfterRestart(saves) {
@@ -55,27 +52,27 @@ test('a screen that throws offers a way back, a backup and another try', async (
 });
 
 test('storage that cannot be read is not shown as empty, and Try again opens it', async () => {
-  const before = await stored();
+  const before = stored();
   AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('Database is locked'));
   await restartApp();
   expectText(/Database is locked.*Nothing has been changed/);
   expect(screen.queryByLabelText('Add team')).toBeNull();
-  expect(await stored()).toEqual(before);
+  expect(stored()).toEqual(before);
   await tapAll('Try again', /^Resume game/);
   expect(screen.getByTestId('live-saves')).toHaveTextContent('1');
 });
 
 test('a store from a newer version is left alone', async () => {
-  await AsyncStorage.setItem(await keyOf('head'), JSON.stringify({ version: 2 }));
-  const before = await stored();
+  await AsyncStorage.setItem(keyOf('head'), JSON.stringify({ version: 99 }));
+  const before = stored();
   await restartApp();
   await tap('Try again');
   expectText(/stored by a newer version/);
-  expect(await stored()).toEqual(before);
+  expect(stored()).toEqual(before);
 });
 
 test('a damaged roster stays until it is discarded, and its games then get a goalie', async () => {
-  const key = await keyOf('goalies');
+  const key = keyOf('goalies');
   await AsyncStorage.setItem(key, '[{"id":');
   await restartApp();
   await tap('Add goalie');
@@ -93,9 +90,7 @@ test('a damaged roster stays until it is discarded, and its games then get a goa
 
 describe('with the store full', () => {
   beforeEach(async () => {
-    mend = breakMock(AsyncStorage.multiSet, async () => {
-      throw new Error('database or disk is full (code 13 SQLITE_FULL)');
-    });
+    phone.storage.faults.isFull = true;
     await tapAll('Save', 'Goal Against');
   });
 
@@ -108,7 +103,7 @@ describe('with the store full', () => {
   });
 
   test('going to the background stores them once there is room', async () => {
-    mend();
+    phone.storage.revive();
     const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
     act(() => listeners.forEach(([, listener]) => listener('background')));
     await settle();

@@ -53,9 +53,10 @@ test('a tap writes one key and redraws neither the grid nor Home behind it', asy
   expect(iconsDrawn()).toEqual(expect.arrayContaining(saveButtonAndHomeCog));
   jest.clearAllMocks();
   await tap('Save');
-  expect(AsyncStorage.multiSet.mock.calls).toEqual([
-    [[[expect.stringContaining('/game/'), expect.any(String)]], undefined],
+  expect(AsyncStorage.setItem.mock.calls).toEqual([
+    [expect.stringContaining('/game/'), expect.any(String)],
   ]);
+  expect(AsyncStorage.multiSet).not.toHaveBeenCalled();
   expect(iconsDrawn().filter((name) => saveButtonAndHomeCog.includes(name))).toEqual([]);
 });
 

@@ -26,8 +26,8 @@ function seededRandom(seed) {
   };
 }
 
-/** A version 1 backup of `gameCount` final games, of 40 to 80 plays, every third with two goalies. */
-export function madeUpBackup(gameCount, seed = 1) {
+/** A version 1 backup of `gameCount` final games, of 40 to 80 plays, every third shared by two goalies. */
+export function madeUpBackup(gameCount, seed = 1, { goalieCount = 2 } = {}) {
   const random = seededRandom(seed);
   const newId = () =>
     'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => random(16).toString(16));
@@ -45,7 +45,8 @@ export function madeUpBackup(gameCount, seed = 1) {
   const goalies = [
     named('Goalie A', { jersey: 1, teamId: team.id }),
     named('Goalie B', { jersey: 30 }),
-  ];
+    ...(goalieCount > 2 ? [named('Goalie C', { jersey: 44, teamId: team.id })] : []),
+  ].slice(0, goalieCount);
   const season = {
     id: newId(),
     label: 'Spring 2026',
@@ -58,7 +59,9 @@ export function madeUpBackup(gameCount, seed = 1) {
   const games = Array.from({ length: gameCount }, (_, index) => {
     const id = newId();
     const start = FIRST_GAME + Math.floor((index * 100 * 24) / gameCount) * HOUR + index;
-    const goalieIds = goalies.slice(0, index % 3 === 1 ? 2 : 1).map((goalie) => goalie.id);
+    const [starter, ...backups] = goalies.map((goalie) => goalie.id);
+    const reliever = index % 3 === 1 && backups[index % backups.length];
+    const goalieIds = reliever ? [starter, reliever] : [starter];
     const playCount = 40 + random(41);
     const plays = Array.from({ length: playCount }, (__, order) => {
       const period = 1 + Math.floor((4 * order) / playCount);
@@ -84,7 +87,8 @@ export function madeUpBackup(gameCount, seed = 1) {
       status: 'final',
       currentPeriod: 4,
       activeGoalieId: goalieIds.at(-1),
-      goalieIds,
+      // With three goalies, those who do not play are on the bench.
+      goalieIds: goalieCount > 2 ? [starter, ...backups] : goalieIds,
       switches: goalieIds.map((goalieId, order) => ({ goalieId, period: 1 + 2 * order })),
       teamGoals: plays.filter((play) => play.type === 'team_goal').length,
       updatedAt: at(start + 2 * HOUR),

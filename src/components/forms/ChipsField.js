@@ -1,33 +1,47 @@
 import { View } from 'react-native';
-import { RADIUS, themedStyles, useColors } from '../../theme';
+import { Chip, TouchableRipple } from 'react-native-paper';
+import { RADIUS, TARGET, themedStyles, useColors } from '../../theme';
 import { Icon } from '../Icon';
-import { Row, Touchable } from '../layout';
-import { Caption, Strong } from '../Typography';
-import { FieldError } from './FieldError';
+import { Row } from '../layout';
+import { Caption } from '../Typography';
+import { FieldNote } from './FieldNote';
 
-export function Chip({ label, isChosen, icon, ...touchable }) {
+/** Paper's chip inside a ripple of its own, because it can't tell a browser that it is checked. */
+export function ChoiceChip({ label, isChosen, icon, ...touchable }) {
   const styles = useStyles();
   const colors = useColors();
   const { ink } = isChosen ? colors.chosen : colors.control;
   return (
-    <Touchable aria-label={label} {...touchable} style={[styles.chip, isChosen && styles.chosen]}>
-      {icon && <Icon name={icon} size={20} color={ink} />}
-      <Strong numberOfLines={1} style={[styles.label, { color: ink }]}>
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
+      {...touchable}
+      style={[styles.target, isChosen && styles.chosen]}
+    >
+      <Chip
+        aria-hidden
+        compact
+        accessibilityRole="none"
+        icon={icon && (() => <Icon name={icon} size={20} color={ink} />)}
+        textStyle={{ color: ink }}
+        style={styles.chip}
+      >
         {label}
-      </Strong>
-    </Touchable>
+      </Chip>
+    </TouchableRipple>
   );
 }
 
-function ChipGroup({ label, role, hideLabel, error, children }) {
+function ChipGroup({ label, role, hideLabel, error, hint, children }) {
   const styles = useStyles();
   return (
     <View>
       {!hideLabel && <Caption style={styles.groupLabel}>{label}</Caption>}
-      <Row wrap role={role} aria-label={label}>
+      <Row wrap role={role} aria-label={label} style={styles.chips}>
         {children}
       </Row>
-      <FieldError message={error} />
+      <FieldNote error={error} hint={hint} />
     </View>
   );
 }
@@ -37,11 +51,10 @@ export function ChipsField({ options, value = '', onChange, ...group }) {
   return (
     <ChipGroup role="radiogroup" {...group}>
       {options.map((option) => (
-        <Chip
+        <ChoiceChip
           key={option.value}
           role="radio"
           label={option.label}
-          icon={option.icon}
           aria-checked={option.value === value}
           isChosen={option.value === value}
           onPress={() => onChange(option.value)}
@@ -59,7 +72,7 @@ export function CheckChipsField({ options, value: chosen, onChange, ...group }) 
         const isChosen = chosen.includes(value);
         const box = isChosen ? 'checkbox-marked' : 'checkbox-blank-outline';
         return (
-          <Chip
+          <ChoiceChip
             key={value}
             role="checkbox"
             label={label}
@@ -79,18 +92,17 @@ export function CheckChipsField({ options, value: chosen, onChange, ...group }) 
 
 const useStyles = themedStyles((colors) => ({
   groupLabel: { marginBottom: 6 },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
+  chips: { gap: 6 },
+  target: {
+    minHeight: TARGET,
+    minWidth: TARGET,
     maxWidth: '100%',
-    gap: 6,
-    paddingHorizontal: 11,
+    justifyContent: 'center',
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: colors.fieldBorder,
     backgroundColor: colors.control.fill,
   },
   chosen: { backgroundColor: colors.chosen.fill, borderColor: colors.chosen.fill },
-  label: { flexShrink: 1, fontSize: 14 },
+  chip: { backgroundColor: 'transparent', pointerEvents: 'none' },
 }));

@@ -46,7 +46,7 @@ export function DateField({ label, value, onChange, error, withTime, isOptional 
   const format = withTime ? formatDayAndTime : formatDay;
 
   return (
-    <FieldBox error={error}>
+    <FieldBox label={label} error={error}>
       <FieldButton
         label={label}
         text={value ? format(value) : strings.common.any}

@@ -1,14 +1,14 @@
-import { StyleSheet, useColorScheme } from 'react-native';
-import { REGULAR, useColors } from '../../theme';
-import { Grow } from '../layout';
-import { Caption } from '../Typography';
+import { useColorScheme } from 'react-native';
+import { GUTTER, REGULAR, useColors } from '../../theme';
 import { FieldBox } from './FieldBox';
 
 const INPUT_STYLE = {
   ...REGULAR,
   fontSize: 16,
-  height: 30,
-  padding: 0,
+  flex: 1,
+  minWidth: 0,
+  height: 48,
+  padding: `0 8px 0 ${GUTTER}px`,
   border: 0,
   background: 'none',
 };
@@ -18,21 +18,16 @@ export function DateField({ label, value = '', onChange, error, withTime }) {
   const colors = useColors();
   const colorScheme = useColorScheme();
   return (
-    <FieldBox error={error}>
-      <Grow style={styles.inner}>
-        <Caption aria-hidden>{label}</Caption>
-        <input
-          type={withTime ? 'datetime-local' : 'date'}
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          max={withTime ? '9999-12-31T23:59' : '9999-12-31'}
-          value={value}
-          onChange={(event) => onChange(event.target.value)}
-          style={{ ...INPUT_STYLE, colorScheme, color: colors.text }}
-        />
-      </Grow>
+    <FieldBox label={label} error={error}>
+      <input
+        type={withTime ? 'datetime-local' : 'date'}
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        max={withTime ? '9999-12-31T23:59' : '9999-12-31'}
+        value={value}
+        onChange={(event) => onChange(event.target.value)}
+        style={{ ...INPUT_STYLE, colorScheme, color: colors.text }}
+      />
     </FieldBox>
   );
 }
-
-const styles = StyleSheet.create({ inner: { paddingLeft: 15, paddingRight: 8, paddingTop: 4 } });

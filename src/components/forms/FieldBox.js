@@ -1,53 +1,41 @@
-import { View } from 'react-native';
-import { themedStyles, useColors } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { GUTTER, RADIUS, useColors } from '../../theme';
 import { Icon } from '../Icon';
-import { Grow, Touchable } from '../layout';
-import { Body, Caption } from '../Typography';
-import { FieldError } from './FieldError';
+import { Row } from '../layout';
+import { Body } from '../Typography';
+import { TextField } from './TextField';
 
-/** The outlined look of a text field, for fields that are picked and not typed. */
-export function FieldBox({ error, children }) {
-  const styles = useStyles();
-  return (
-    <View>
-      <View style={[styles.box, error && styles.invalid]}>{children}</View>
-      <FieldError message={error} />
-    </View>
-  );
+/** Paper's outlined input around `children`, for a value that is picked and not typed. */
+export function FieldBox({ children, ...field }) {
+  // Any value keeps the label up on the outline.
+  return <TextField {...field} value=" " render={() => <Row style={styles.box}>{children}</Row>} />;
 }
 
-/** A field's label over its value, as a button that opens its picker. */
+/** A field's value, as a button that opens its picker. */
 export function FieldButton({ label, text, icon, onPress }) {
-  const styles = useStyles();
   const colors = useColors();
   return (
-    <Touchable aria-label={`${label}: ${text}`} onPress={onPress} style={styles.button}>
-      <Grow>
-        <Caption>{label}</Caption>
-        <Body numberOfLines={1}>{text}</Body>
-      </Grow>
-      <Icon name={icon} color={colors.caption} />
-    </Touchable>
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={`${label}: ${text}`}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Row style={styles.value}>
+        <Body numberOfLines={1} style={styles.text}>
+          {text}
+        </Body>
+        <Icon name={icon} color={colors.caption} />
+      </Row>
+    </TouchableRipple>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 56,
-    borderWidth: 1,
-    borderRadius: 4,
-    borderColor: colors.fieldBorder,
-    backgroundColor: colors.card,
-  },
-  invalid: { borderColor: colors.error, borderWidth: 2 },
-  button: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: 15,
-    paddingRight: 8,
-    paddingVertical: 4,
-  },
-}));
+const styles = StyleSheet.create({
+  box: { minHeight: 50, gap: 0 },
+  button: { flex: 1, borderRadius: RADIUS },
+  value: { minHeight: 50, paddingLeft: GUTTER, paddingRight: 8, gap: 0 },
+  text: { flex: 1 },
+});

@@ -1,14 +1,18 @@
-import { themedStyles } from '../../theme';
-import { Caption } from '../Typography';
+import { StyleSheet } from 'react-native';
+import { HelperText } from 'react-native-paper';
 
-export function FieldError({ message }) {
-  const styles = useStyles();
-  if (!message) return null;
+/** The line under a field: its `error`, or else a `hint`. */
+export function FieldNote({ error, hint }) {
+  if (!error && !hint) return null;
   return (
-    <Caption role="alert" style={styles.error}>
-      {message}
-    </Caption>
+    <HelperText
+      type={error ? 'error' : 'info'}
+      role={error ? 'alert' : undefined}
+      style={styles.text}
+    >
+      {error || hint}
+    </HelperText>
   );
 }
 
-const useStyles = themedStyles((colors) => ({ error: { color: colors.error, marginTop: 4 } }));
+const styles = StyleSheet.create({ text: { fontSize: 14, lineHeight: 19 } });

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { dequal } from 'dequal/lite';
 import { useRef, useState } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -7,11 +8,13 @@ import { strings } from '../../strings';
 import { ActionButton } from '../buttons';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
 import { ScrollPage } from '../Page';
-import { FieldError } from './FieldError';
+import { useWhenFocused } from '../useWhenFocused';
+import { FieldNote } from './FieldNote';
 
 /** Connects a field component, given as `as`, to the value `name` of the FormPage around it. */
-export function Field({ as: Component, name, onChange, ...props }) {
-  const { field, fieldState } = useController({ name });
+export function Field({ as: Component, name, onChange, rechecks, ...props }) {
+  // `rechecks` names a field whose error may depend on this one.
+  const { field, fieldState } = useController({ name, rules: { deps: rechecks } });
   const change = (value) => {
     field.onChange(value);
     onChange?.(value);
@@ -22,13 +25,15 @@ export function Field({ as: Component, name, onChange, ...props }) {
 }
 
 /**
- * A screen that creates or edits a record. `onSave(values)` resolves to the record's id, or to
+ * A screen that creates or edits a record. `onSave(values, edited)` gets every value and those that
+ * the user changed, since the others may be stale by now. It resolves to the record's id, or to
  * null if it was not stored, and then the form stays as typed. `onSaved(id)` leaves the screen.
  */
 export function FormPage({ title, schema, defaultValues, saveLabel, onSave, onSaved, children }) {
   const navigation = useNavigation();
+  const whenFocused = useWhenFocused();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-  const { isDirty, errors } = form.formState;
+  const { isDirty, isSubmitting, errors } = form.formState;
   // Stays set after a save, so that a second tap during the transition cannot save again.
   const isSaving = useRef(false);
   const [blockedExit, setBlockedExit] = useState(null);
@@ -41,16 +46,22 @@ export function FormPage({ title, schema, defaultValues, saveLabel, onSave, onSa
     if (isSaving.current) return;
     isSaving.current = true;
     Keyboard.dismiss();
-    const id = await onSave(values);
-    if (!id) isSaving.current = false;
-    else if (onSaved) onSaved(id);
-    else navigation.goBack();
+    const isEdited = (name) => !dequal(form.getValues(name), form.formState.defaultValues[name]);
+    const edited = Object.keys(form.getValues()).filter(isEdited);
+    const id = await onSave(values, Object.fromEntries(edited.map((name) => [name, values[name]])));
+    if (id) whenFocused(() => (onSaved ? onSaved(id) : navigation.goBack()));
+    else isSaving.current = false;
   };
 
   const footer = (
     <>
-      <FieldError message={Object.keys(errors).length > 0 && strings.forms.fixFields} />
-      <ActionButton mode="contained" label={saveLabel} onPress={() => form.handleSubmit(save)()} />
+      <FieldNote error={Object.keys(errors).length > 0 && strings.forms.fixFields} />
+      <ActionButton
+        mode="contained"
+        label={saveLabel}
+        loading={isSubmitting}
+        onPress={() => form.handleSubmit(save)()}
+      />
     </>
   );
   return (

@@ -1,15 +1,18 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { strings } from '../../strings';
 import { OptionsSheet } from '../overlays/OptionsSheet';
 import { FieldBox, FieldButton } from './FieldBox';
 
 /** One of many `options`, each `{ value, label }`, chosen from a sheet. */
-export function PickerField({ label, options, value = '', onChange, error }) {
+export function PickerField({ label, options, value = '', onChange, ...field }) {
   const [isOpen, setOpen] = useState(false);
   const text = options.find((option) => option.value === value)?.label ?? strings.common.none;
   return (
-    <FieldBox error={error}>
-      <FieldButton label={label} text={text} icon="menu-down" onPress={() => setOpen(true)} />
+    <View>
+      <FieldBox label={label} {...field}>
+        <FieldButton label={label} text={text} icon="menu-down" onPress={() => setOpen(true)} />
+      </FieldBox>
       {isOpen && (
         <OptionsSheet
           title={label}
@@ -21,6 +24,6 @@ export function PickerField({ label, options, value = '', onChange, error }) {
           onClose={() => setOpen(false)}
         />
       )}
-    </FieldBox>
+    </View>
   );
 }

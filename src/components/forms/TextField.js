@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { FieldError } from './FieldError';
+import { FieldNote } from './FieldNote';
 
-export function TextField({ label, error, onChange, ...input }) {
+export function TextField({ label, error, hint, onChange, ...input }) {
   return (
     <View>
       <TextInput
@@ -15,7 +15,7 @@ export function TextField({ label, error, onChange, ...input }) {
         autoCorrect={false}
         {...input}
       />
-      <FieldError message={error} />
+      <FieldNote error={error} hint={hint} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { nameWithJersey } from '../../lacrosse';
 import { strings } from '../../strings';
 
 // Records and labels as the `{ value, label }` options that fields take.
@@ -6,9 +7,9 @@ export const labelOptions = (labels) =>
   Object.entries(labels).map(([value, label]) => ({ value, label }));
 
 export function recordOptions(records) {
-  return records.map(({ id, name, label, jersey, archived }) => {
-    const text = strings.common.withJersey(name ?? label, jersey);
-    return { value: id, label: archived ? strings.common.archived(text) : text };
+  return records.map((record) => {
+    const text = record.label ?? nameWithJersey(record);
+    return { value: record.id, label: record.archived ? strings.common.archived(text) : text };
   });
 }
 

@@ -3,13 +3,13 @@ import { GAP, GUTTER } from '../../theme';
 import { Sheet } from './Sheet';
 import { SheetOption } from './SheetOption';
 
-/** A sheet of options, each SheetOption's props, that closes when one is tapped. */
+/** A sheet of options, each SheetOption's props, that closes on a tap unless that option `staysOpen`. */
 export function OptionsSheet({ title, options, onClose }) {
-  const renderOption = ({ item: { onPress, ...option } }) => (
+  const renderOption = ({ item: { onPress, staysOpen, ...option } }) => (
     <SheetOption
       {...option}
       onPress={() => {
-        onClose();
+        if (!staysOpen) onClose();
         onPress();
       }}
     />

@@ -1,7 +1,8 @@
-import { createContext, useContext, useEffect, useId, useState } from 'react';
+import { createContext, useContext, useEffect, useId, useLayoutEffect, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
+import { useDoubleTapGuard } from '../DoubleTapGuard';
 
 const OpenOverlays = createContext([]);
 const SetOpenOverlays = createContext(null);
@@ -43,6 +44,12 @@ export function Overlay({ title, children }) {
     setOpen((ids) => [...ids, id]);
     return () => setOpen((ids) => ids.filter((other) => other !== id));
   }, [id, setOpen]);
+  const guardDoubleTap = useDoubleTapGuard();
+  // One sheet may turn into another, which its title tells.
+  useLayoutEffect(() => {
+    guardDoubleTap();
+    return guardDoubleTap;
+  }, [guardDoubleTap, title]);
 
   return (
     <Portal>

@@ -1,10 +1,9 @@
-import { useEffect } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Dialog, Snackbar } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Dialog, Snackbar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
-import { noteShown, problemShown } from '../../redux';
+import { noteShown, problemShown, selectMessages } from '../../redux';
 import { strings } from '../../strings';
-import { RADIUS, useColors } from '../../theme';
+import { RADIUS } from '../../theme';
 import { Row } from '../layout';
 import { Body } from '../Typography';
 import { Overlay } from './Overlay';
@@ -16,16 +15,13 @@ const NOTE_BOTTOM = 124;
 
 function Note({ text }) {
   const dispatch = useDispatch();
-  useEffect(() => {
-    const timer = setTimeout(() => dispatch(noteShown(null)), NOTE_MS);
-    return () => clearTimeout(timer);
-  }, [dispatch, text]);
+
   return (
     <View pointerEvents="none" style={styles.note}>
       <Snackbar
         testID="note"
         visible
-        duration={Infinity}
+        duration={NOTE_MS}
         onDismiss={() => dispatch(noteShown(null))}
       >
         {text}
@@ -35,12 +31,11 @@ function Note({ text }) {
 }
 
 function Busy({ text }) {
-  const colors = useColors();
   return (
     <Overlay title={text}>
       <Dialog visible dismissable={false} style={styles.dialog}>
         <Row style={styles.busy}>
-          <ActivityIndicator aria-label={text} size="large" color={colors.link} />
+          <ActivityIndicator aria-label={text} size="large" />
           <Body>{text}</Body>
         </Row>
       </Dialog>
@@ -51,10 +46,10 @@ function Busy({ text }) {
 /** The notes, problems and busy signs that any thunk can raise. */
 export function RootMessages() {
   const dispatch = useDispatch();
-  const { note, problem, busy } = useSelector((state) => state.messages);
+  const { note, problem, busy } = useSelector(selectMessages);
   return (
     <>
-      {note && <Note text={note} />}
+      {note && <Note key={note} text={note} />}
       {busy && <Busy text={busy} />}
       {problem && (
         <ConfirmDialog

@@ -1,39 +1,25 @@
-import { GUTTER, RADIUS, themedStyles, useColors } from '../../theme';
+import { themedStyles, useColors } from '../../theme';
 import { Icon } from '../Icon';
-import { Grow, Touchable } from '../layout';
-import { Body, Caption } from '../Typography';
+import { ListRow } from '../surfaces';
 
 /** One line in a sheet's list of choices. */
 export function SheetOption({ icon, label, note, isChosen, onPress }) {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <Touchable
+    <ListRow
       aria-label={[label, note].filter(Boolean).join(', ')}
       aria-current={isChosen}
+      title={label}
+      description={note}
+      descriptionNumberOfLines={4}
+      left={icon && <Icon name={icon} color={colors.link} />}
+      right={isChosen && <Icon name="check" color={colors.running.ink} />}
+      isRunning={isChosen}
       onPress={onPress}
-      style={[styles.option, isChosen && styles.chosen]}
-    >
-      {icon && <Icon name={icon} color={colors.link} />}
-      <Grow>
-        <Body>{label}</Body>
-        {note && <Caption>{note}</Caption>}
-      </Grow>
-      {isChosen && <Icon name="check" color={colors.running.ink} />}
-    </Touchable>
+      style={!isChosen && styles.option}
+    />
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: 52,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 6,
-    borderRadius: RADIUS,
-    backgroundColor: colors.page,
-  },
-  chosen: { backgroundColor: colors.running.fill },
-}));
+const useStyles = themedStyles((colors) => ({ option: { backgroundColor: colors.page } }));

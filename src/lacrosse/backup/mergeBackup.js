@@ -1,101 +1,114 @@
 import { dequal } from 'dequal/lite';
-import { strings } from '../../strings';
-import { LIMITS, UserError } from '../limits';
+import { isLater } from '../dates';
+import { lastChangeOf, withEveryGoalie } from '../game';
 import { byId, groupBy, withoutBlanks } from '../records';
 import { withOnlyActive } from '../roster';
 import { statsOf } from '../stats';
-import { BACKUP_KINDS } from './schema';
 
 const idsOf = (records) => new Set(records.map((record) => record.id));
 
-/** For each kind, how many incoming records are new and how many replace a stored one. */
-export function countMerge(incoming, device) {
-  const stored = { ...device, events: device.games.flatMap((game) => game.events) };
-  return BACKUP_KINDS.map((kind) => {
-    const storedIds = idsOf(stored[kind]);
-    const replaced = incoming[kind].filter((record) => storedIds.has(record.id)).length;
-    return { kind, added: incoming[kind].length - replaced, replaced };
+/** The file's copy of each game, in the form that the device stores. */
+function gamesIn(file, device) {
+  const seasonIds = idsOf([...file.seasons, ...device.seasons]);
+  const eventsByGame = groupBy(file.events, (event) => event.gameId);
+  return file.games.map(({ teamGoals, ...game }) => {
+    const events = eventsByGame.get(game.id) ?? [];
+    const untapped = teamGoals - statsOf(events).counts.team_goal;
+    return withEveryGoalie(
+      withoutBlanks({
+        ...game,
+        seasonId: seasonIds.has(game.seasonId) ? game.seasonId : undefined,
+        untappedGoals: untapped > 0 ? untapped : undefined,
+        events,
+      }),
+    );
   });
+}
+
+function goaliesIn(file, device) {
+  const teamIds = idsOf([...file.teams, ...device.teams]);
+  return file.goalies.map(({ teamId, ...goalie }) =>
+    teamIds.has(teamId) ? { ...goalie, teamId } : goalie,
+  );
+}
+
+/** A device with games has settings of its own, which another phone's backup must not change. */
+const takesSettings = (device) => device.games.length === 0;
+
+function activeSeasonId(file, device) {
+  const isActive = (season) => season.active;
+  const fromFile = takesSettings(device) ? file.seasons.findLast(isActive) : undefined;
+  return (fromFile ?? device.seasons.find(isActive))?.id;
+}
+
+/** Sorts `records` by how they stand to the `stored` ones with their ids. */
+function compare(records, stored) {
+  const storedById = new Map(stored.map((record) => [record.id, record]));
+  const sorted = { added: [], changed: [], same: [] };
+  for (const record of records) {
+    const other = storedById.get(record.id);
+    if (!other) sorted.added.push(record);
+    else sorted[dequal(record, other) ? 'same' : 'changed'].push(record);
+  }
+  return sorted;
+}
+
+function compareAll(file, device) {
+  const seasons = withOnlyActive(file.seasons, activeSeasonId(file, device));
+  return {
+    teams: compare(file.teams, device.teams),
+    goalies: compare(goaliesIn(file, device), device.goalies),
+    seasons: compare(seasons, device.seasons),
+    games: compare(gamesIn(file, device), device.games),
+  };
+}
+
+const isFilePreferred = (fromFile, onDevice) =>
+  !isLater(lastChangeOf(onDevice), lastChangeOf(fromFile));
+
+/** What the user confirms: counts for each kind, and the games whose two copies differ. */
+export function previewImport(file, device) {
+  const stored = byId(device.games);
+  const storedEvents = file.games.flatMap((game) => stored[game.id]?.events ?? []);
+  const compared = { ...compareAll(file, device), events: compare(file.events, storedEvents) };
+  return {
+    counts: Object.entries(compared).map(([kind, { added, changed, same }]) => ({
+      kind,
+      added: added.length,
+      changed: changed.length,
+      same: same.length,
+    })),
+    conflicts: compared.games.changed.map((fromFile) => {
+      const onDevice = stored[fromFile.id];
+      return { fromFile, onDevice, takesFile: isFilePreferred(fromFile, onDevice) };
+    }),
+  };
 }
 
 /**
- * Keeps the file's order, and keeps each play that only the device has after the play it
- * followed. The clock decides only between plays that the two sides do not share.
+ * The records and preferences to write. A game is one side's copy, whole: `takesFile` says which
+ * by game id, and otherwise the file's wins unless the device's was changed later. What is already
+ * stored is left out, so that a nearly full device can import its own backup.
  */
-function mergeEvents(stored, incoming) {
-  const storedIds = idsOf(stored);
-  const incomingIds = idsOf(incoming);
-  const placedIds = new Set();
-  const merged = [];
-  let next = 0;
-  for (const event of incoming) {
-    for (; next < stored.length; next += 1) {
-      const candidate = stored[next];
-      if (placedIds.has(candidate.id)) continue;
-      const tappedLater = !storedIds.has(event.id) && candidate.createdAt > event.createdAt;
-      if (incomingIds.has(candidate.id) || tappedLater) break;
-      merged.push(candidate);
-    }
-    merged.push(event);
-    placedIds.add(event.id);
-  }
-  return [...merged, ...stored.slice(next).filter((event) => !incomingIds.has(event.id))];
-}
-
-function mergeGame(record, events, seasonIds) {
-  if (events.length > LIMITS.eventsPerGame) {
-    throw new UserError(strings.limits.eventsPerGame(LIMITS.eventsPerGame));
-  }
-  const { teamGoals, ...game } = record;
-  // A stored game that the file only adds events to has no `teamGoals` to match.
-  const untapped =
-    teamGoals === undefined ? game.untappedGoals : teamGoals - statsOf(events).counts.team_goal;
-  const playedBy = [...(game.switches ?? []), ...events].map((entry) => entry.goalieId);
-  return withoutBlanks({
-    ...game,
-    seasonId: seasonIds.has(game.seasonId) ? game.seasonId : undefined,
-    // Goalie totals add up to the game's only if everyone who played is attached to it.
-    goalieIds: [...new Set([...game.goalieIds, game.activeGoalieId, ...playedBy])],
-    untappedGoals: untapped > 0 ? untapped : undefined,
-    events,
-  });
-}
-
-function mergeGames(incoming, device) {
+export function mergeBackup(file, device, takesFile = {}) {
+  const { teams, goalies, seasons, games } = compareAll(file, device);
   const stored = byId(device.games);
-  const seasonIds = idsOf([...incoming.seasons, ...device.seasons]);
-  const eventsByGame = groupBy(incoming.events, (event) => event.gameId);
-  const gameOfEvent = new Map(incoming.events.map((event) => [event.id, event.gameId]));
-  return Object.values({ ...stored, ...byId(incoming.games) }).map((record) => {
-    const staying = (stored[record.id]?.events ?? []).filter(
-      (event) => (gameOfEvent.get(event.id) ?? record.id) === record.id,
-    );
-    return mergeGame(record, mergeEvents(staying, eventsByGame.get(record.id) ?? []), seasonIds);
-  });
-}
-
-function mergeSeasons(incoming, stored) {
-  const active = incoming.findLast((season) => season.active);
-  if (!active) return incoming;
-  return withOnlyActive(Object.values(byId([...stored, ...incoming])), active.id);
-}
-
-/** The records to write so that each incoming one replaces the stored one with its id. */
-export function mergeBackup(incoming, device) {
-  const teamIds = idsOf([...incoming.teams, ...device.teams]);
-  const merged = {
-    teams: incoming.teams,
-    goalies: incoming.goalies.map((goalie) =>
-      teamIds.has(goalie.teamId) ? goalie : withoutBlanks({ ...goalie, teamId: undefined }),
-    ),
-    seasons: mergeSeasons(incoming.seasons, device.seasons),
-    games: mergeGames(incoming, device),
-  };
-  // Leaving out what is already stored lets a nearly full device import its own backup.
-  return Object.fromEntries(
-    Object.entries(merged).map(([kind, records]) => {
-      const stored = byId(device[kind]);
-      return [kind, records.filter((record) => !dequal(record, stored[record.id]))];
-    }),
+  const incoming = ({ added, changed }) => [...added, ...changed];
+  const activeId = activeSeasonId(file, device);
+  const fileSeasonIds = idsOf(file.seasons);
+  const noLongerActive = device.seasons.filter(
+    ({ id, active }) => active && id !== activeId && !fileSeasonIds.has(id),
   );
+  return {
+    teams: incoming(teams),
+    goalies: incoming(goalies),
+    seasons: [...incoming(seasons), ...withOnlyActive(noLongerActive, activeId)],
+    games: [
+      ...games.added,
+      ...games.changed.filter(
+        (game) => takesFile[game.id] ?? isFilePreferred(game, stored[game.id]),
+      ),
+    ],
+    preferences: takesSettings(device) ? file.preferences : {},
+  };
 }

@@ -1,6 +1,6 @@
 import { strings } from '../../strings';
 import { LIMITS, MAX_BACKUP_BYTES, UserError } from '../limits';
-import { withoutBlanks } from '../records';
+import { groupBy, withoutBlanks } from '../records';
 import { recoverRoster } from './recoverRoster';
 import {
   BACKUP_FORMAT,
@@ -12,9 +12,26 @@ import {
 
 const EMPTY_DEVICE = { teams: [], goalies: [], games: [] };
 
+function hasMoreThan(limit, marks, text) {
+  let found = 0;
+  for (const mark of marks) {
+    for (let at = text.indexOf(mark); at >= 0; at = text.indexOf(mark, at + 1)) {
+      if ((found += 1) > limit) return true;
+    }
+  }
+  return false;
+}
+
 function readJson(text) {
   if (text.length > MAX_BACKUP_BYTES) {
     throw new UserError(strings.limits.backupToRead(LIMITS.backupMegabytes));
+  }
+  // Parsed, a few characters such as "[]" take a hundred times the memory.
+  if (
+    hasMoreThan(LIMITS.backupRecords, '[{', text) ||
+    hasMoreThan(LIMITS.backupValues, ',', text)
+  ) {
+    throw new UserError(strings.limits.backupParts(LIMITS.backupRecords, LIMITS.backupValues));
   }
   try {
     // trim() also drops a byte-order mark.
@@ -59,6 +76,23 @@ function refuseStrayEvents(events, games) {
     throw new UserError(strings.backup.strayEvent(strings.backup.place('events', stray + 1)));
 }
 
+/** The next backup would repeat the id of a play that two games held. */
+function refuseBorrowedIds(events, storedGames) {
+  if (storedGames.length === 0) return;
+  const gameOfEvent = new Map(events.map((event) => [event.id, event.gameId]));
+  for (const game of storedGames) {
+    const borrowed = game.events.find(({ id }) => (gameOfEvent.get(id) ?? game.id) !== game.id);
+    if (borrowed) throw new UserError(strings.backup.borrowedId(borrowed.id));
+  }
+}
+
+function refuseLongGames(events) {
+  const games = [...groupBy(events, (event) => event.gameId).values()];
+  if (games.some((plays) => plays.length > LIMITS.eventsPerGame)) {
+    throw new UserError(strings.limits.eventsPerGame(LIMITS.eventsPerGame));
+  }
+}
+
 /** Older backups carry names on games and events; once recovered, those are the roster's. */
 function withoutNames(record) {
   if (!record.teamName && !record.opponentName && !record.goalieName) return record;
@@ -68,10 +102,15 @@ function withoutNames(record) {
 
 function readBackup(text, device) {
   const file = readEnvelope(text);
-  const [teams, goalies, seasons, games, events] = BACKUP_KINDS.map((kind) =>
+  const [teams, goalies, seasons, games, allEvents] = BACKUP_KINDS.map((kind) =>
     readRecords(kind, file[kind]),
   );
-  refuseStrayEvents(events, [...games, ...device.games]);
+  refuseStrayEvents(allEvents, [...games, ...device.games]);
+  // Plays without their game are no whole copy of it, and would only mix with the device's.
+  const gameIds = new Set(games.map((game) => game.id));
+  const events = allEvents.filter((event) => gameIds.has(event.gameId));
+  refuseLongGames(events);
+  refuseBorrowedIds(events, device.games);
   const recovered = recoverRoster({
     teams: [...teams, ...device.teams],
     goalies: [...goalies, ...device.goalies],
@@ -84,6 +123,7 @@ function readBackup(text, device) {
     seasons,
     games: games.map(withoutNames),
     events: events.map(withoutNames),
+    eventsLeftOut: allEvents.length - events.length,
     preferences: withoutBlanks(file.preferences ?? {}),
   };
 }

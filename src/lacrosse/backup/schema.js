@@ -18,7 +18,7 @@ const id = z
 
 const STORED_INSTANT = /^.{10}T.{8}\.\d{3}Z$/;
 const unlessStored = (rewrite) => (value) => (STORED_INSTANT.test(value) ? value : rewrite(value));
-const instant = z
+const isoInstant = z
   .string({ error: strings.rules.instant })
   // Other tools write a space for the T, or +0200 for +02:00.
   .overwrite(unlessStored((value) => value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')))
@@ -27,6 +27,13 @@ const instant = z
       .datetime({ offset: true, error: strings.rules.instant, abort: true })
       .overwrite(unlessStored((value) => new Date(value).toISOString())),
   );
+// A local time at either end of the years 0000 to 9999 can lie outside them in UTC.
+const edgeInstant = z
+  .string()
+  .refine((value) => /^(\+010000|-000001)-/.test(value) && new Date(value).toJSON() === value, {
+    abort: true,
+  });
+const instant = z.union([isoInstant, edgeInstant], { error: strings.rules.instant });
 
 const flag = z
   .boolean({ error: strings.rules.flag })

@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { ActionButton, Column, ConfirmDialog, useOneAtATime } from '../../components';
+import { ActionButton, Column, ConfirmDialog, useWhenFocused } from '../../components';
 import { deleteGame, reopenGame, shareSummary } from '../../redux';
 import { strings } from '../../strings';
 
 export function MainAction({ game }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const oneAtATime = useOneAtATime();
+
   const action =
     game.status === 'final'
       ? {
           icon: 'share-variant',
           label: strings.detail.shareSummary,
-          onPress: () => oneAtATime(() => dispatch(shareSummary(game.id))),
+          onPress: () => dispatch(shareSummary(game.id)),
         }
       : {
           icon: 'play',
@@ -27,6 +27,7 @@ export function MainAction({ game }) {
 export function GameActions({ game, opponent }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const whenFocused = useWhenFocused();
   const [question, setQuestion] = useState(null);
 
   const reopening = {
@@ -44,7 +45,7 @@ export function GameActions({ game, opponent }) {
     body: strings.detail.deleteBody(opponent, strings.common.plays(game.events.length)),
     confirmLabel: strings.detail.delete,
     async onConfirm() {
-      if (await dispatch(deleteGame(game.id))) navigation.goBack();
+      if (await dispatch(deleteGame(game.id))) whenFocused(navigation.goBack);
     },
   };
 

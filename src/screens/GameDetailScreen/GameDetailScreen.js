@@ -25,7 +25,7 @@ import {
   statsOf,
   teamName,
 } from '../../lacrosse';
-import { selectGame, selectRoster } from '../../redux';
+import { selectGame, selectNames } from '../../redux';
 import { strings } from '../../strings';
 import { GUTTER } from '../../theme';
 import { GameActions, MainAction } from './GameActions';
@@ -69,7 +69,7 @@ export function GameDetailScreen({
   },
 }) {
   const game = useSelector((state) => selectGame(state, gameId));
-  const roster = useSelector(selectRoster);
+  const roster = useSelector(selectNames);
   if (!game) {
     return (
       <Page title={strings.detail.title}>

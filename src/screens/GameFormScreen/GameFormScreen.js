@@ -13,8 +13,9 @@ import {
   withBlank,
 } from '../../components';
 import { gameForm, toInstant, toLocalMinute } from '../../lacrosse';
-import { saveGame, selectOwnTeams, selectSeasons } from '../../redux';
+import { editGame, startGame, selectOwnTeams, selectSeasons } from '../../redux';
 import { strings } from '../../strings';
+import { editsOf } from './editsOf';
 import { GoalieFields } from './GoalieFields';
 import { OpponentField } from './OpponentField';
 import { startingValues } from './startingValues';
@@ -28,12 +29,12 @@ export function GameFormScreen({ navigation, route: { params: { gameId } = {} } 
   const seasons = useSelector(selectSeasons);
   const startMinute = toLocalMinute(start.startedAt);
 
-  const save = (values) => {
-    // An untouched time keeps its seconds, which order two games started in one minute.
-    const startedAt =
-      values.startedAt === startMinute ? start.startedAt : toInstant(values.startedAt);
-    return dispatch(saveGame({ ...values, startedAt }, gameId));
-  };
+  // An untouched time keeps its seconds, which order two games started in one minute.
+  const create = (values, { startedAt }) =>
+    dispatch(
+      startGame({ ...values, startedAt: startedAt ? toInstant(startedAt) : start.startedAt }),
+    );
+  const edit = (values, edited) => dispatch(editGame(gameId, editsOf(start, values, edited)));
 
   return (
     <FormPage
@@ -41,7 +42,7 @@ export function GameFormScreen({ navigation, route: { params: { gameId } = {} } 
       schema={gameForm}
       defaultValues={{ ...start, startedAt: startMinute }}
       saveLabel={gameId ? strings.gameForm.save : strings.gameForm.start}
-      onSave={save}
+      onSave={gameId ? edit : create}
       onSaved={gameId ? undefined : (id) => navigation.replace('LiveGame', { gameId: id })}
     >
       <OpponentField />

@@ -1,7 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Keyboard, ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Chip, Column, Field, pickable, Row, TextField } from '../../components';
+import { ChoiceChip, Column, Field, pickable, Row, TextField } from '../../components';
 import { nameKey } from '../../lacrosse';
 import { selectOpponents } from '../../redux';
 import { strings } from '../../strings';
@@ -37,7 +37,7 @@ export function OpponentField() {
         >
           <Row>
             {suggestions.map((team) => (
-              <Chip
+              <ChoiceChip
                 key={team.id}
                 label={team.name}
                 isChosen={team.id === chosenId}

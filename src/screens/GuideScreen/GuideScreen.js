@@ -61,7 +61,7 @@ export function GuideScreen({ route }) {
   };
 
   return (
-    <Page title={page.title} action={toContents}>
+    <Page title={page.title} actions={[toContents]}>
       <AnchorsContext value={anchors}>
         <ScrollView ref={anchors.refFor('scroller')} onContentSizeChange={openAtEntry}>
           <View ref={anchors.refFor('content')} collapsable={false} style={styles.content}>

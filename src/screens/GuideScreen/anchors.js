@@ -24,5 +24,9 @@ export const useAnchors = () => useState(createAnchors)[0];
 /** A place in the Guide that a link can jump to. */
 export function Anchor({ name, as: Container = Column, ...props }) {
   const { refFor } = useContext(AnchorsContext);
-  return <Container ref={refFor(name)} collapsable={false} testID={`guide-${name}`} {...props} />;
+  return (
+    <Column ref={refFor(name)} collapsable={false} testID={`guide-${name}`}>
+      <Container {...props} />
+    </Column>
+  );
 }

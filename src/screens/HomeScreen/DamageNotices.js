@@ -1,22 +1,45 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { ActionButton, EmptyState, ConfirmDialog } from '../../components';
-import { discardDamaged, reload } from '../../redux';
-import { isGameValue } from '../../storage';
+import { ActionButton, ConfirmDialog, EmptyState } from '../../components';
+import {
+  describeValues,
+  discardDamaged,
+  reload,
+  selectHeldValues,
+  selectMissingValues,
+  storeHeldCopies,
+} from '../../redux';
 import { strings } from '../../strings';
 
-export function DamageNotice() {
+function Notice(props) {
+  return <EmptyState isProblem icon="alert-circle-outline" {...props} />;
+}
+
+/** Stored values that were damaged after they were read, so the app still has them whole. */
+export function HeldCopyNotice() {
   const dispatch = useDispatch();
-  const damaged = useSelector((state) => state.storage.damaged);
-  const [isAsking, setAsking] = useState(false);
-  if (damaged.length === 0) return null;
-  const lists = damaged.filter((name) => !isGameValue(name));
+  const held = useSelector(selectHeldValues);
+  if (held.length === 0) return null;
   return (
-    <EmptyState
-      isProblem
-      icon="alert-circle-outline"
+    <Notice title={strings.storage.heldTitle} body={strings.storage.heldBody(describeValues(held))}>
+      <ActionButton
+        mode="contained"
+        label={strings.storage.storeCopy}
+        onPress={() => dispatch(storeHeldCopies())}
+      />
+    </Notice>
+  );
+}
+
+export function UnreadableNotice() {
+  const dispatch = useDispatch();
+  const missing = useSelector(selectMissingValues);
+  const [isAsking, setAsking] = useState(false);
+  if (missing.length === 0) return null;
+  return (
+    <Notice
       title={strings.storage.damagedTitle}
-      body={strings.storage.damagedBody(damaged.length - lists.length, lists)}
+      body={strings.storage.damagedBody(describeValues(missing))}
     >
       <ActionButton label={strings.common.tryAgain} onPress={() => dispatch(reload())} />
       <ActionButton
@@ -35,6 +58,6 @@ export function DamageNotice() {
           onClose={() => setAsking(false)}
         />
       )}
-    </EmptyState>
+    </Notice>
   );
 }

@@ -12,7 +12,7 @@ import {
 } from '../../components';
 import { selectGames, selectGoalies, selectOwnTeams } from '../../redux';
 import { strings } from '../../strings';
-import { DamageNotice } from './DamageNotice';
+import { HeldCopyNotice, UnreadableNotice } from './DamageNotices';
 import { ResumeCard } from './ResumeCard';
 
 const RECENT_GAMES = 5;
@@ -39,8 +39,9 @@ export function HomeScreen({ navigation }) {
   );
 
   return (
-    <ScrollPage isTab title={strings.home.title} action={cog} footer={newGame}>
-      <DamageNotice />
+    <ScrollPage isTab title={strings.home.title} actions={[cog]} footer={newGame}>
+      <HeldCopyNotice />
+      <UnreadableNotice />
       {games
         .filter((game) => game.status === 'in_progress')
         .map((game) => (

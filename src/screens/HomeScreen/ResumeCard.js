@@ -1,42 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
-import { Body, Caption, Figure, Icon, Grow, Panel, Strong } from '../../components';
-import { formatDayAndTime, formatScore, periodLabel } from '../../lacrosse';
-import { selectTeamName } from '../../redux';
+import { StyleSheet, View } from 'react-native';
+import { Caption, Figure, GameListRow, Icon } from '../../components';
+import { formatScore, periodLabel } from '../../lacrosse';
 import { strings } from '../../strings';
-import { themedStyles, useColors } from '../../theme';
+import { useColors } from '../../theme';
 
 export function ResumeCard({ game }) {
-  const styles = useStyles();
   const { ink } = useColors().running;
   const navigation = useNavigation();
-  const opponent = useSelector((state) => selectTeamName(state, game.opponentId));
-  const versus = `${strings.common.versus(game.homeAway, opponent)} · ${periodLabel(game.currentPeriod)}`;
+  const standing = (
+    <View style={styles.standing}>
+      <Icon name="play-circle" size={32} color={ink} />
+      <Figure>{formatScore(game)}</Figure>
+      <Caption>{periodLabel(game.currentPeriod, game)}</Caption>
+    </View>
+  );
   return (
-    <Panel
-      aria-label={`${strings.home.resume} ${versus}, ${formatScore(game)}`}
+    <GameListRow
+      game={game}
+      heading={strings.home.resume}
+      right={standing}
       onPress={() => navigation.navigate('LiveGame', { gameId: game.id })}
-      style={styles.card}
-    >
-      <Icon name="play-circle" size={40} color={ink} />
-      <Grow>
-        <Strong style={styles.ink}>{strings.home.resume}</Strong>
-        <Body numberOfLines={2} style={styles.ink}>
-          {versus}
-        </Body>
-        <Caption style={styles.ink}>{formatDayAndTime(game.startedAt)}</Caption>
-      </Grow>
-      <Figure style={styles.ink}>{formatScore(game)}</Figure>
-    </Panel>
+    />
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    backgroundColor: colors.running.fill,
-  },
-  ink: { color: colors.running.ink },
-}));
+const styles = StyleSheet.create({ standing: { alignItems: 'center' } });

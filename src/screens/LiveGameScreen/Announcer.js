@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, Text } from 'react-native';
-import { selectToast, selectWriteTrouble } from '../../redux';
+import { selectToast, selectWriteFailure } from '../../redux';
 import { strings } from '../../strings';
 import { activeStats } from './figures';
 import { useLiveGame } from './liveGame';
 
 function nextAnnouncement(game, state) {
-  const trouble = selectWriteTrouble(state);
+  const trouble = selectWriteFailure(state);
   const toast = selectToast(state, game.id);
   if (trouble) return { message: trouble.headline };
   // While a write is under way, the toast is still the last play's and the figure is the new one's.

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useDispatch } from 'react-redux';
 import { Icon } from '../../components';
 import { playLabel } from '../../lacrosse';
-import { selectToast, selectWriteTrouble, toastCleared } from '../../redux';
+import { selectToast, selectWriteFailure, toastCleared } from '../../redux';
 import { strings } from '../../strings';
 import { useColors } from '../../theme';
 import { useLiveGame } from './liveGame';
@@ -41,14 +41,14 @@ function Toast({ toast }) {
   );
 }
 
-function Trouble({ trouble: { headline, isStalled, isFull } }) {
+function Trouble({ trouble: { headline, isRetrying, isFull } }) {
   const { error } = useColors();
   return (
     <View role="alert">
       <LiveText testID="toast" size={14} lines={2} color={error}>
         {headline}
       </LiveText>
-      {isStalled && (
+      {!isRetrying && (
         <LiveText plain size={12} color={error}>
           {isFull ? strings.storage.fullInBrief : strings.storage.keepOpen}
         </LiveText>
@@ -62,7 +62,7 @@ function Headline() {
   // Inside an object the toast is compared by identity, so a second "Save" restarts its timer.
   const { toast, trouble } = useLiveGame((game, state) => ({
     toast: selectToast(state, game.id),
-    trouble: selectWriteTrouble(state),
+    trouble: selectWriteFailure(state),
   }));
   if (trouble) return <Trouble trouble={trouble} />;
   if (toast) return <Toast toast={toast} />;
@@ -81,7 +81,7 @@ function PlayNames() {
       .reverse()
       .map((event) => playLabel(event.type))
       .join(' · '),
-    hasRoom: !selectToast(state, game.id) && !state.storage.trouble,
+    hasRoom: !selectToast(state, game.id) && !state.storage.writeFailure,
   }));
   return (
     <LiveText plain size={13} lines={hasRoom ? 2 : 1} color={text}>

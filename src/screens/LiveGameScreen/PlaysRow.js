@@ -1,14 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Icon } from '../../components';
-import {
-  putPlayBack,
-  selectSideline,
-  selectToast,
-  selectWriteTrouble,
-  storeWaiting,
-} from '../../redux';
+import { Icon, remedyFor } from '../../components';
+import { putPlayBack, selectSideline, selectToast, selectWriteFailure } from '../../redux';
 import { strings } from '../../strings';
 import { GAP, RADIUS, themedStyles, useColors } from '../../theme';
 import { playHaptic } from './haptics';
@@ -19,7 +13,7 @@ import { PlaysSheet } from './PlaysSheet';
 import { UndoButton } from './UndoButton';
 
 function offerOf(game, state) {
-  if (selectWriteTrouble(state)?.isStalled) return 'retry';
+  if (selectWriteFailure(state)?.isRetrying === false) return 'retry';
   const canPutBack =
     selectToast(state, game.id)?.offersPutBack && selectSideline(state, game.id).removed.length > 0;
   return canPutBack ? 'putBack' : 'allPlays';
@@ -30,12 +24,15 @@ function OfferButton({ onOpenPlays }) {
   const act = useLiveAction();
   const dispatch = useDispatch();
   const colors = useColors();
+  const remedy = useLiveGame(
+    (game, state) => selectWriteFailure(state) && remedyFor(selectWriteFailure(state)),
+  );
   const { label, icon, tone, onPress } = {
     retry: {
-      label: strings.common.retry,
+      label: remedy?.label,
       icon: 'refresh',
       tone: colors.plays.goal,
-      onPress: () => dispatch(storeWaiting()),
+      onPress: () => dispatch(remedy.thunk()),
     },
     putBack: {
       label: strings.live.putBack,

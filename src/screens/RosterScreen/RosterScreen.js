@@ -1,81 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import {
-  ActionButton,
-  Caption,
-  Column,
-  Heading,
-  Page,
-  pickable,
-  ConfirmDialog,
-  RecordRow,
-} from '../components';
-import {
-  retireRecord,
-  saveRecord,
-  selectGoalies,
-  selectIsInAGame,
-  selectOpponents,
-  selectOwnTeams,
-  selectRoster,
-} from '../redux';
-import { strings } from '../strings';
-import { GAP, GUTTER } from '../theme';
-
-function RosterRow({ record }) {
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const [isAsking, setAsking] = useState(false);
-  const isInAGame = useSelector((state) => selectIsInAGame(state, record.id));
-  const team = useSelector(selectRoster).teams[record.teamId];
-  const [kind, form] = record.kind ? ['teams', 'TeamForm'] : ['goalies', 'GoalieForm'];
-
-  const restore = {
-    icon: 'restore',
-    label: strings.roster.restore,
-    onPress: () => dispatch(saveRecord(kind, { archived: false }, record.id)),
-  };
-  const retire = {
-    icon: 'delete-outline',
-    label: strings.common.delete,
-    onPress: () => setAsking(true),
-  };
-  const question = isInAGame
-    ? {
-        title: strings.roster.archiveTitle(record.name),
-        body: strings.roster.archiveBody,
-        confirmLabel: strings.roster.archive,
-      }
-    : {
-        title: strings.roster.deleteTitle(record.name),
-        body: strings.roster.deleteBody,
-        confirmLabel: strings.common.delete,
-        danger: true,
-      };
-
-  return (
-    <RecordRow
-      name={strings.common.withJersey(record.name, record.jersey)}
-      note={[team?.name, record.gradYear && strings.roster.classOf(record.gradYear)]
-        .filter(Boolean)
-        .join(' · ')}
-      onEdit={() => navigation.navigate(form, { id: record.id })}
-      options={[record.archived && restore, !(record.archived && isInAGame) && retire].filter(
-        Boolean,
-      )}
-    >
-      {isAsking && (
-        <ConfirmDialog
-          {...question}
-          onConfirm={() => dispatch(retireRecord(kind, record))}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </RecordRow>
-  );
-}
+import { useSelector } from 'react-redux';
+import { ActionButton, Caption, Column, Heading, Page } from '../../components';
+import { selectGoalies, selectOpponents, selectOwnTeams } from '../../redux';
+import { strings } from '../../strings';
+import { GAP, GUTTER } from '../../theme';
+import { RosterRow } from './RosterRow';
 
 function SectionHeading({ section: { key, data, onAdd } }) {
   return (
@@ -88,26 +17,31 @@ function SectionHeading({ section: { key, data, onAdd } }) {
 }
 
 export function RosterScreen({ navigation }) {
-  const own = useSelector(selectOwnTeams);
-  const goalies = useSelector(selectGoalies);
-  const opponents = useSelector(selectOpponents);
-  const archived = [...own, ...goalies, ...opponents].filter((record) => record.archived);
+  const groups = [
+    ['own', 'teams', useSelector(selectOwnTeams), ['TeamForm']],
+    ['goalies', 'goalies', useSelector(selectGoalies), ['GoalieForm']],
+    ['opponent', 'teams', useSelector(selectOpponents), ['TeamForm', { kind: 'opponent' }]],
+  ].map(([group, kind, records, route]) => ({
+    key: group,
+    rows: records.map((record) => ({ group, kind, record, peers: records })),
+    onAdd: () => navigation.navigate(...route),
+  }));
+  const isArchived = (row) => row.record.archived;
+  const archived = groups.flatMap(({ rows }) => rows.filter(isArchived));
   const sections = [
-    { key: 'own', data: pickable(own), onAdd: () => navigation.navigate('TeamForm') },
-    { key: 'goalies', data: pickable(goalies), onAdd: () => navigation.navigate('GoalieForm') },
-    {
-      key: 'opponent',
-      data: pickable(opponents),
-      onAdd: () => navigation.navigate('TeamForm', { kind: 'opponent' }),
-    },
+    ...groups.map(({ rows, ...group }) => ({
+      ...group,
+      data: rows.filter((row) => !isArchived(row)),
+    })),
     ...(archived.length > 0 ? [{ key: 'archived', data: archived }] : []),
   ];
   return (
     <Page isTab title={strings.tabs.Roster}>
       <SectionList
         sections={sections}
+        keyExtractor={({ kind, record }) => `${kind}/${record.id}`}
         renderSectionHeader={({ section }) => <SectionHeading section={section} />}
-        renderItem={({ item }) => <RosterRow record={item} />}
+        renderItem={({ item }) => <RosterRow {...item} />}
         stickySectionHeadersEnabled={false}
         initialNumToRender={24}
         contentContainerStyle={styles.list}

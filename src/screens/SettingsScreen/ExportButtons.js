@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { ActionButton, OptionsSheet, useOneAtATime } from '../../components';
+import { ActionButton, ExportBackupButton, OptionsSheet } from '../../components';
 import { countFilters } from '../../lacrosse';
-import { exportBackup, exportCsv, selectFilters } from '../../redux';
+import { exportCsv, selectFilters } from '../../redux';
 import { strings } from '../../strings';
 
 export function ExportButtons() {
   const dispatch = useDispatch();
-  const oneAtATime = useOneAtATime();
+
   const filters = useSelector(selectFilters);
   const [isAsking, setAsking] = useState(false);
-  const share = (thunk) => oneAtATime(() => dispatch(thunk));
+  const share = dispatch;
   return (
     <>
       <ActionButton
@@ -18,11 +18,7 @@ export function ExportButtons() {
         label={strings.settings.exportCsv}
         onPress={() => (countFilters(filters) > 0 ? setAsking(true) : share(exportCsv()))}
       />
-      <ActionButton
-        icon="tray-arrow-up"
-        label={strings.settings.exportBackup}
-        onPress={() => share(exportBackup())}
-      />
+      <ExportBackupButton />
       {isAsking && (
         <OptionsSheet
           title={strings.settings.whichGames}

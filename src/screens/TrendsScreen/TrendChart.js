@@ -2,14 +2,14 @@ import { DashPathEffect, Line as Rule, useFont } from '@shopify/react-native-ski
 import { Asset } from 'expo-asset';
 import { Platform } from 'react-native';
 import { CartesianChart, Line, Scatter } from 'victory-native';
-import { axisTicks, formatShortDay, METRICS } from '../../lacrosse';
+import { axisTicks, dateLabels, METRICS } from '../../lacrosse';
 import { FONT_FILES, useColors } from '../../theme';
 
 const AXIS_FONT =
   Platform.OS === 'web'
     ? Asset.fromModule(FONT_FILES.Roboto_400Regular).uri
     : FONT_FILES.Roboto_400Regular;
-const MAX_DATE_LABELS = 4;
+
 const CROWDED = 40;
 
 /** Games are evenly spaced in the order played, so two on one day each get their own point. */
@@ -22,8 +22,7 @@ export default function TrendChart({ points, metric, benchmarkValue }) {
     [...data.map(({ value }) => value), benchmarkValue ?? data[0].value],
     ceiling,
   );
-  const every = Math.ceil(data.length / MAX_DATE_LABELS);
-  const dated = data.map(({ order }) => order).filter((order) => order % every === 0);
+  const dates = dateLabels(points);
   const axis = { font, labelColor: colors.caption, lineColor: colors.divider, lineWidth: 1 };
   const isCrowded = data.length > CROWDED;
 
@@ -32,15 +31,15 @@ export default function TrendChart({ points, metric, benchmarkValue }) {
       data={data}
       xKey="order"
       yKeys={['value']}
-      domain={{ y: [marks[0], marks.at(-1)] }}
-      domainPadding={{ left: 24, right: 24, top: 10, bottom: 10 }}
+      // Left out, an axis would span only its labeled values.
+      domain={{ x: [0, data.length - 1], y: [marks[0], marks.at(-1)] }}
+      domainPadding={{ left: 30, right: 30, top: 10, bottom: 10 }}
       xAxis={{
         ...axis,
         lineWidth: 0,
-        tickValues: dated,
-        tickCount: dated.length,
-        formatXLabel: (order) =>
-          points[order] ? formatShortDay(points[order].game.startedAt) : '',
+        tickValues: [...dates.keys()],
+        tickCount: dates.size,
+        formatXLabel: (order) => dates.get(order) ?? '',
       }}
       yAxis={[
         {

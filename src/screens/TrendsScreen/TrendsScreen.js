@@ -4,8 +4,7 @@ import { useSelector } from 'react-redux';
 import {
   ActionButton,
   BenchmarkChoice,
-  Body,
-  Caption,
+  GameListRow,
   ChipsField,
   Column,
   DateRangeFields,
@@ -13,7 +12,6 @@ import {
   Grow,
   labelOptions,
   Page,
-  Panel,
   PickerField,
   EmptyState,
   recordOptions,
@@ -21,14 +19,8 @@ import {
   Sheet,
   withBlank,
 } from '../../components';
-import { formatDay, METRICS, MIN_TREND_POINTS, trendOf } from '../../lacrosse';
-import {
-  selectBenchmark,
-  selectGames,
-  selectGoalies,
-  selectSeasons,
-  selectTeamName,
-} from '../../redux';
+import { METRICS, MIN_TREND_POINTS, trendOf } from '../../lacrosse';
+import { selectBenchmark, selectGames, selectGoalies, selectSeasons } from '../../redux';
 import { strings } from '../../strings';
 import { GAP, GUTTER } from '../../theme';
 import { TrendCard } from './TrendCard';
@@ -36,15 +28,13 @@ import { TrendCard } from './TrendCard';
 const DATE_RANGE = '(dates)';
 
 function PointRow({ point: { game, value }, metric, onPress }) {
-  const opponent = useSelector((state) => selectTeamName(state, game.opponentId));
   return (
-    <Panel testID="trend-point" onPress={onPress} style={styles.point}>
-      <Grow>
-        <Body numberOfLines={1}>{strings.common.versus(game.homeAway, opponent)}</Body>
-        <Caption>{formatDay(game.startedAt)}</Caption>
-      </Grow>
-      <Figure>{METRICS[metric].format(value)}</Figure>
-    </Panel>
+    <GameListRow
+      testID="trend-point"
+      game={game}
+      onPress={onPress}
+      right={<Figure>{METRICS[metric].format(value)}</Figure>}
+    />
   );
 }
 
@@ -129,7 +119,7 @@ export function TrendsScreen({ navigation }) {
   };
 
   return (
-    <Page isTab title={strings.tabs.Trends} action={guide}>
+    <Page isTab title={strings.tabs.Trends} actions={[guide]}>
       <FlatList
         data={hasTrend ? trend.points : []}
         keyExtractor={({ game }) => game.id}

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { splitName } from '../lacrosse';
+
+/**
+ * A name on one line, in the text component `as`. Short of room it loses its middle, because
+ * "… 2028 White" and "… 2028 Blue" differ only at the end. Browsers have no `ellipsizeMode`.
+ */
+export function LongName({ as: Text, name, ...text }) {
+  const [start, end] = splitName(name);
+  return (
+    <View style={styles.row}>
+      <Text {...text} numberOfLines={1} style={[text.style, styles.start]}>
+        {start}
+      </Text>
+      {end ? <Text {...text}>{end}</Text> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexShrink: 1 },
+  start: { flexShrink: 1 },
+});

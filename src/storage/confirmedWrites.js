@@ -1,0 +1,59 @@
+/**
+ * `keyValues`, where a failed `replace` reads as if it had never been tried. Reading back proves
+ * nothing: a write can land and still report an error, and iOS caches a value that it failed to write.
+ */
+export function withConfirmedWrites(keyValues) {
+  // By key: the last confirmed text, null if there was none, and every text that failed since.
+  const doubts = new Map();
+
+  async function getItem(key) {
+    const text = await keyValues.getItem(key);
+    return doubts.get(key)?.failed.has(text) ? doubts.get(key).confirmed : text;
+  }
+
+  async function unconfirmedKeys() {
+    const keys = [];
+    for (const key of doubts.keys()) if ((await getItem(key)) === null) keys.push(key);
+    return keys;
+  }
+
+  async function multiRemove(keys) {
+    await keyValues.multiRemove(keys);
+    keys.forEach((key) => doubts.delete(key));
+  }
+
+  // A failed new game would otherwise come back beside its retry. On iOS the retry of a new key
+  // would also skip saving the list of keys, and be gone after a restart.
+  async function removeUnconfirmed() {
+    const keys = await unconfirmedKeys();
+    if (keys.length > 0) await multiRemove(keys);
+  }
+
+  return {
+    getItem,
+    multiRemove,
+    isInDoubt: (key) => doubts.has(key),
+
+    async getAllKeys() {
+      const hidden = await unconfirmedKeys();
+      return (await keyValues.getAllKeys()).filter((key) => !hidden.includes(key));
+    },
+
+    async multiSet(pairs) {
+      await removeUnconfirmed();
+      await keyValues.multiSet(pairs);
+    },
+
+    /** Writes `text` over `confirmed`, which is what `getItem` last gave. */
+    async replace(key, confirmed, text) {
+      if (doubts.size > 0) await removeUnconfirmed();
+      try {
+        await keyValues.setItem(key, text);
+        doubts.delete(key);
+      } catch (error) {
+        doubts.set(key, { confirmed, failed: (doubts.get(key)?.failed ?? new Set()).add(text) });
+        throw error;
+      }
+    },
+  };
+}
