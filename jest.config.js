@@ -10,6 +10,7 @@ const ES_MODULES = [
   'd3-',
   'internmap',
   'its-fine',
+  'stemmer',
 ];
 
 function phone(platform) {
@@ -28,6 +29,7 @@ function phone(platform) {
 const inNode = (folder) => ({
   displayName: folder,
   testEnvironment: 'node',
+  transformIgnorePatterns: ['/node_modules/(?!stemmer)'],
   testMatch: [`<rootDir>/tests/${folder}/*.test.js`],
 });
 

@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { EVENT_TYPES } from '../src/lacrosse/eventTypes';
 import { expect, test } from './support/fixtures';
 
 const IN_SUNLIGHT = [
@@ -17,9 +18,35 @@ async function contrastsIn(page, selector) {
   return texts.map(({ any: [{ data }] }) => data.contrastRatio);
 }
 
+/** WCAG's relative luminance of "rgb(r, g, b)". */
+function luminance(color) {
+  const [red, green, blue] = color
+    .match(/\d+/g)
+    .map((part) => part / 255)
+    .map((part) => (part <= 0.04045 ? part / 12.92 : ((part + 0.055) / 1.055) ** 2.4));
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
 for (const colorScheme of ['light', 'dark']) {
   test.describe(colorScheme, () => {
     test.use({ colorScheme });
+
+    test("every play's button has an edge of 3:1 against the page", async ({ user }) => {
+      await user.setUp();
+      await user.startGame();
+      const colorsOf = (button) => {
+        let ground = button.parentElement;
+        while (getComputedStyle(ground).backgroundColor.endsWith(', 0)'))
+          ground = ground.parentElement;
+        return [getComputedStyle(button).borderTopColor, getComputedStyle(ground).backgroundColor];
+      };
+      for (const { label } of Object.values(EVENT_TYPES)) {
+        const [darker, lighter] = (await user.button(label).evaluate(colorsOf))
+          .map(luminance)
+          .sort((a, b) => a - b);
+        expect((lighter + 0.05) / (darker + 0.05), label).toBeGreaterThanOrEqual(3);
+      }
+    });
 
     test("Live Game's figures and large buttons keep 7:1, and the rest 4.5:1", async ({
       user,

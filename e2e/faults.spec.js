@@ -34,9 +34,16 @@ test('a tap that cannot be stored is reported, and Retry stores it', async ({ us
   await expect(user.id('live-saves')).toHaveText('1');
   expect(await storedPlays(user)).toEqual([]);
 
+  await test.step('the browser asks before the page closes', async () => {
+    const asked = page.waitForEvent('dialog');
+    await page.close({ runBeforeUnload: true });
+    expect((await asked).type()).toBe('beforeunload');
+    await (await asked).dismiss();
+  });
+
   await fault.evaluate((state) => Object.assign(state, { isOn: false }));
   await user.press('Retry');
-  await expect(user.button('All plays')).toBeVisible();
+  await expect(user.button('Retry')).toBeHidden();
   await expect.poll(() => storedPlays(user)).toEqual(['save']);
 });
 
@@ -58,6 +65,26 @@ test('a damaged game is left untouched while everything else works', async ({ us
   expect(backup.games).toHaveLength(2);
   expect(backup.events.map(({ type }) => type).sort()).toEqual(['clear', 'save']);
   expect((await user.stored())[key]).toBe(damaged);
+});
+
+test('a form left open keeps the goalie that another tab has put in', async ({ user, context }) => {
+  await user.setUp(['Goalie A', 'Goalie B']);
+  await user.startGame('Lakeshore', { goalies: ['Goalie A'] });
+  const other = userOf(await context.newPage());
+  await other.page.goto('/');
+  await other.tab('History');
+  await other.id('game-row').click();
+  await other.press('Edit game');
+  await other.field('Notes (optional)').fill('Windy');
+
+  await user.switchTo('Goalie B');
+  await user.press('Save');
+  await expect(other.checkbox('Goalie B')).toBeDisabled();
+  await other.press('Save changes');
+  await expect(other.text('Windy')).toBeVisible();
+  await user.endGame();
+  await expect(user.text('Windy')).toBeVisible();
+  await expect(user.id('goalie-line')).toHaveText([/^Goalie B.*1\/1/]);
 });
 
 test('two tabs recording one game keep every tap', async ({ user, context }) => {

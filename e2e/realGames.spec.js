@@ -1,7 +1,8 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { EVENT_TYPES } from '../src/lacrosse/eventTypes';
-import { statsFromCounts } from '../src/lacrosse/stats';
+import { statsFromCounts, sum } from '../src/lacrosse/stats';
+import { madeUpBackup } from '../tests/support/madeUpBackup';
 import { expect, test } from './support/fixtures';
 
 // Published games are not ours to redistribute, so these run only where the folder exists.
@@ -17,31 +18,112 @@ const PUBLISHED_AS = {
   causedTurnovers: 'count-caused_turnover',
 };
 
-for (const name of files.filter((file) => file.endsWith('.json'))) {
-  test(`${name} tapped in equals its box score`, async ({ user }) => {
-    const { goalies, taps, published } = JSON.parse(read(name));
-    await user.setUp(goalies);
-    await user.startGame('Opponent', { goalies, starter: goalies.length > 1 && taps[0].goalie });
-    let { goalie } = taps[0];
-    let period = 1;
-    for (const tap of taps) {
-      for (; period < tap.period; period += 1) await user.press('Period +');
-      if (tap.goalie !== goalie) await user.switchTo((goalie = tap.goalie));
-      await user.press(EVENT_TYPES[tap.type].label);
-    }
-    await user.endGame();
+const games = files
+  .filter((file) => file.endsWith('.json'))
+  .map((name) => [name, JSON.parse(read(name))]);
+// A late switch is noticed this many plays on, or before the next one.
+const LATE_BY = 5;
 
-    await expect(user.id('detail-score')).toHaveText(
-      `${published.teamGoals}–${published.opponentGoals}`,
-    );
-    for (const line of published.goalies) {
-      const card = user.id('goalie-totals').filter({ hasText: line.name });
-      for (const [stat, testId] of Object.entries(PUBLISHED_AS)) {
-        await expect(card.getByTestId(testId)).toHaveText(String(line[stat]));
-      }
+/** Taps a game in. With `isLate`, each switch is made late and then moved to its place. */
+async function tapIn(user, { goalies, taps }, { isLate }) {
+  await user.startGame('Opponent', { goalies, starter: goalies.length > 1 && taps[0].goalie });
+  let { goalie } = taps[0];
+  let period = 1;
+  let missedAt = null;
+  for (const [index, tap] of taps.entries()) {
+    for (; period < tap.period; period += 1) await user.press('Period +');
+    if (tap.goalie !== goalie) {
+      goalie = tap.goalie;
+      if (isLate) missedAt = index;
+      else await user.switchTo(goalie);
     }
-  });
+    await user.press(EVENT_TYPES[tap.type].label);
+    if (
+      missedAt !== null &&
+      (index + 1 - missedAt === LATE_BY || taps[index + 1]?.goalie !== goalie)
+    ) {
+      await user.switchTo(goalie);
+      await user.press('All plays');
+      await user
+        .id('timeline-play')
+        .nth(index - missedAt)
+        .click();
+      await user.press(`${goalie} went in before this play`);
+      missedAt = null;
+    }
+  }
+  await user.endGame();
 }
+
+async function expectLines(columns, lines) {
+  for (const line of lines) {
+    const column = columns.filter({ hasText: line.name });
+    for (const [stat, testId] of Object.entries(PUBLISHED_AS)) {
+      await expect(column.getByTestId(testId)).toHaveText(String(line[stat]));
+    }
+  }
+}
+
+for (const [name, game] of games) {
+  const ways = [
+    ['with the cage opening after every shot', false],
+    ...(game.goalies.length > 1 ? [['with each switch late and then fixed', true]] : []),
+  ];
+  for (const [way, isLate] of ways) {
+    test(`${name} tapped in ${way} equals its box score`, async ({ user }) => {
+      await user.setUp(game.goalies);
+      if (!isLate) {
+        await user.press('Settings');
+        await user.radio('After every shot').click();
+        await user.press('Back');
+      }
+      await tapIn(user, game, { isLate });
+      const { teamGoals, opponentGoals, goalies } = game.published;
+      await expect(user.id('detail-score')).toHaveText(`${teamGoals}–${opponentGoals}`);
+      await expectLines(user.id('goalie-totals'), goalies);
+    });
+  }
+}
+
+test("as one season, each goalie's totals are the sums of the published lines", async ({
+  user,
+}) => {
+  test.skip(games.length === 0, 'No real games on this machine');
+  const season = madeUpBackup(games.length);
+  const idOf = (name) => name.replace(' ', '-');
+  const names = [...new Set(games.flatMap(([, { goalies }]) => goalies))];
+  const events = games.flatMap(([name, { taps }], index) =>
+    taps.map(({ goalie, ...tap }, order) => ({
+      ...season.events[0],
+      ...tap,
+      id: `${name}-${order}`,
+      gameId: season.games[index].id,
+      goalieId: idOf(goalie),
+    })),
+  );
+  await user.importBackup({
+    ...season,
+    goalies: names.map((name) => ({ ...season.goalies[0], id: idOf(name), name })),
+    games: season.games.map(({ switches, ...game }) => ({
+      ...game,
+      goalieIds: [],
+      activeGoalieId: idOf(names[0]),
+    })),
+    events,
+  });
+  await user.tab('Trends');
+  await user.press('Season totals');
+  const published = games.flatMap(([, game]) => game.published.goalies);
+  const summed = names.map((name) => {
+    const lines = published.filter((line) => line.name === name);
+    const totals = Object.keys(PUBLISHED_AS).map((stat) => [
+      stat,
+      sum(lines.map((line) => line[stat])),
+    ]);
+    return { name, ...Object.fromEntries(totals) };
+  });
+  await expectLines(user.id('season-line'), summed);
+});
 
 test('save % equals every published season line', () => {
   test.skip(files.length === 0, 'No real games on this machine');

@@ -1,25 +1,28 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { madeUpBackup } from '../tests/support/madeUpBackup';
+import { fullSeason } from '../tests/support/madeUpBackup';
 import { expect, test } from './support/fixtures';
 
 // Visits every screen, scans it with axe, and leaves its picture in build/screens.
-const VIEWS = [
-  ['light', 360, 640],
-  ['dark', 360, 640],
-  ['light', 390, 844],
-  ['dark', 390, 844],
+const SIZES = [
+  [360, 568],
+  [360, 640],
+  [390, 844],
 ];
-const SETTLE_MS = 350;
+const SCANNED_HEIGHT = 640;
+const SETTLE_MS = 450;
+const MID_GAME = ['Save', 'Save', 'Should-Save Goal', 'Man-Up Save', 'Team Goal', 'Clear', 'Save'];
 
-for (const [colorScheme, width, height] of VIEWS) {
+const views = ['light', 'dark'].flatMap((scheme) => SIZES.map((size) => [scheme, ...size]));
+
+for (const [colorScheme, width, height] of views) {
   test.describe(`${colorScheme} at ${width}×${height}`, () => {
     test.use({ colorScheme, viewport: { width, height } });
 
     const inspect = async (page, name) => {
       await page.mouse.move(0, 0);
       await page.waitForTimeout(SETTLE_MS);
-      await page.screenshot({ path: `build/screens/${colorScheme}-${width}/${name}.png` });
-      if (width !== 360) return;
+      await page.screenshot({ path: `build/screens/${colorScheme}-${height}/${name}.png` });
+      if (height !== SCANNED_HEIGHT) return;
       const { violations } = await new AxeBuilder({ page })
         .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
         .analyze();
@@ -28,6 +31,45 @@ for (const [colorScheme, width, height] of VIEWS) {
       );
       expect.soft(found, name).toEqual([]);
     };
+    const inspectAt = async (target, name) => {
+      await target.evaluate((element) => element.scrollIntoView());
+      await inspect(target.page(), name);
+    };
+
+    test('Live Game is accessible', async ({ user, page }) => {
+      await user.importBackup(fullSeason());
+      await page.reload();
+      await user.press('New game');
+      await user.field('Opponent').fill('Harbor City Elite 2028 White');
+      await inspect(page, 'form-game');
+      await user.press('Start game', 'Save', 'Goal Against', 'Team Goal', 'Period +');
+      await inspect(page, 'live-break');
+      await user.press(/^Put in/, ...MID_GAME);
+      await inspect(page, 'live');
+      await user.press('Man-Down Goal Against');
+      await inspect(page, 'live-goal');
+      await user.press('Where?');
+      await inspect(page, 'live-cage');
+      await user.press('Low right', 'All plays');
+      await inspect(page, 'live-plays');
+      await user.id('timeline-play').nth(2).click();
+      await inspect(page, 'live-edit');
+      await user.press('Delete play');
+      await inspect(page, 'live-put-back');
+      await user.press('All plays');
+      await user.id('timeline-change').first().click();
+      await inspect(page, 'live-change');
+      await user.press('Done', 'Switch goalie');
+      await inspect(page, 'live-switch');
+      await user.press('Close', 'Leave');
+      await inspect(page, 'home');
+      await user.tab('History');
+      await user.id('game-row').nth(1).click();
+      await inspect(page, 'detail');
+      await inspectAt(user.id('shot-map').first(), 'detail-map');
+    });
+
+    if (height < SCANNED_HEIGHT) return;
 
     test('empty screens and forms are accessible', async ({ user, page }) => {
       for (const tab of ['Home', 'History', 'Trends', 'Roster']) {
@@ -41,61 +83,60 @@ for (const [colorScheme, width, height] of VIEWS) {
       await user.press('Back');
       await user.tab('Home');
       await user.press('Settings');
-      await inspect(page, 'empty-settings');
+      await inspect(page, 'settings');
       await user.press('Add season');
       await inspect(page, 'form-season');
       await user.press('Back', 'Delete all data');
       await inspect(page, 'settings-delete');
-      await user.press('Cancel', 'Guide');
+    });
+
+    test('the Guide is accessible folded, unfolded and searched', async ({ user, page }) => {
+      await user.press('Settings', 'Guide');
       await inspect(page, 'guide');
+      await inspectAt(user.id('guide-whichButton'), 'guide-sections');
+      await user.press('Open all');
+      await inspectAt(user.id('guide-section-penalties'), 'guide-open');
+      await user.field('Search the guide').fill('picked off');
+      await inspect(page, 'guide-search');
     });
 
     test('screens with a season stored are accessible', async ({ user, page }) => {
-      await user.chooseFile(madeUpBackup(11));
-      await inspect(page, 'import');
-      await user.confirm();
-      await user.press('New game');
+      const season = fullSeason();
+      await user.importBackup(season);
       await page.reload();
-      await user.press('New game', 'Northgate');
-      await inspect(page, 'form-game');
-      await user.press('Start game', 'Save', 'Goal Against', 'Team Goal', 'Period +');
-      await user.switchTo('Goalie B');
-      await user.press(
-        'Save',
-        'Save',
-        'Should-Save Goal',
-        'Man-Up Save',
-        'Team Goal',
-        'Team Goal',
-        'Clear',
-        'Save',
-      );
-      await inspect(page, 'live');
-      await user.press('All plays');
-      await inspect(page, 'live-plays');
-      await user.id('timeline-play').first().click();
-      await inspect(page, 'live-edit');
-      await user.press('Delete play');
-      await inspect(page, 'live-put-back');
-      await user.press('Switch goalie');
-      await inspect(page, 'live-switch');
-      await user.press('Close', 'Leave');
-      await inspect(page, 'home');
+      await user.press('Settings');
+      await user.chooseFile({ ...season, events: season.events.slice(5) });
+      await inspect(page, 'import');
+      await user.press('Cancel', 'Back');
       await user.tab('Roster');
+      await user.press('More for Goalie A #1');
       await inspect(page, 'roster');
+      await page.keyboard.press('Escape');
       await user.tab('Trends');
       await expect(page.locator('canvas')).toBeVisible();
       await page.waitForTimeout(1500);
       await inspect(page, 'trends');
+      await user.press('Season totals');
+      await inspect(page, 'totals');
+      await inspectAt(user.id('stat-manDownSavePct').first(), 'totals-lower');
+      await inspectAt(user.id('shot-map').first(), 'totals-map');
+      await user.press('Back');
       await user.tab('History');
       await inspect(page, 'history');
       await user.press('Filters');
       await inspect(page, 'history-filters');
       await user.press('Close');
-      await user.id('game-row').nth(1).click();
-      await inspect(page, 'detail');
-      await user.button('Why this GGS?').first().click();
+      await user.id('game-row').first().click();
+      await user.press('Share summary');
+      await inspect(page, 'detail-summary');
+      await user.press('Close');
+      await inspectAt(user.text('By period'), 'detail-tables');
+      await user.press('Why this GGS?');
       await inspect(page, 'detail-ggs');
+      await user.press('Close');
+      await inspectAt(user.text('Timeline'), 'detail-timeline');
+      await user.press(/^Place \d+ shot/);
+      await inspect(page, 'detail-place');
     });
   });
 }

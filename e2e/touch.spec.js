@@ -43,6 +43,24 @@ test('a touch on Undo takes one play, and none once Undo is disabled', async ({ 
   await expect(user.id('live-saves')).toHaveText('2');
 });
 
+test('two fingers that overlap record a play each', async ({ user, page }) => {
+  await user.button('Save').click({ trial: true });
+  const fingers = [];
+  for (const [id, name] of ['Save', 'Clear'].entries()) {
+    const { x, y } = await user.button(name).boundingBox();
+    fingers.push({ id, x: x + 30, y: y + 30 });
+  }
+  const devTools = await page.context().newCDPSession(page);
+  for (const [type, touchPoints] of [
+    ['touchStart', fingers.slice(0, 1)],
+    ['touchStart', fingers],
+    ['touchEnd', []],
+  ]) {
+    await devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+  await expect(user.id('latest-plays')).toHaveAccessibleName(/: (Save, Clear|Clear, Save)$/);
+});
+
 test('the keyboard records a play too', async ({ user }) => {
   await user.button('Save').press('Enter');
   await user.button('Save').press('Space');

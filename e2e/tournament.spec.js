@@ -19,23 +19,21 @@ test('a tournament day survives mistakes, a force-quit and a change of phone', a
   await user.page.goto('/');
   await user.press(/^Resume game/, 'Save');
   await user.endGame();
-  const { text: summary } = await user.download('Share summary');
-  expect(summary).toContain('Riverside 2–1 Lakeshore');
-  expect(summary).toContain('Goalie A (Q1): 1 save on 2 shots (50.0%)');
-  expect(summary).toContain('Goalie B (Q2): 2 saves on 2 shots (100.0%)');
+  await expect(user.id('detail-score')).toHaveText('2–1');
+  await expect(user.id('goalie-line')).toHaveText([
+    /^Goalie AQ11\/250\.0%/,
+    /^Goalie BQ22\/2100\.0%/,
+  ]);
   await user.press('Back');
 
   await test.step('the second game starts with the wrong goalie', async () => {
     await user.startGame('Northgate');
     await user.press('Save');
-    await user.switchTo('Goalie B');
-    await user.press('All plays');
-    await user.id('timeline-play').click();
-    await user.radio('Goalie B').click();
-    await user.press('Change play', 'Goal Against');
+    await user.editPlay(0);
+    await user.press('Goalie B went in before this play', 'Goal Against');
     await expect(user.id('live-save-pct')).toHaveText('50.0%');
     await user.endGame();
-    await expect(user.text('Did not play')).toBeVisible();
+    await expect(user.text('Did not play: Goalie A')).toBeVisible();
     await user.press('Back');
   });
 

@@ -9,6 +9,17 @@ const excerpt = (value) => {
   return text.length > 40 ? `${text.slice(0, 40)}…` : text;
 };
 
+const listed = (items) =>
+  items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+const ORDINALS = [null, 'first', 'second', 'third', 'fourth'];
+const SIDE_WORDS = {
+  left: 'left',
+  center: 'center',
+  right: 'right',
+  stick: 'stick side',
+  offStick: 'off-stick',
+};
+
 const KIND_NAMES = {
   teams: 'Team',
   goalies: 'Goalie',
@@ -46,7 +57,11 @@ export const strings = {
     versus: (homeAway, opponent) => `${homeAway === 'away' ? 'at' : 'vs'} ${opponent}`,
     moreFor: (name) => `More for ${name}`,
     clearField: (label) => `Clear ${label}`,
-    plays: (number) => count(number, 'play'),
+    notSet: 'Not set',
+    didNotPlay: 'Did not play',
+    against: (opponent) => `Against ${opponent}`,
+    days: (from, to) => (from && to ? `${from} to ${to}` : from ? `From ${from}` : `Until ${to}`),
+    results: { won: 'Won', lost: 'Lost', tied: 'Tied' },
     statuses: { in_progress: 'In progress', final: 'Final' },
     outcomes: {
       in_progress: 'In progress',
@@ -64,6 +79,24 @@ export const strings = {
     savePct: 'Save %',
     clearPct: 'Clear %',
     ggs: 'GGS',
+    // As the rows of a table.
+    names: {
+      games: 'Games played',
+      record: 'Won–lost–tied',
+      saves: 'Saves',
+      goalsAgainst: 'Goals against',
+      shots: 'Shots on goal',
+      savePct: 'Save %',
+      clearPct: 'Clear %',
+      minutes: 'Minutes',
+      gaa: 'GAA',
+      manDownSavePct: 'Man-down save %',
+      shouldSaveShare: 'Should-save share of goals',
+      ggsPerGame: 'GGS a game',
+    },
+    savesCounted: (number) => count(number, 'save'),
+    goals: (number) => count(number, 'goal'),
+    outOf: (part, whole) => `${part} of ${whole}`,
     saved: (savePct) => (savePct === null ? 'No shots' : `${savePct.toFixed(1)}% saved`),
     line: (saves, goalsAgainst, savePct) =>
       `${count(saves, 'save')} · ${goalsAgainst} GA · ${savePct}`,
@@ -75,7 +108,11 @@ export const strings = {
     games: { boys: 'Boys / men', girls: 'Girls / women' },
     levels: { youth: 'Youth', high_school: 'High school', college: 'College' },
     bands: { good: 'Good', elite: 'Elite' },
-    forWhom: (whose) => `for ${whose}`,
+    verdict: (band, whose) => `${band === 'elite' ? '★ Elite' : 'Good'} for ${whose}`,
+    below: (mark, whose) => `Under the ${mark}% mark for ${whose}`,
+    tooFewShots: 'Too few shots to compare',
+    choose: 'Tap the save % to choose a benchmark',
+    ask: 'Whose benchmark should this be compared with?',
   },
 
   tabs: { Home: 'Home', History: 'History', Trends: 'Trends', Roster: 'Roster' },
@@ -88,6 +125,8 @@ export const strings = {
     addTeam: 'Add team',
     addGoalie: 'Add goalie',
     recent: 'Recent games',
+    backupReminder: (games) =>
+      `${count(games, 'finished game')} since your last backup. A new or reset phone starts empty without one.`,
     noGamesTitle: 'Ready for game day',
     noGames: 'Finished games appear here. First time keeping stats? The Guide takes a minute.',
   },
@@ -98,6 +137,10 @@ export const strings = {
     discard: 'Discard',
     keepEditing: 'Keep editing',
     fixFields: 'Check the marked fields above.',
+    minutes: 'Minutes',
+    seconds: 'Seconds',
+    duplicate: (name, isArchived) =>
+      `You already have "${name}"${isArchived ? ' in the archive' : ''}.`,
     optional: (label) => `${label} (optional)`,
   },
 
@@ -110,6 +153,15 @@ export const strings = {
     goalies: 'Goalies',
     lockedGoalies: 'A goalie who has plays or is in the cage stays on the game.',
     starter: 'Starting goalie',
+    periods: 'Periods',
+    quarters: 'Quarters',
+    halves: 'Halves',
+    periodMinutes: 'Minutes in a period',
+    overtime: 'Time played in overtime',
+    outsideSeason: {
+      after: (season, day) => `${season} ended on ${day}. Check the season.`,
+      before: (season, day) => `${season} starts on ${day}. Check the season.`,
+    },
     notes: 'Notes',
     start: 'Start game',
     save: 'Save changes',
@@ -122,18 +174,17 @@ export const strings = {
     nextPeriod: 'Period +',
     weScored: 'We scored',
     gameTotal: 'Game',
-    scoreboard: (score, period, opponent) =>
-      `Score ${score}, ${period}, ${opponent}. Change period`,
+    changePeriod: (period) => `${period}. Change period`,
     undo: 'Undo',
     undoWhat: (label, goalie) => (goalie ? `${label} · ${goalie}` : label),
     nothingToUndo: 'nothing left',
     undoLimit: (limit) => `limit: ${limit} in a row`,
     putBack: 'Put back',
     allPlays: 'All plays',
-    latestPlays: 'Latest plays',
+    takeBack: 'Take back',
+    putIn: (name) => `Put in ${name}`,
+    latestPlays: (labels) => `Latest plays, oldest first: ${labels.join(', ') || 'none yet'}`,
     noPlays: 'No plays yet',
-    recentShots: (shots) => `Recent shots, oldest first: ${shots.join(', ') || 'none yet'}`,
-    shotsAppearHere: 'Recent shots appear here',
     announcement: (toast, savePct) =>
       `${toast}. ${savePct === null ? 'No shots yet' : `Save percentage ${savePct}`}.`,
     gameFull: 'This play was not recorded',
@@ -143,34 +194,117 @@ export const strings = {
     fromRoster: 'Add from the roster',
     periodTitle: (period) => `Now in ${period}`,
     goBackTo: (period) => `Return to ${period}`,
-    periodHelp: 'Plays keep the period they were tapped in. To move one, tap the latest plays.',
+    periodHelp: 'Plays keep the period they were tapped in. To move some, open All plays.',
     firstPeriod: 'This is the first period. Period + moves to the next.',
-    playsHint: 'Tap a play to change or delete it.',
-    editTitle: 'Change this play',
-    play: 'Play',
-    period: 'Period',
-    applyEdit: 'Change play',
-    deletePlay: 'Delete play',
+
     toast: {
       recorded: (label, repeats) => (repeats > 1 ? `${label} ×${repeats}` : label),
       undone: (label) => `Undid ${label}`,
       deleted: (label) => `Deleted ${label}`,
       putBack: (label) => `Restored ${label}`,
       corrected: (label) => `Changed to ${label}`,
+      edited: (label) => `Edited ${label}`,
+      added: (label) => `Added ${label}`,
+      takenBack: 'Taken back',
       switched: (name) => `Now in goal: ${name}`,
+      inGoal: (name) => `In goal: ${name}`,
+      wentIn: (name) => `${name} went in`,
+      changeRemoved: 'Change removed',
+      noClock: 'Time cleared',
       period: (period) => `Now in ${period}`,
+      periodMoved: (period) => `Start of ${period} moved`,
+      moved: (plays) => `${count(plays, 'play')} moved`,
     },
+  },
+
+  editor: {
+    listHint: 'Tap a line to fix it, or + to add a missed play.',
+    title: 'Change this play',
+    play: 'Play',
+    period: 'Period',
+    apply: 'Change play',
+    deletePlay: 'Delete play',
+    before: 'Or, just before this play:',
+    beforeThis: (what) => `${what} before this play`,
+    began: (period) => `${period} began`,
+    addPlay: 'Add a missed play',
+    addTitle: 'Which play was missed?',
+  },
+
+  timeline: {
+    change: (name, isStart) => `${name} ${isStart ? 'started' : 'went in'}`,
+    left: (clock) => `${clock} left`,
+    played: (clock) => `${clock} played`,
+    addTo: (period) => `Add a missed play to ${period}`,
+    clock: 'Time left on the scoreboard',
+    overtimeClock: 'Time played in overtime by then',
+    clockHint: 'For minutes and GAA. A change at a break needs none.',
+    removeChange: 'Remove change',
+    moveHint: 'To move this change, tap the first play after it really happened.',
+    reopenHint: 'To change who was in, reopen the game.',
+  },
+
+  placement: {
+    where: 'Where?',
+    skip: 'Skip',
+    previous: 'Previous',
+    clear: 'No placement',
+    cage: 'The cage, as the shooter sees it',
+    asShooterSees: 'As the shooter sees it',
+    zones: {
+      high_left: 'High left',
+      high_center: 'High center',
+      high_right: 'High right',
+      mid_left: 'Mid left',
+      mid_center: 'Mid center',
+      mid_right: 'Mid right',
+      low_left: 'Low left',
+      low_center: 'Low center',
+      low_right: 'Low right',
+    },
+    sides: {
+      left: 'Left',
+      center: 'Center',
+      right: 'Right',
+      stick: 'Stick side',
+      offStick: 'Off-stick',
+    },
+    zoneInWords: (height, side) =>
+      /stick/i.test(side) ? `${SIDE_WORDS[side]} ${height}` : `${height} ${SIDE_WORDS[side]}`,
+    mapTitle: (name) => `Shots on ${name}`,
+    finding: (goals, placed, zone) => `${goals} of ${placed} placed goals went ${zone}.`,
+    placedCount: (placed, shots) =>
+      `${grouped(placed)} of ${count(shots, 'shot')} placed, as the shooter sees the cage. Darker means more goals.`,
+    placeShots: (shots) => `Place ${count(shots, 'shot')}`,
+    stepTitle: (number, shots) => `Where? Shot ${number} of ${shots}`,
+  },
+
+  totals: {
+    title: 'Season totals',
+    savePctIn: (period) => `Save % in ${period}`,
+    share: 'Share season line',
   },
 
   detail: {
     title: 'Game detail',
     total: 'Game total',
-    savesOfShots: 'saves / shots',
-    inCage: (periods) => `In the cage: ${periods}`,
-    didNotPlay: 'Did not play',
+    savesOfShots: 'Saves/SOG',
+    bench: (names) => `Did not play: ${names.join(', ')}`,
+    byPeriod: 'By period',
+    totals: 'Totals',
+    minutesLack: {
+      periodLength: 'For minutes and GAA, enter the minutes in a period under Edit game.',
+      goalieChanges:
+        'Minutes and GAA are not known, because this game was imported without its goalie changes.',
+      ending: 'Minutes and GAA are not known, because this game ended before its last period.',
+      overtimeLength: 'For minutes and GAA, enter the time played in overtime under Edit game.',
+      clock:
+        "For minutes and GAA, tap each mid-period goalie change below and enter the scoreboard's time.",
+      clockOrder:
+        'Minutes and GAA are not known, because the times of the goalie changes below are out of order.',
+    },
     aboutStat: (label, value) => `${label} ${value}. Explain in the Guide`,
     whyGgs: 'Why this GGS?',
-    ggsOf: (name) => `GGS for ${name}`,
     ggsIntro: 'Each good play adds to the score and each bad one takes away.',
     ggsInGuide: 'GGS in the Guide',
     timeline: 'Timeline',
@@ -184,7 +318,7 @@ export const strings = {
     delete: 'Delete game',
     deleteTitle: 'Delete this game?',
     deleteBody: (opponent, plays) =>
-      `The game against ${opponent} and its ${plays} will be gone for good.`,
+      `The game against ${opponent} and its ${count(plays, 'play')} will be gone for good.`,
     gone: 'This game is no longer on this device.',
   },
 
@@ -208,12 +342,15 @@ export const strings = {
     allGames: 'All games',
     dateRange: 'Date range',
     tooFew: 'Play two finished games to see a trend.',
-    tooFewShots: 'A game with no shots on goal has no Save % point.',
+    noGames: 'No finished games in this season or these dates',
+    tryAnother: 'Choose another season or other dates.',
+    withoutPoint: (games) =>
+      `${count(games, 'game')} with no shots on goal ${games === 1 ? 'has' : 'have'} no Save % point.`,
     pooled: (savePct, saves, shots, games) =>
       `${savePct} over ${count(games, 'game')} (${count(saves, 'save')} on ${count(shots, 'shot')})`,
     chart: (metric, points) => `${metric} line chart with ${points} points, listed below`,
     chartFailed: 'The chart could not be drawn. Its values are listed below.',
-    dashedLine: (value, whose) => `Dashed line: ${value}, good for ${whose}`,
+    dashedLine: (value, whose) => `Dashed line: ${value}, the mark for ${whose}`,
     benchmark: (whose) => `Benchmark: ${whose}`,
     benchmarkTitle: 'Benchmark',
   },
@@ -257,6 +394,8 @@ export const strings = {
     name: 'Team name',
     kind: 'Kind',
     kinds: { own: 'Your team', opponent: 'Opponent' },
+    benchmarkHint:
+      "Your team's game and level choose the benchmark that its goalies are compared with.",
     save: 'Save team',
   },
 
@@ -267,6 +406,8 @@ export const strings = {
     jersey: 'Jersey number',
     gradYear: 'Graduation year',
     team: 'Team',
+    hand: 'Top hand',
+    hands: { right: 'Right', left: 'Left' },
     save: 'Save goalie',
   },
 
@@ -289,7 +430,14 @@ export const strings = {
     setInactive: 'Make inactive',
     benchmarks: 'Benchmarks',
     data: 'Your data',
-    privacy: 'Your data lives only on this device; a backup is the way to move it.',
+    benchmarksHint: 'For teams that have no game and level of their own in Roster.',
+    deleteSeasonBody: 'Its games stay, in no season.',
+    placement: 'Shot placement',
+    opensCage: 'Open the cage by itself',
+    prompts: { never: 'Never', goals: 'After goals', shots: 'After every shot' },
+    privacy:
+      'Your data lives only on this device. It is kept out of iCloud and Google backups, so a new phone starts empty. Export a backup to move or keep it.',
+    finishedGames: (games) => count(games, 'finished game'),
     exportCsv: 'Export CSV',
     whichGames: 'Export which games?',
     allGames: 'All games',
@@ -317,16 +465,33 @@ export const strings = {
       `It leaves out what couldn't be read: ${values}. Keep your earlier backups, and see the notice on Home.`,
     noRows: 'There are no finished games to export yet.',
     noMatchingRows: 'No finished games match the current filters.',
-    shareFailed: (detail) => `The file could not be shared (${detail}).`,
+    shareFailed: (detail) => `It could not be shared (${detail}).`,
   },
 
   summary: {
-    final: 'Final',
-    total: 'Total',
-    line: ({ saves, shots, savePct, goalsAgainst, ggs }) =>
+    everyone: 'Everyone',
+    send: 'Send',
+    copy: 'Copy',
+    copied: 'Copied',
+    result({ outcome, teamName, opponentName, team, opponent, day, location }) {
+      const verb = { won: 'beat', lost: 'lost to', tied: 'tied' }[outcome];
+      const place = location ? ` at ${location}` : '';
+      return `${teamName} ${verb} ${opponentName} ${team}–${opponent} on ${day}${place}.`;
+    },
+    shots: (saves, shots, savePct) =>
       shots === 0
-        ? `no shots faced, GGS ${ggs}`
-        : `${count(saves, 'save')} on ${count(shots, 'shot')} (${savePct}), ${goalsAgainst} GA, GGS ${ggs}`,
+        ? 'faced no shots on goal'
+        : `made ${count(saves, 'save')} on ${count(shots, 'shot')}, a save percentage of ${savePct}`,
+    periods(periods, isInHalves, hasOvertime) {
+      const [one, many] = isInHalves ? ['half', 'halves'] : ['quarter', 'quarters'];
+      const regulation = `the ${listed(periods.map((period) => ORDINALS[period]))} ${periods.length > 1 ? many : one}`;
+      return listed([periods.length > 0 && regulation, hasOvertime && 'overtime'].filter(Boolean));
+    },
+    goalie: (name, periods, shots) =>
+      periods ? `${name} was in goal in ${periods}, and ${shots}.` : `In goal, ${name} ${shots}.`,
+    together: (shots) => `Together they ${shots}.`,
+    season: ({ span, name, gameCount, shots, won, lost, tied }) =>
+      `${span && `${span}: `}${name} played ${count(gameCount, 'game')} in goal and ${shots}. The team ${listed([`won ${won}`, `lost ${lost}`, ...(tied ? [`tied ${tied}`] : [])])}.`,
   },
 
   backup: {
@@ -340,7 +505,7 @@ export const strings = {
       `The file and this device have different copies of ${count(games, 'game')}. Choose which to keep; the later one is marked.`,
     fileCopy: 'In the file',
     deviceCopy: 'On this device',
-    copyDetails: (plays, changed) => `${count(plays, 'play')}, last changed ${changed}`,
+    copyDetails: (plays, changed) => `${count(plays, 'play')}. Last changed\n${changed}`,
     leftOut: (plays) => `Left out: ${count(plays, 'play')} whose game is not in the file.`,
     confirmNote: 'Anything that is only on this device stays.',
     confirm: 'Import',
@@ -359,6 +524,7 @@ export const strings = {
         : `${place}${field && `: ${field}`} is ${excerpt(found)}. ${rule}`,
     repeatedId: (place, id) => `${place} has a repeated id, ${id}.`,
     borrowedId: (id) => `A play has a repeated id, ${id}, which another game on this device uses.`,
+    notHalves: (place) => `${place} is in halves, but has a third or fourth period.`,
     strayEvent: (place) =>
       `${place} belongs to a game that is neither in the file nor on this device.`,
     placeholderTeam: (number) => `Team ${number}`,
@@ -374,6 +540,10 @@ export const strings = {
     day: 'Enter a real date.',
     dayAndTime: 'Enter a date and a time.',
     endBeforeStart: 'The end date is before the start date.',
+    clock: 'Use whole minutes up to 99, and seconds up to 59.',
+    withinPeriod: (minutes) => `A period in this game is ${count(minutes, 'minute')}.`,
+    gameAndLevel: 'Choose both the game and the level, or neither.',
+    shotsOnly: 'Only a save or a goal against can have one.',
     chooseTeam: 'Choose your team.',
     chooseGoalie: 'Choose at least one goalie.',
     text: 'It must be text.',

@@ -21,4 +21,13 @@ export const test = base.extend({
     await provide(userOf(page));
     expect(faults).toEqual([]);
   },
+
+  /** Someone on another device. */
+  secondUser: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    const page = await context.newPage();
+    await page.goto('/');
+    await provide(userOf(page));
+    await context.close();
+  },
 });

@@ -20,6 +20,30 @@ export function userOf(page) {
       for (const name of names) await button(name).click();
     },
 
+    /** Opens a row's overflow menu and chooses from it. */
+    async menu(name, item) {
+      await user.press(`More for ${name}`);
+      await named('menuitem')(item).click();
+    },
+
+    /** The message that a share button shows. */
+    async message(button, goalie) {
+      await user.press(button);
+      if (goalie) await user.radio(goalie).click();
+      const text = await user.id('message').textContent();
+      await user.press('Close');
+      return text;
+    },
+
+    /** Opens the editor of a play, counted from the game's first. */
+    async editPlay(index) {
+      await user.press('All plays');
+      await user
+        .id('timeline-play')
+        .nth(-1 - index)
+        .click();
+    },
+
     /** Opens a picker field and chooses an option from its sheet. */
     pick: (label, option) => user.press(new RegExp(`^${label}:`), option),
 

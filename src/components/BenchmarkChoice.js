@@ -1,31 +1,39 @@
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { choosePreferences, selectPreferences } from '../redux';
+import { benchmarkStatedBy } from '../lacrosse';
+import { chooseBenchmark, selectBenchmark, selectIsBenchmarkChosen } from '../redux';
 import { strings } from '../strings';
 import { ChipsField } from './forms/ChipsField';
 import { labelOptions } from './forms/options';
 
-const CHOICES = [
+export const BENCHMARK_FIELDS = [
   {
-    preference: 'benchmarkGame',
+    name: 'benchmarkGame',
     label: strings.benchmarks.game,
     options: labelOptions(strings.benchmarks.games),
   },
   {
-    preference: 'benchmarkLevel',
+    name: 'benchmarkLevel',
     label: strings.benchmarks.level,
     options: labelOptions(strings.benchmarks.levels),
   },
 ];
 
-export function BenchmarkChoice() {
+/** The game and level of the team `teamId`, or with none of the preferences. It takes both to count. */
+export function BenchmarkChoice({ teamId }) {
   const dispatch = useDispatch();
-  const preferences = useSelector(selectPreferences);
-  return CHOICES.map(({ preference, ...field }) => (
+  const { game, level } = useSelector((state) => selectBenchmark(state, teamId));
+  const isChosen = useSelector((state) => selectIsBenchmarkChosen(state, teamId));
+  const [half, setHalf] = useState({});
+  const shown = isChosen ? { benchmarkGame: game, benchmarkLevel: level } : half;
+  const choose = (choice) =>
+    benchmarkStatedBy(choice) ? dispatch(chooseBenchmark(teamId, choice)) : setHalf(choice);
+  return BENCHMARK_FIELDS.map(({ name, ...field }) => (
     <ChipsField
-      key={preference}
+      key={name}
       {...field}
-      value={preferences[preference]}
-      onChange={(value) => dispatch(choosePreferences({ [preference]: value }))}
+      value={shown[name]}
+      onChange={(value) => choose({ ...shown, [name]: value })}
     />
   ));
 }

@@ -11,7 +11,7 @@ export function EmptyState({ icon, title, body, isProblem, children }) {
   return (
     <Panel style={styles.prompt}>
       <Icon name={icon} size={40} color={isProblem ? colors.error : colors.link} />
-      <Heading style={styles.centred}>{title}</Heading>
+      <Heading style={styles.centered}>{title}</Heading>
       {body && <Body style={styles.body}>{body}</Body>}
       {children && <Column style={styles.actions}>{children}</Column>}
     </Panel>
@@ -20,7 +20,7 @@ export function EmptyState({ icon, title, body, isProblem, children }) {
 
 const useStyles = themedStyles((colors) => ({
   prompt: { alignItems: 'center', paddingVertical: 24 },
-  centred: { textAlign: 'center' },
+  centered: { textAlign: 'center' },
   body: { textAlign: 'center', color: colors.caption },
   actions: { alignSelf: 'stretch', marginTop: 8 },
 }));

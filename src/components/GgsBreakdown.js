@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { formatSigned, ggsItems, playLabel } from '../lacrosse';
+import { formatNumber, formatSigned, ggsItems, playLabel } from '../lacrosse';
 import { strings } from '../strings';
 import { themedStyles } from '../theme';
 import { Grow, Row } from './layout';
 import { PlayBadge } from './PlayBadge';
 import { Body, Caption, Figure, Strong } from './Typography';
 
-/** A Goalie Game Score, itemised line by line. */
+/** A Goalie Game Score, itemized line by line. */
 export function GgsBreakdown({ stats }) {
   const styles = useStyles();
   return (
@@ -23,7 +23,7 @@ export function GgsBreakdown({ stats }) {
       ))}
       <Row style={styles.total}>
         <Strong>{strings.stats.ggs}</Strong>
-        <Figure testID="ggs-total">{stats.ggs}</Figure>
+        <Figure testID="ggs-total">{formatNumber(stats.ggs)}</Figure>
       </Row>
     </View>
   );

@@ -1,5 +1,8 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GAP } from '../theme';
+
+/** For a scroll view that may hold no control, so that a browser's Tab key still reaches it. */
+export const KEYBOARD_SCROLLS = Platform.select({ web: { tabIndex: 0 } });
 
 export function Row({ style, wrap, ...props }) {
   return <View {...props} style={[styles.row, wrap && styles.wrap, style]} />;
@@ -20,5 +23,3 @@ const styles = StyleSheet.create({
   column: { gap: GAP },
   grow: { flex: 1 },
 });
-
-export const Touchable = (props) => <Pressable role="button" {...props} />;

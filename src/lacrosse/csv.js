@@ -1,9 +1,13 @@
 import Papa from 'papaparse';
+import { strings } from '../strings';
 import { toDay } from './dates';
 import { EVENT_TYPES } from './eventTypes';
-import { filterGames, oldestFirst } from './filters';
+import { finalGames } from './filters';
+import { minutesOf, toHundredths } from './minutes';
+import { formatPeriods } from './periods';
 import { goalieName, seasonLabel, teamName } from './roster';
-import { goalieStats } from './stats';
+import { goalieStats, outcomeOf, scoreOf } from './stats';
+import { periodsInCage } from './stints';
 
 const countOf = (type) => [EVENT_TYPES[type].plural, (stats) => stats.counts[type]];
 
@@ -18,6 +22,17 @@ const STAT_COLUMNS = [
   ...['ground_ball', 'turnover', 'caused_turnover'].map(countOf),
   ['Save %', (stats) => stats.savePct?.toFixed(1)],
   ['GGS', (stats) => stats.ggs],
+];
+
+const LATER_HEADINGS = [
+  'Jersey',
+  'Home/Away',
+  'Team Score',
+  'Opponent Score',
+  'Result',
+  'Periods',
+  'Minutes',
+  'GAA',
 ];
 
 const MONTH =
@@ -41,26 +56,49 @@ const FORMULA_AFTER_SEPARATOR = /([;\t\r\n])(?=[ "]*[=+\-@＝＋－＠])/g;
 const asText = (cell) =>
   typeof cell === 'string' ? cell.replace(FORMULA_AFTER_SEPARATOR, "$1'") : cell;
 
-/** One row per goalie per final game, oldest first. Null when there is no row. */
-export function buildCsv(games, names, filters = {}) {
-  const finalGames = filterGames(games, filters).filter((game) => game.status === 'final');
-  const rows = oldestFirst(finalGames).flatMap((game) => {
-    const gameCells = [
-      toDay(game.startedAt),
-      seasonLabel(names, game.seasonId),
-      teamName(names, game.teamId),
-      teamName(names, game.opponentId),
-      game.location,
-    ];
-    return (filters.goalieId ? [filters.goalieId] : game.goalieIds).map((goalieId) => {
-      const stats = goalieStats(game, goalieId);
-      const statCells = STAT_COLUMNS.map(([, cell]) => cell(stats));
-      return [...gameCells, goalieName(names, goalieId), ...statCells].map(asText);
-    });
+function rowsOf(game, goalieIds, names, goalies) {
+  const gameCells = [
+    toDay(game.startedAt),
+    seasonLabel(names, game.seasonId),
+    teamName(names, game.teamId),
+    teamName(names, game.opponentId),
+    game.location,
+  ];
+  const { team, opponent } = scoreOf(game);
+  const result = strings.common.results[outcomeOf(game)];
+  return goalieIds.map((goalieId) => {
+    const periods = formatPeriods(periodsInCage(game, goalieId), game);
+    const stats = goalieStats(game, goalieId);
+    const minutes = minutesOf([game], goalieId);
+    return [
+      ...gameCells,
+      goalieName(names, goalieId),
+      // Zeros from the bench would drag down a spreadsheet's averages.
+      ...STAT_COLUMNS.map(([, cell]) => (periods ? cell(stats) : null)),
+      goalies.find(({ id }) => id === goalieId)?.jersey,
+      strings.common.homeAway[game.homeAway],
+      team,
+      opponent,
+      result,
+      periods || strings.common.didNotPlay,
+      minutes && toHundredths(minutes.seconds / 60),
+      minutes?.gaa.toFixed(2),
+    ].map(asText);
   });
+}
+
+/** One row per goalie per final game, oldest first. Null when there is no row. */
+export function buildCsv({ games, goalies }, names, filters = {}) {
+  const rows = finalGames(games, filters).flatMap((game) =>
+    rowsOf(game, filters.goalieId ? [filters.goalieId] : game.goalieIds, names, goalies),
+  );
   if (rows.length === 0) return null;
 
-  const headings = [...GAME_HEADINGS, ...STAT_COLUMNS.map(([heading]) => heading)];
+  const headings = [
+    ...GAME_HEADINGS,
+    ...STAT_COLUMNS.map(([heading]) => heading),
+    ...LATER_HEADINGS,
+  ];
   const table = Papa.unparse([headings, ...rows], { escapeFormulae: WOULD_NOT_STAY_TEXT });
   // Without the byte-order mark Excel garbles accents.
   return `\uFEFF${table}\r\n`;

@@ -14,6 +14,7 @@ export const formatShortDay = (iso) => local(iso).toFormat('LLL d');
 export const formatNumericDay = (iso) => local(iso).toFormat('M/d/yy');
 export const yearOf = (iso) => local(iso).year;
 export const formatDay = (iso) => local(iso).toFormat('LLL d, yyyy');
+export const formatLongDay = (iso) => local(iso).toFormat('cccc, LLLL d, yyyy');
 export const formatTime = (iso) => local(iso).toFormat('h:mm a');
 export const formatDayAndTime = (iso) => `${formatDay(iso)}, ${formatTime(iso)}`;
 
@@ -30,6 +31,13 @@ export function withinDays(from, to) {
     const millis = Date.parse(instant);
     return millis >= first && millis <= last;
   };
+}
+
+/** 'before' or 'after' for a day or local minute outside a season, else null. */
+export function placeOutside({ startDate, endDate }, iso) {
+  const day = iso.slice(0, 10);
+  if (day < startDate) return 'before';
+  return day > endDate ? 'after' : null;
 }
 
 /** What the season form starts with. */

@@ -1,7 +1,7 @@
 /**
  * The 11 plays. The grid, totals, GGS, CSV and Guide all read this table.
  * `shot` says which side of Save % a play lands on, `ggs` is what it adds to the Goalie Game
- * Score, and `tone` names its colour in the theme.
+ * Score, and `tone` names its color in the theme.
  */
 export const EVENT_TYPES = {
   save: {
@@ -85,6 +85,14 @@ export const EVENT_TYPES = {
 export const EVENT_TYPE_IDS = Object.keys(EVENT_TYPES);
 
 export const playLabel = (type) => EVENT_TYPES[type].label;
+
+/** 'save', 'goal' or undefined, for any entry of a timeline. */
+export const shotOf = (entry) => EVENT_TYPES[entry.type]?.shot;
+
+export const isShot = (entry) => shotOf(entry) !== undefined;
+
+/** A Team Goal is nobody's play. */
+export const isGoaliePlay = (play) => play.type !== 'team_goal';
 
 export const typesOfShot = (shot) =>
   EVENT_TYPE_IDS.filter((type) => EVENT_TYPES[type].shot === shot);

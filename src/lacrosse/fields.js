@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { strings } from '../strings';
-import { STATUS } from './game';
+import { BENCHMARK_GAMES, BENCHMARK_LEVELS } from './benchmarks';
+import { HANDS } from './placement';
+import { STATUS } from './status';
 import { LIMITS } from './limits';
 
 // Each field's rules, shared by the forms and the backup reader.
@@ -29,6 +31,10 @@ export const fields = {
   jersey: wholeNumber(0, 99),
   gradYear: wholeNumber(1900, 2200),
   day: z.iso.date({ error: strings.rules.day }),
+  periodMinutes: wholeNumber(1, LIMITS.periodMinutes),
+  hand: oneOf(HANDS),
+  benchmarkGame: oneOf(BENCHMARK_GAMES),
+  benchmarkLevel: oneOf(BENCHMARK_LEVELS),
   teamKind: oneOf(['own', 'opponent']),
   homeAway: oneOf(['home', 'away']),
   status: oneOf(Object.values(STATUS)),

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { strings } from '../strings';
 import { fields, withDatesInOrder } from './fields';
+import { formatClock } from './minutes';
 import { looksBlank } from './names';
+import { HALVES } from './periods';
 
 /** A number typed as text, or nothing. Only plain digits count: "1e1" is not jersey 10. */
 const typedNumber = (rule) =>
@@ -14,13 +16,52 @@ const typedNumber = (rule) =>
 // Only forms check this, because a backup may hold such a name from version 1.
 const visible = (rule) => rule.refine((text) => !looksBlank(text), strings.rules.blank);
 
-export const teamForm = z.object({ name: visible(fields.name), kind: fields.teamKind });
+const orBlank = (rule) => rule.or(z.literal(''));
+
+/** A length of time typed as `{ minutes, seconds }`. It gives seconds, or nothing if both are blank. */
+export const typedClock = z
+  .object({
+    minutes: z
+      .string()
+      .trim()
+      .regex(/^\d{0,2}$/),
+    seconds: z
+      .string()
+      .trim()
+      .regex(/^[0-5]?\d?$/),
+  })
+  .catch(null)
+  .refine(Boolean, strings.rules.clock)
+  .transform(({ minutes, seconds }) =>
+    minutes || seconds ? Number(minutes) * 60 + Number(seconds) : undefined,
+  );
+
+export const clockAsTyped = (total) => {
+  const [minutes = '', seconds = ''] = total === undefined ? [] : formatClock(total).split(':');
+  return { minutes, seconds };
+};
+
+const needs = (field, other) => [
+  (team) => Boolean(team[field] || !team[other]),
+  { path: [field], error: strings.rules.gameAndLevel },
+];
+
+export const teamForm = z
+  .object({
+    name: visible(fields.name),
+    kind: fields.teamKind,
+    benchmarkGame: orBlank(fields.benchmarkGame),
+    benchmarkLevel: orBlank(fields.benchmarkLevel),
+  })
+  .refine(...needs('benchmarkGame', 'benchmarkLevel'))
+  .refine(...needs('benchmarkLevel', 'benchmarkGame'));
 
 export const goalieForm = z.object({
   name: visible(fields.name),
   jersey: typedNumber(fields.jersey),
   gradYear: typedNumber(fields.gradYear),
   teamId: z.string(),
+  hand: orBlank(fields.hand),
 });
 
 export const seasonForm = withDatesInOrder(
@@ -37,5 +78,8 @@ export const gameForm = z.object({
   homeAway: fields.homeAway,
   goalieIds: z.array(z.string()).min(1, strings.rules.chooseGoalie),
   activeGoalieId: z.string(),
+  periodFormat: orBlank(z.literal(HALVES)),
+  periodMinutes: typedNumber(fields.periodMinutes),
+  overtimeSeconds: typedClock,
   notes: fields.notes,
 });

@@ -1,12 +1,9 @@
 import { instantAfter, latestOf } from './dates';
+import { withoutChangesOf } from './goalieEdits';
+import { fitsHalves, isInHalves } from './periods';
 import { withoutBlanks } from './records';
 
-// A game's status, and the edits that Redux and storage both make to a game.
-
-export const STATUS = { inProgress: 'in_progress', final: 'final' };
-
-export const isFinal = (game) => game.status === STATUS.final;
-export const isInProgress = (game) => game.status === STATUS.inProgress;
+// The edits that Redux and storage both make to a game.
 
 /** A version 1 game kept the time of a tap only on its play. */
 export const lastChangeOf = (game) =>
@@ -25,25 +22,24 @@ export const withGoalies = (game, ids) =>
 export const withEveryGoalie = (game) =>
   withGoalies(game, [
     game.activeGoalieId,
-    ...[...(game.switches ?? []), ...game.events].map((entry) => entry.goalieId),
+    ...[...(game.goalieChanges ?? []), ...game.events].map((entry) => entry.goalieId),
   ]);
 
 export function patchGame(game, fields) {
   const updatedAt = latestOf(game.updatedAt, fields.updatedAt ?? game.updatedAt);
   const patched = withoutBlanks({ ...game, ...fields, updatedAt });
-  return fields.activeGoalieId ? withEveryGoalie(patched) : patched;
+  // The game may have reached its third quarter while a form that chose halves was being stored.
+  if (isInHalves(patched) && !fitsHalves(patched)) delete patched.periodFormat;
+  return fields.activeGoalieId || fields.goalieChanges ? withEveryGoalie(patched) : patched;
 }
 
 export const mustStayOn = (game, goalieId) =>
   game.activeGoalieId === goalieId || game.events.some((event) => event.goalieId === goalieId);
 
 export function changeGoalies(game, { added, removed }) {
-  const stays = (id) => !removed.includes(id) || mustStayOn(game, id);
-  const switches = game.switches?.filter((entry) => stays(entry.goalieId));
-  return withGoalies(
-    withoutBlanks({ ...game, switches, goalieIds: game.goalieIds.filter(stays) }),
-    added,
-  );
+  const leaving = removed.filter((id) => !mustStayOn(game, id));
+  const goalieIds = game.goalieIds.filter((id) => !leaving.includes(id));
+  return withGoalies({ ...withoutChangesOf(game, leaving), goalieIds }, added);
 }
 
 /** The game with the team or goalie `intoId` wherever it had `fromId`. */
@@ -57,7 +53,7 @@ export function mergeInGame(game, { kind, fromId, intoId }) {
     ...game,
     activeGoalieId: merged(game.activeGoalieId),
     goalieIds: [...new Set(game.goalieIds.map(merged))],
-    switches: game.switches?.map(withGoalie),
+    goalieChanges: game.goalieChanges?.map(withGoalie),
     events: game.events.map(withGoalie),
   });
 }

@@ -5,6 +5,8 @@ export const LIMITS = {
   notesLength: 5000,
   eventsPerGame: 2000,
   undosInARow: 20,
+  periodMinutes: 60,
+  overtimeMinutes: 99,
   backupMegabytes: 64,
   // About twice what a real backup of that size holds.
   backupRecords: 1_000_000,

@@ -1,11 +1,12 @@
 import { strings } from '../strings';
 import { EVENT_TYPES, EVENT_TYPE_IDS, typesOfShot } from './eventTypes';
+import { isFinal } from './status';
 
 const SAVE_TYPES = typesOfShot('save');
 const GOAL_TYPES = typesOfShot('goal');
 const NO_PLAYS = Object.fromEntries(EVENT_TYPE_IDS.map((type) => [type, 0]));
 
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 /** To one decimal, or null for 0 of 0. Whole-number arithmetic makes exact halves round up. */
 export const percent = (part, whole) =>
@@ -16,7 +17,10 @@ export const formatPercent = (value) => (value === null ? '—' : `${value.toFix
 export const formatStatLine = ({ saves, goalsAgainst, savePct }) =>
   strings.stats.line(saves, goalsAgainst, formatPercent(savePct));
 
-export const formatSigned = (value) => (value > 0 ? `+${value}` : String(value).replace('-', '−'));
+/** With a true minus sign, which is how the app shows every negative number. */
+export const formatNumber = (value) => String(value).replace('-', '−');
+
+export const formatSigned = (value) => (value > 0 ? `+${value}` : formatNumber(value));
 
 /** The lines that add up to the Goalie Game Score. */
 export const ggsItems = (counts) =>
@@ -34,15 +38,18 @@ export function statsFromCounts(someCounts) {
   const goalsAgainst = sum(GOAL_TYPES.map((type) => counts[type]));
   const shots = saves + goalsAgainst;
   const clearAttempts = counts.clear + counts.failed_clear;
+  const manDownShots = counts.man_up_save + counts.man_down_goal_against;
   return {
     counts,
+    manDownShots,
+
     saves,
     goalsAgainst,
     shots,
     clearAttempts,
     savePct: percent(saves, shots),
     clearPct: percent(counts.clear, clearAttempts),
-    ggs: sum(ggsItems(counts).map((item) => item.points)),
+    ggs: sum(EVENT_TYPE_IDS.map((type) => counts[type] * EVENT_TYPES[type].ggs)),
   };
 }
 
@@ -70,7 +77,7 @@ export function formatScore(game) {
 
 /** 'won', 'lost' or 'tied' for a final game, else 'in_progress'. */
 export function outcomeOf(game) {
-  if (game.status !== 'final') return game.status;
+  if (!isFinal(game)) return game.status;
   const { team, opponent } = scoreOf(game);
   if (team === opponent) return 'tied';
   return team > opponent ? 'won' : 'lost';

@@ -1,28 +1,51 @@
 import { strings } from '../strings';
-import { formatDay } from './dates';
-import { formatPeriods, periodsInCage, playedIn } from './periods';
+import { formatLongDay } from './dates';
+import { isInHalves, OVERTIME } from './periods';
 import { goalieName, teamName } from './roster';
-import { formatPercent, formatScore, goalieStats, statsOf } from './stats';
+import { formatPercent, goalieStats, outcomeOf, scoreOf, statsOf } from './stats';
+import { goaliesWhoPlayed, periodsInCage } from './stints';
 
-const statLine = (stats) =>
-  strings.summary.line({ ...stats, savePct: formatPercent(stats.savePct) });
+// Messages for someone who was not there and knows no abbreviation.
 
-/** One game, short enough for a text message. */
-export function buildSummary(game, names) {
-  const goalieIds = game.goalieIds.filter((id) => playedIn(game, id));
-  const goalieLines = goalieIds.map((id) => {
-    const periods = formatPeriods(periodsInCage(game, id));
-    const who = periods ? `${goalieName(names, id)} (${periods})` : goalieName(names, id);
-    return `${who}: ${statLine(goalieStats(game, id))}`;
-  });
-  const lines = [
-    `${teamName(names, game.teamId)} ${formatScore(game)} ${teamName(names, game.opponentId)}`,
-    [strings.summary.final, formatDay(game.startedAt), game.location].filter(Boolean).join(' · '),
-    '',
-    ...goalieLines,
-    ...(goalieIds.length > 1
-      ? [`${strings.summary.total}: ${statLine(statsOf(game.events))}`]
-      : []),
-  ];
-  return `${lines.join('\n')}\n`;
+const shotsInWords = (stats) =>
+  strings.summary.shots(stats.saves, stats.shots, formatPercent(stats.savePct));
+
+function periodsInWords(game, goalieId) {
+  const periods = periodsInCage(game, goalieId);
+  const regulation = periods.filter((period) => period !== OVERTIME);
+  return strings.summary.periods(regulation, isInHalves(game), periods.includes(OVERTIME));
 }
+
+/** One game: its result, then each goalie who played, or only `goalieId`. */
+export function buildSummary(game, names, goalieId) {
+  const played = goaliesWhoPlayed(game);
+  const isShared = played.length > 1;
+  const result = strings.summary.result({
+    ...scoreOf(game),
+    outcome: outcomeOf(game),
+    teamName: teamName(names, game.teamId),
+    opponentName: teamName(names, game.opponentId),
+    day: formatLongDay(game.startedAt),
+    location: game.location,
+  });
+  const lines = (goalieId ? [goalieId] : played).map((id) =>
+    strings.summary.goalie(
+      goalieName(names, id),
+      isShared && periodsInWords(game, id),
+      shotsInWords(goalieStats(game, id)),
+    ),
+  );
+  const together =
+    isShared && !goalieId ? [strings.summary.together(shotsInWords(statsOf(game.events)))] : [];
+  return [result, ...lines, ...together].join('\n\n');
+}
+
+/** One goalie's `goalieTotals`. `span` says over what, as in "Spring 2026". */
+export const buildSeasonSummary = ({ goalieId, gameCount, record, stats }, names, span) =>
+  strings.summary.season({
+    span,
+    name: goalieName(names, goalieId),
+    gameCount,
+    shots: shotsInWords(stats),
+    ...record,
+  });

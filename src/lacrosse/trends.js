@@ -1,14 +1,13 @@
 import { formatNumericDay, formatShortDay, yearOf } from './dates';
-import { filterGames, oldestFirst } from './filters';
-import { playedIn } from './periods';
-import { eventsOfGoalie, formatPercent, goalieStats, statsOf } from './stats';
+import { finalGames } from './filters';
+import { eventsOfGoalie, formatNumber, formatPercent, goalieStats, statsOf } from './stats';
 
 export const MIN_TREND_POINTS = 2;
 
 /** Keyed by the stat they plot. `benchmark` names the figure behind the dashed line. */
 export const METRICS = {
   savePct: { format: formatPercent, unit: '%', benchmark: 'savePctGood', ceiling: 100 },
-  ggs: { format: String, unit: '', benchmark: 'ggsGood' },
+  ggs: { format: formatNumber, unit: '', benchmark: 'ggsGood' },
   goalsAgainst: { format: String, unit: '' },
   saves: { format: String, unit: '' },
 };
@@ -16,11 +15,9 @@ export const METRICS = {
 /** One point per final game that the goalie played in, oldest first, and those games pooled. */
 export function trendOf(allGames, filters, metric) {
   const { goalieId } = filters;
-  const games = oldestFirst(filterGames(allGames, { ...filters, status: 'final' })).filter((game) =>
-    playedIn(game, goalieId),
-  );
+  const games = goalieId ? finalGames(allGames, filters) : [];
   return {
-    gameCount: games.length,
+    games,
     pooled: statsOf(games.flatMap((game) => eventsOfGoalie(game, goalieId))),
     points: games
       .map((game) => ({ game, value: goalieStats(game, goalieId)[metric] }))
@@ -35,10 +32,10 @@ export function dateLabels(points) {
   const dates = points.map(({ game }) => game.startedAt);
   const format = yearOf(dates[0]) === yearOf(dates.at(-1)) ? formatShortDay : formatNumericDay;
   const every = Math.ceil(dates.length / MAX_DATE_LABELS);
-  const labelled = [...dates.entries()].filter(
+  const labeled = [...dates.entries()].filter(
     ([index]) => (dates.length - 1 - index) % every === 0,
   );
-  return new Map(labelled.map(([index, date]) => [index, format(date)]));
+  return new Map(labeled.map(([index, date]) => [index, format(date)]));
 }
 
 const MAX_STEPS = 5;

@@ -33,6 +33,7 @@ export function RootNavigator({ theme }) {
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="GameDetail" component={screens.GameDetailScreen} />
+        <Stack.Screen name="SeasonTotals" component={screens.SeasonTotalsScreen} />
         <Stack.Screen name="Guide" component={screens.GuideScreen} />
         <Stack.Screen name="Settings" component={screens.SettingsScreen} />
         <Stack.Screen name="TeamForm" component={screens.TeamFormScreen} />

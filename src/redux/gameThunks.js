@@ -1,4 +1,11 @@
-import { nextChangeTime, recordNamed, STATUS, UserError, withoutBlanks } from '../lacrosse';
+import {
+  nextChangeTime,
+  recordNamed,
+  startingWith,
+  STATUS,
+  UserError,
+  withoutBlanks,
+} from '../lacrosse';
 import { goaliesChange, patchChange, putChange } from '../storage';
 import { strings } from '../strings';
 import { gameDeleted } from './actions';
@@ -38,7 +45,7 @@ export const startGame =
           opponentId: opponent.id,
           status: STATUS.inProgress,
           currentPeriod: 1,
-          switches: [{ goalieId: details.activeGoalieId, period: 1 }],
+          goalieChanges: startingWith(details.activeGoalieId),
           updatedAt: new Date().toISOString(),
         });
         return [...opponent.changes, putChange('games', game)];

@@ -1,14 +1,22 @@
 export * from './exportThunks';
 export * from './gameThunks';
 export * from './importThunks';
-export * from './liveThunks';
+export * from './playThunks';
+export * from './timelineThunks';
 export * from './rosterThunks';
 export * from './selectors';
 export { deleteEverything, discardDamaged, reload, storeHeldCopies } from './loading';
 export { noteShown, problemShown, selectMessages } from './messagesSlice';
 export { choosePreferences } from './preferences';
 export { storeWaiting } from './saving';
-export { selectIsAtUndoLimit, selectSideline, selectToast, toastCleared } from './sidelineReducer';
+export {
+  cageToggled,
+  liveGameOpened,
+  selectIsAtUndoLimit,
+  selectSession,
+  selectToast,
+  toastCleared,
+} from './liveSession';
 export {
   describeValues,
   selectHasUnsavedSteps,

@@ -5,7 +5,12 @@ import { queueStep } from './saving';
 
 export const PREFERENCES_ID = 'preferences';
 
-const DEFAULTS = { id: PREFERENCES_ID, ...DEFAULT_BENCHMARK_CHOICE, lastFilters: {} };
+const DEFAULTS = {
+  id: PREFERENCES_ID,
+  ...DEFAULT_BENCHMARK_CHOICE,
+  lastFilters: {},
+  placementPrompt: 'never',
+};
 
 function withChanges(preferences, changes = []) {
   const own = changes.filter((change) => change.kind === 'preferences');

@@ -4,6 +4,7 @@ import { strings } from '../strings';
 import { gamePatch } from './gameThunks';
 import { refuseWhileMissing } from './loading';
 import { noteShown } from './messagesSlice';
+import { choosePreferences } from './preferences';
 import { storeChanges, whileBusy } from './saving';
 import {
   selectGames,
@@ -45,6 +46,12 @@ export const saveRecord =
     );
     return saved ? recordId : null;
   };
+
+/** For the team `teamId`, or with none for every team that states no benchmark of its own. */
+export const chooseBenchmark = (teamId, choice) =>
+  teamId
+    ? saveRecord('teams', choice, teamId)
+    : choosePreferences({ ...choice, benchmarkChosen: true });
 
 /** The changes that move a team's goalies to `teamId`, or to no team. */
 const moveGoalies = (state, kind, fromId, teamId) =>

@@ -6,6 +6,10 @@ import {
   compareText,
   filterGames,
   goalieName,
+  isBenchmarkChosen,
+  isFinal,
+  isLater,
+  isOwnTeam,
   nameKey,
   NO_SEASON,
   oldestFirst,
@@ -20,10 +24,10 @@ const byName = (records) =>
   [...records].sort((a, b) => compareText(nameKey(a.name), nameKey(b.name)));
 
 export const selectTeams = createSelector([teamsSlice.selectors.selectAll], byName);
-const selectTeamsOfKind = (kind) =>
-  createSelector([selectTeams], (teams) => teams.filter((team) => team.kind === kind));
-export const selectOwnTeams = selectTeamsOfKind('own');
-export const selectOpponents = selectTeamsOfKind('opponent');
+export const selectOwnTeams = createSelector([selectTeams], (teams) => teams.filter(isOwnTeam));
+export const selectOpponents = createSelector([selectTeams], (teams) =>
+  teams.filter((team) => !isOwnTeam(team)),
+);
 export const selectGoalies = createSelector([goaliesSlice.selectors.selectAll], byName);
 export const selectSeasons = createSelector([seasonsSlice.selectors.selectAll], (seasons) =>
   [...seasons].sort((a, b) => compareText(b.startDate, a.startDate)),
@@ -54,7 +58,19 @@ export const selectMayBeInAGame = (state, kind, id) =>
   selectMissingValues(state).some(isGameValue) || selectIsInAGame(state, kind, id);
 
 export const selectPreferences = (state) => state.preferences;
-export const selectBenchmark = (state) => benchmarkFor(state.preferences);
+export const selectBenchmark = (state, teamId) =>
+  benchmarkFor(selectRecord(state, 'teams', teamId), state.preferences);
+export const selectIsBenchmarkChosen = (state, teamId) =>
+  isBenchmarkChosen(selectRecord(state, 'teams', teamId), state.preferences);
+
+/** The finished games that no backup made on this device holds as they are now. */
+export const selectGamesNotBackedUp = createSelector(
+  [selectGames, (state) => state.preferences.lastBackupAt],
+  (games, lastBackupAt) =>
+    games.filter(
+      (game) => isFinal(game) && (!lastBackupAt || isLater(game.updatedAt, lastBackupAt)),
+    ),
+);
 
 /** The remembered History filters, less any whose record is gone. */
 export const selectFilters = createSelector(

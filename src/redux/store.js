@@ -3,11 +3,12 @@ import { persistReducer, persistStore } from 'redux-persist';
 
 import { everythingDeleted } from './actions';
 import { gamesReducer } from './gamesReducer';
+import { liveSessionReducer } from './liveSession';
 import { readStorage } from './loading';
 import { messagesSlice } from './messagesSlice';
 import { preferencesReducer } from './preferences';
 import { goaliesSlice, seasonsSlice, teamsSlice } from './rosterSlices';
-import { sidelineReducer } from './sidelineReducer';
+
 import { storageStatusReducer } from './storageStatus';
 
 // Those that answer a tap are plain reducers: Immer would walk and freeze every new event.
@@ -18,7 +19,7 @@ const slicesReducer = combineReducers({
   games: gamesReducer,
   preferences: preferencesReducer,
   storage: storageStatusReducer,
-  sideline: sidelineReducer,
+  live: liveSessionReducer,
   messages: messagesSlice.reducer,
 });
 

@@ -1,23 +1,31 @@
 import { useDispatch, useSelector } from 'react-redux';
 import {
+  ChipsField,
   Field,
   FormPage,
+  labelOptions,
+  NameField,
   pickable,
   PickerField,
   recordOptions,
   TextField,
   withBlank,
 } from '../components';
-import { goalieForm } from '../lacrosse';
-import { saveRecord, selectRecord, selectTeams, switchGoalie } from '../redux';
+import { goalieForm, isOwnTeam } from '../lacrosse';
+import { saveRecord, selectGoalies, selectRecord, selectTeams, switchGoalie } from '../redux';
 import { strings } from '../strings';
 
-/** With `joinGameId`, the new goalie goes straight into that game's cage. */
-export function GoalieFormScreen({ navigation, route: { params: { id, joinGameId } = {} } }) {
+/**
+ * A new goalie starts on `teamId`. With `joinGameId` she goes straight into that game's cage, and
+ * with `isForGameForm` onto the game form that this one was opened from.
+ */
+export function GoalieFormScreen({ navigation, route: { params = {} } }) {
+  const { id, teamId, joinGameId, isForGameForm } = params;
+  const goalies = useSelector(selectGoalies);
   const dispatch = useDispatch();
   const goalie = useSelector((state) => selectRecord(state, 'goalies', id));
   const teams = pickable(useSelector(selectTeams), [goalie?.teamId]).filter(
-    (team) => team.kind === 'own' || team.id === goalie?.teamId,
+    (team) => isOwnTeam(team) || team.id === goalie?.teamId,
   );
   const onlyTeamId = !goalie && teams.length === 1 ? teams[0].id : '';
   return (
@@ -28,16 +36,19 @@ export function GoalieFormScreen({ navigation, route: { params: { id, joinGameId
         name: goalie?.name ?? '',
         jersey: String(goalie?.jersey ?? ''),
         gradYear: String(goalie?.gradYear ?? ''),
-        teamId: goalie?.teamId ?? onlyTeamId,
+        teamId: goalie?.teamId ?? teamId ?? onlyTeamId,
+        hand: goalie?.hand ?? '',
       }}
       saveLabel={strings.goalieForm.save}
       onSave={(values, edited) => dispatch(saveRecord('goalies', id ? edited : values, id))}
       onSaved={(goalieId) => {
         if (joinGameId) dispatch(switchGoalie(joinGameId, goalieId));
-        navigation.goBack();
+        if (isForGameForm)
+          navigation.popTo('GameForm', { addedGoalieId: goalieId }, { merge: true });
+        else navigation.goBack();
       }}
     >
-      <Field as={TextField} name="name" label={strings.goalieForm.name} autoCapitalize="words" />
+      <Field as={NameField} name="name" label={strings.goalieForm.name} records={goalies} id={id} />
       <Field
         as={TextField}
         name="jersey"
@@ -55,6 +66,12 @@ export function GoalieFormScreen({ navigation, route: { params: { id, joinGameId
         name="teamId"
         label={strings.goalieForm.team}
         options={withBlank(strings.common.none, recordOptions(teams))}
+      />
+      <Field
+        as={ChipsField}
+        name="hand"
+        label={strings.forms.optional(strings.goalieForm.hand)}
+        options={withBlank(strings.common.notSet, labelOptions(strings.goalieForm.hands))}
       />
     </FormPage>
   );

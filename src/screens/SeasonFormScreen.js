@@ -1,12 +1,13 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { DateField, Field, FormPage, TextField } from '../components';
+import { DateField, Field, FormPage, NameField } from '../components';
 import { seasonAround, seasonForm } from '../lacrosse';
-import { saveRecord, selectRecord } from '../redux';
+import { saveRecord, selectRecord, selectSeasons } from '../redux';
 import { strings } from '../strings';
 
 export function SeasonFormScreen({ route: { params: { id } = {} } }) {
   const dispatch = useDispatch();
   const season = useSelector((state) => selectRecord(state, 'seasons', id));
+  const seasons = useSelector(selectSeasons);
   return (
     <FormPage
       title={season ? strings.seasonForm.editTitle : strings.seasonForm.newTitle}
@@ -15,7 +16,13 @@ export function SeasonFormScreen({ route: { params: { id } = {} } }) {
       saveLabel={strings.seasonForm.save}
       onSave={(values, edited) => dispatch(saveRecord('seasons', id ? edited : values, id))}
     >
-      <Field as={TextField} name="label" label={strings.seasonForm.label} autoCapitalize="words" />
+      <Field
+        as={NameField}
+        name="label"
+        label={strings.seasonForm.label}
+        records={seasons}
+        id={id}
+      />
       <Field
         as={DateField}
         name="startDate"

@@ -9,6 +9,7 @@ export { LiveGameScreen } from './LiveGameScreen/LiveGameScreen';
 export { LoadFailedScreen } from './LoadFailedScreen';
 export { RosterScreen } from './RosterScreen/RosterScreen';
 export { SeasonFormScreen } from './SeasonFormScreen';
+export { SeasonTotalsScreen } from './SeasonTotalsScreen/SeasonTotalsScreen';
 export { SettingsScreen } from './SettingsScreen/SettingsScreen';
 export { TeamFormScreen } from './TeamFormScreen';
 export { TrendsScreen } from './TrendsScreen/TrendsScreen';

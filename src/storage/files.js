@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 const exportsFolder = () => new Directory(Paths.cache, 'exports');
 
@@ -10,6 +11,9 @@ export async function shareFile({ name, text, mimeType, uti }) {
   file.write(text);
   await shareAsync(file.uri, { mimeType, UTI: uti, dialogTitle: name });
 }
+
+/** As the text of a message, since a relative can't read a file in a chat. */
+export const shareText = (message) => Share.share({ message });
 
 /** Exports stay in the cache after sharing, because the receiving app may read them later. */
 export function deleteExports() {

@@ -8,6 +8,8 @@ export async function shareFile({ name, text, mimeType }) {
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);
 }
 
+export const shareText = (text) => navigator.clipboard.writeText(text);
+
 // A download is the user's own file; the app keeps no copy to delete.
 export function deleteExports() {}
 

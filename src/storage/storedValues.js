@@ -1,4 +1,4 @@
-import { EVENT_TYPES, PERIODS, UserError } from '../lacrosse';
+import { EVENT_TYPES, PERIODS, upgradedGame, UserError } from '../lacrosse';
 import { strings } from '../strings';
 
 // The named values in the store: one JSON array for each of these kinds, and one object per game.
@@ -26,6 +26,7 @@ const isSoundGame = (game, name) =>
   gameValueName(game.id) === name &&
   PERIODS.includes(game.currentPeriod) &&
   game.goalieIds.includes(game.activeGoalieId) &&
+  (game.goalieChanges ?? game.switches ?? []).every(({ period }) => PERIODS.includes(period)) &&
   game.events.every(
     (event) =>
       typeof event.id === 'string' &&
@@ -42,14 +43,12 @@ export class DamagedError extends UserError {
   }
 }
 
-/** The value that `text` holds, or null when it is damaged. */
+/** The value that `text` holds, in today's format, or null when it is damaged. */
 export function parseValue(name, text) {
   try {
     const value = JSON.parse(text);
-    const isSound = isGameValue(name)
-      ? isSoundGame(value, name)
-      : value.every((record) => hasTexts(record, TEXT_FIELDS[name]));
-    return isSound ? value : null;
+    if (isGameValue(name)) return isSoundGame(value, name) ? upgradedGame(value) : null;
+    return value.every((record) => hasTexts(record, TEXT_FIELDS[name])) ? value : null;
   } catch {
     return null;
   }

@@ -1,6 +1,6 @@
 import { tones } from './tones';
 
-const { white, blue, grey, mint, red, amber } = tones;
+const { white, blue, gray, mint, red, amber } = tones;
 
 export const lightRoles = {
   bar: blue[40],
@@ -11,10 +11,10 @@ export const lightRoles = {
   onPrimaryTint: blue[30],
   ground: blue[95],
   surface: blue[99],
-  ink: grey[10],
-  softInk: grey[40],
-  outline: grey[55],
-  hairline: grey[85],
+  ink: gray[10],
+  softInk: gray[40],
+  outline: gray[55],
+  hairline: gray[85],
   good: mint[30],
   goodTint: mint[90],
   onGoodTint: mint[20],
@@ -34,10 +34,10 @@ export const darkRoles = {
   onPrimaryTint: blue[85],
   ground: blue[5],
   surface: blue[10],
-  ink: grey[95],
-  softInk: grey[70],
-  outline: grey[55],
-  hairline: grey[25],
+  ink: gray[95],
+  softInk: gray[70],
+  outline: gray[55],
+  hairline: gray[25],
   good: mint[75],
   goodTint: mint[15],
   onGoodTint: mint[85],

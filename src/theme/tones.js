@@ -1,4 +1,4 @@
-// Every colour in the app, by hue and lightness.
+// Every color in the app, by hue and lightness.
 export const tones = {
   white: '#FFFFFF',
   orange: '#E8620C',
@@ -15,7 +15,7 @@ export const tones = {
     95: '#EEF0F7',
     99: '#FCFCFD',
   },
-  grey: {
+  gray: {
     10: '#161A22',
     25: '#303B4D',
     40: '#515B6D',

@@ -1,6 +1,6 @@
 import { tones } from './tones';
 
-/** The colours that screens name. */
+/** The colors that screens name. */
 export const usesOf = (roles) => ({
   page: roles.ground,
   card: roles.surface,
@@ -10,20 +10,28 @@ export const usesOf = (roles) => ({
   error: roles.bad,
   divider: roles.hairline,
   fieldBorder: roles.outline,
-  saveMark: roles.good,
-  // On the header, which is dark in both themes.
-  shotMarks: { save: tones.mint[75], goal: tones.red[85] },
+  goalMark: roles.bad,
+
   pipe: tones.orange,
+  ball: tones.amber[80],
   chartLine: roles.primary,
   benchmarkLine: roles.good,
 
   // Pairs of a fill and the ink that is readable on it.
   header: { fill: roles.bar, ink: roles.onBar },
-  control: { fill: roles.surface, ink: roles.ink },
+  control: { fill: roles.surface, ink: roles.ink, edge: roles.outline },
+  notice: { fill: roles.ink, ink: roles.surface, edge: roles.ink },
   chosen: { fill: roles.primary, ink: roles.onPrimary },
   hint: { fill: roles.primaryTint, ink: roles.onPrimaryTint },
   running: { fill: roles.goodTint, ink: roles.onGoodTint },
-  warning: { fill: roles.badTint, ink: roles.onBadTint },
+  warning: { fill: roles.badTint, ink: roles.onBadTint, edge: roles.bad },
+  // From no goals to the most. They darken evenly, so that they also read in grayscale.
+  shotShades: [
+    { fill: tones.white, ink: tones.gray[10] },
+    { fill: tones.red[85], ink: tones.gray[10] },
+    { fill: tones.red[75], ink: tones.gray[10] },
+    { fill: tones.red[35], ink: tones.white },
+  ],
   outcomes: {
     won: { fill: tones.mint[30], ink: tones.white },
     lost: { fill: roles.badTint, ink: roles.onBadTint },
@@ -31,13 +39,13 @@ export const usesOf = (roles) => ({
     in_progress: { fill: roles.goodTint, ink: roles.onGoodTint },
   },
   plays: {
-    // The two large buttons look the same by day and by night.
-    save: { fill: tones.mint[30], ink: tones.white },
-    goal: { fill: tones.red[35], ink: tones.white },
-    softSave: { fill: roles.goodTint, ink: roles.onGoodTint },
-    softGoal: { fill: roles.badTint, ink: roles.onBadTint },
-    won: { fill: roles.primaryTint, ink: roles.onPrimaryTint },
-    lost: { fill: roles.cautionTint, ink: roles.onCautionTint },
-    team: { fill: roles.primary, ink: roles.onPrimary },
+    // The two large buttons look the same by day and by night. An `edge` sets a tile off the page.
+    save: { fill: tones.mint[30], ink: tones.white, edge: roles.good },
+    goal: { fill: tones.red[35], ink: tones.white, edge: roles.bad },
+    softSave: { fill: roles.goodTint, ink: roles.onGoodTint, edge: roles.good },
+    softGoal: { fill: roles.badTint, ink: roles.onBadTint, edge: roles.bad },
+    won: { fill: roles.primaryTint, ink: roles.onPrimaryTint, edge: roles.primary },
+    lost: { fill: roles.cautionTint, ink: roles.onCautionTint, edge: roles.onCautionTint },
+    team: { fill: roles.primary, ink: roles.onPrimary, edge: roles.primary },
   },
 });

@@ -12,7 +12,7 @@ import {
 } from '../../src/lacrosse';
 import { deleteEverything, exportBackup, exportCsv } from '../../src/redux';
 import { strings } from '../../src/strings';
-import { madeUpBackup } from '../support/madeUpBackup';
+import { fullSeason } from '../support/madeUpBackup';
 import { startApp } from './startApp';
 
 jest.useFakeTimers();
@@ -77,7 +77,7 @@ describe('sample backups', () => {
 describe('any backup', () => {
   const anyBackup = fc
     .tuple(fc.integer({ min: 1, max: 4 }), fc.nat())
-    .map(([gameCount, seed]) => madeUpBackup(gameCount, seed));
+    .map(([gameCount, seed]) => fullSeason(gameCount, seed));
   const check = (...property) =>
     fc.assert(fc.asyncProperty(...property), { seed: 2026, numRuns: 12 });
 
@@ -110,11 +110,17 @@ describe('any backup', () => {
       const rows = await readCsv(await appWith(JSON.stringify({ ...backup, teams })));
       const expected = backup.games.flatMap((game) =>
         game.goalieIds.map((goalieId) => {
+          const played = game.goalieChanges.some((change) => change.goalieId === goalieId);
           const saves = backup.events.filter(
             (play) =>
               play.gameId === game.id && play.goalieId === goalieId && play.type.endsWith('save'),
           );
-          return { Team: name, Opponent: name, Location: game.location, Saves: `${saves.length}` };
+          return {
+            Team: name,
+            Opponent: name,
+            Location: game.location,
+            Saves: played ? `${saves.length}` : '',
+          };
         }),
       );
       expect(rows).toMatchObject(expected);

@@ -2,11 +2,11 @@ import asyncStorageMock from '@react-native-async-storage/async-storage/jest/asy
 import { deleteEverything } from '../../src/redux';
 import { createDatabase, explainFailure, putChange } from '../../src/storage';
 import { strings } from '../../src/strings';
-import { madeUpBackup } from '../support/madeUpBackup';
+import { fullSeason, madeUpBackup } from '../support/madeUpBackup';
 import { createMemoryStore, PHONES } from '../support/memoryStore';
 import { startApp } from './startApp';
 
-const sample = madeUpBackup(2);
+const sample = fullSeason(2);
 const [game, otherGame] = sample.games;
 const playsOf = ({ id }) => sample.events.filter((event) => event.gameId === id);
 

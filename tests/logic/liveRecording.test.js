@@ -4,7 +4,7 @@ import {
   correctPlay,
   deletePlay,
   movePeriod,
-  putPlayBack,
+  stepBack,
   recordPlay,
   selectGame,
   selectWriteFailure,
@@ -53,6 +53,11 @@ async function startGame() {
 
   const model = { plays: [], goalieId: goalieIds[0], period: 1 };
   let removed = [];
+  let undosInARow = 0;
+  // In a period that later plays have followed, the goalie is the timeline's. cageModel tests that.
+  const followTimeline = () => {
+    model.goalieId = selectGame(app.getState(), game.id).activeGoalieId;
+  };
   const act = (thunk, ...args) => app.dispatch(thunk(game.id, ...args));
   const takeOut = (index, byUndo) =>
     removed.push({ index, byUndo, play: model.plays.splice(index, 1)[0] });
@@ -63,32 +68,39 @@ async function startGame() {
       const { goalieId, period } = model;
       model.plays.push({ id: `play-${lastId}`, type, goalieId, period });
       removed = [];
+      undosInARow = 0;
     },
     undo() {
       act(undoPlay);
-      const undos = removed.filter((entry) => entry.byUndo).length;
-      if (model.plays.length > 0 && undos < 20) takeOut(model.plays.length - 1, true);
+      if (model.plays.length === 0 || undosInARow === 20) return;
+      takeOut(model.plays.length - 1, true);
+      undosInARow += 1;
     },
     putBack() {
-      act(putPlayBack);
       const last = removed.pop();
-      if (last) model.plays.splice(last.index, 0, last.play);
+      if (!last) return;
+      act(stepBack);
+      model.plays.splice(last.index, 0, last.play);
+      undosInARow -= Number(last.byUndo);
     },
     remove(index) {
       act(deletePlay, model.plays[index]?.id);
       if (model.plays[index]) takeOut(index, false);
     },
     edit({ index, ...fields }) {
-      act(correctPlay, model.plays[index]?.id, fields);
-      if (model.plays[index]) Object.assign(model.plays[index], fields);
+      if (!act(correctPlay, model.plays[index]?.id, fields)) return;
+      Object.assign(model.plays[index], fields);
+      removed = [];
+      followTimeline();
     },
     switchTo(goalieId) {
-      act(switchGoalie, goalieId);
+      if (act(switchGoalie, goalieId)) removed = [];
       model.goalieId = goalieId;
     },
     move(by) {
-      act(movePeriod, by);
+      if (act(movePeriod, by)) removed = [];
       model.period = Math.min(OVERTIME, Math.max(1, model.period + by));
+      followTimeline();
     },
     failOnce: () => keyValues.failNextWrite(),
     failAfter: (writes) => keyValues.killAfterWrites(writes),
@@ -99,6 +111,7 @@ async function startGame() {
       expect(selectWriteFailure(app.getState())).toBeNull();
       app = await startApp(keyValues, newId);
       removed = [];
+      undosInARow = 0;
     },
   };
   return {

@@ -5,6 +5,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import App from '../../App';
+import { connectDevice } from '../../src/storage/device';
 import { installFresh, phone } from './asyncStorage';
 import { disk } from './fileSystem';
 
@@ -28,7 +29,8 @@ export const describeOn = (platform, name, tests) => {
 };
 
 export async function openApp() {
-  render(<App />);
+  // Connected anew, so that nothing in memory outlives a restart.
+  render(<App device={connectDevice()} />);
   await settle();
 }
 

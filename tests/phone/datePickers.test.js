@@ -28,7 +28,7 @@ describeOn('android', "Android's dialogs", () => {
     await expectGameAtEvening();
   });
 
-  test('change nothing when cancelled', async () => {
+  test('change nothing when canceled', async () => {
     const before = fieldLabel();
     nativeTimePicker.open.mockResolvedValueOnce({ action: 'dismissedAction' });
     await tap(FIELD);

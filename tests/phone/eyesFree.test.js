@@ -1,8 +1,8 @@
 import { describeOn, settle, startGame, tap, tapAll } from './app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import nativeKeepAwake from '../../node_modules/expo-keep-awake/src/ExpoKeepAwake';
-import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
+import { AccessibilityInfo, AppState, DeviceEventEmitter } from 'react-native';
 
 const announced = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
 
@@ -16,6 +16,21 @@ test('the screen stays awake until the game is left', async () => {
   await tap('Leave');
   expect(deactivate.mock.calls).toEqual(activate.mock.calls);
 });
+
+test('the screen is kept awake again when the app comes back', () => {
+  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
+  act(() => listeners.forEach(([, listener]) => listener('active')));
+  expect(nativeKeepAwake.activate).toHaveBeenCalledTimes(2);
+});
+
+test.each(['accessibilityTap', 'click'])(
+  "a screen reader's %s records one play",
+  async (action) => {
+    fireEvent(screen.getByLabelText('Save'), action);
+    await settle();
+    expect(screen.getByTestId('live-saves')).toHaveTextContent('1');
+  },
+);
 
 test('a screen reader hears each play once, with the new save %', async () => {
   await tapAll('Clear', 'Save', 'Save', 'Goal Against', 'Undo Goal Against');

@@ -19,10 +19,10 @@ async function expectSavesAfterRestart(saves) {
   expect(screen.getByTestId('live-saves')).toHaveTextContent(saves);
 }
 
-/** Gives a mock other behaviour until the function that it returns is called. */
-function breakMock(mock, behaviour) {
+/** Gives a mock other behavior until the function that it returns is called. */
+function breakMock(mock, behavior) {
   const original = mock.getMockImplementation();
-  mock.mockImplementation(behaviour);
+  mock.mockImplementation(behavior);
   return () => mock.mockImplementation(original);
 }
 
@@ -37,7 +37,7 @@ beforeEach(async () => {
 test('a screen that throws offers a way back, a backup and another try', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   mend = breakMock(MaterialDesignIcons, ({ name }) => {
-    if (name === 'chevron-right') throw new Error('A fault in the Guide');
+    if (name === 'chevron-down') throw new Error('A fault in the Guide');
     return null;
   });
   await tap('Guide');

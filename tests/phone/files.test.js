@@ -55,7 +55,7 @@ describe('with a backup imported', () => {
   });
 });
 
-test('a cancelled pick does nothing', async () => {
+test('a canceled pick does nothing', async () => {
   getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
   AsyncStorage.multiSet.mockClear();
   await tap('Import backup');

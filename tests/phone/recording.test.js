@@ -49,18 +49,18 @@ test('a game resumes with its plays after a restart, and Undo still works', asyn
 
 test('a tap writes one key and redraws neither the grid nor Home behind it', async () => {
   const iconsDrawn = () => MaterialDesignIcons.mock.calls.map(([{ name }]) => name);
-  const saveButtonAndHomeCog = ['shield-check', 'cog'];
-  expect(iconsDrawn()).toEqual(expect.arrayContaining(saveButtonAndHomeCog));
+  const goalButtonAndHomeCog = ['close-octagon', 'cog'];
+  expect(iconsDrawn()).toEqual(expect.arrayContaining(goalButtonAndHomeCog));
   jest.clearAllMocks();
   await tap('Save');
   expect(AsyncStorage.setItem.mock.calls).toEqual([
     [expect.stringContaining('/game/'), expect.any(String)],
   ]);
   expect(AsyncStorage.multiSet).not.toHaveBeenCalled();
-  expect(iconsDrawn().filter((name) => saveButtonAndHomeCog.includes(name))).toEqual([]);
+  expect(iconsDrawn().filter((name) => goalButtonAndHomeCog.includes(name))).toEqual([]);
 });
 
-test("the header and Undo answer within the tap's own frame", async () => {
+test('the header and Undo answer before the write is done', async () => {
   fireEvent.press(screen.getByLabelText('Goal Against'));
   expect(savePct()).toHaveTextContent('0.0%');
   expect(screen.getByTestId('live-score')).toHaveTextContent('0–1');

@@ -106,3 +106,28 @@ export function madeUpBackup(gameCount, seed = 1, { goalieCount = 2 } = {}) {
     events,
   };
 }
+
+/** `madeUpBackup` with three goalies, and with benchmarks, minutes and placements filled in. */
+export function fullSeason(gameCount = 20, seed = 1) {
+  const backup = madeUpBackup(gameCount, seed, { goalieCount: 3 });
+  const random = seededRandom(seed + 1);
+  const [team, ...opponents] = backup.teams;
+  const placed = (play) => {
+    if (!/save|goal_against/.test(play.type) || random(20) === 0) return play;
+    const isGoal = play.type.includes('goal');
+    const zone = `${['high', 'mid', 'low'][random(3)]}_${['left', 'center', 'right'][random(3)]}`;
+    return { ...play, placement: isGoal && random(3) === 0 ? 'low_right' : zone };
+  };
+  return {
+    ...backup,
+    version: 2,
+    teams: [{ ...team, benchmarkGame: 'boys', benchmarkLevel: 'youth' }, ...opponents],
+    goalies: backup.goalies.map((goalie, index) => (index ? goalie : { ...goalie, hand: 'right' })),
+    games: backup.games.map(({ switches, ...game }, index) => ({
+      ...game,
+      goalieChanges: switches.map((change) => ({ ...change, position: 0 })),
+      ...(index % 4 > 0 && { periodMinutes: 10 }),
+    })),
+    events: backup.events.map(placed),
+  };
+}

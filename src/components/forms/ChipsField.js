@@ -64,8 +64,8 @@ export function ChipsField({ options, value = '', onChange, ...group }) {
   );
 }
 
-/** Any number of `options`. One with `isLocked` cannot be changed. */
-export function CheckChipsField({ options, value: chosen, onChange, ...group }) {
+/** Any number of `options`. One with `isLocked` cannot be changed. `children` follow them. */
+export function CheckChipsField({ options, value: chosen, onChange, children, ...group }) {
   return (
     <ChipGroup role="group" {...group}>
       {options.map(({ value, label, isLocked }) => {
@@ -86,6 +86,7 @@ export function CheckChipsField({ options, value: chosen, onChange, ...group }) 
           />
         );
       })}
+      {children}
     </ChipGroup>
   );
 }

@@ -9,7 +9,12 @@ import { TextField } from './TextField';
 /** Paper's outlined input around `children`, for a value that is picked and not typed. */
 export function FieldBox({ children, ...field }) {
   // Any value keeps the label up on the outline.
-  return <TextField {...field} value=" " render={() => <Row style={styles.box}>{children}</Row>} />;
+  const render = ({ onLayout }) => (
+    <Row onLayout={onLayout} style={styles.box}>
+      {children}
+    </Row>
+  );
+  return <TextField {...field} value=" " render={render} />;
 }
 
 /** A field's value, as a button that opens its picker. */

@@ -28,8 +28,18 @@ export function Field({ as: Component, name, onChange, rechecks, ...props }) {
  * A screen that creates or edits a record. `onSave(values, edited)` gets every value and those that
  * the user changed, since the others may be stale by now. It resolves to the record's id, or to
  * null if it was not stored, and then the form stays as typed. `onSaved(id)` leaves the screen.
+ * A `notice` stays in view above the button.
  */
-export function FormPage({ title, schema, defaultValues, saveLabel, onSave, onSaved, children }) {
+export function FormPage({
+  title,
+  schema,
+  defaultValues,
+  saveLabel,
+  onSave,
+  onSaved,
+  notice,
+  children,
+}) {
   const navigation = useNavigation();
   const whenFocused = useWhenFocused();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
@@ -55,6 +65,7 @@ export function FormPage({ title, schema, defaultValues, saveLabel, onSave, onSa
 
   const footer = (
     <>
+      {notice}
       <FieldNote error={Object.keys(errors).length > 0 && strings.forms.fixFields} />
       <ActionButton
         mode="contained"

@@ -19,7 +19,7 @@ export function PickerField({ label, options, value = '', onChange, ...field }) 
           options={options.map((option) => ({
             label: option.label,
             isChosen: option.value === value,
-            onPress: () => onChange(option.value),
+            onPress: () => option.value === value || onChange(option.value),
           }))}
           onClose={() => setOpen(false)}
         />

@@ -1,11 +1,16 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
+import { themedStyles } from '../../theme';
 import { IconAction } from '../buttons';
 import { useDoubleTapGuard } from '../DoubleTapGuard';
 
+// Paper's menu sticks if it is opened while it is still animating shut, which it also does on mount.
+const AT_ONCE = { animation: { scale: 0 } };
+
 /** Three dots that open a menu of `options`, each `{ icon, label, onPress }`. */
 export function OverflowMenu({ label, options }) {
+  const styles = useStyles();
   const guardDoubleTap = useDoubleTapGuard();
   const [isOpen, setOpen] = useState(false);
   const show = (isShown) => {
@@ -15,27 +20,35 @@ export function OverflowMenu({ label, options }) {
   return (
     <View>
       <IconAction icon="dots-vertical" label={label} onPress={() => show(true)} />
-      {/* Mounted only while open: a closed one takes the browser's focus as it mounts. */}
-      {isOpen && (
-        <Menu visible anchor={<View style={styles.anchor} />} onDismiss={() => show(false)}>
-          <View role="menu">
-            {options.map((option) => (
-              <Menu.Item
-                key={option.label}
-                title={option.label}
-                accessibilityLabel={option.label}
-                leadingIcon={option.icon}
-                onPress={() => {
-                  show(false);
-                  option.onPress();
-                }}
-              />
-            ))}
-          </View>
-        </Menu>
-      )}
+      {/* The button is not the anchor, because a closed menu focuses its anchor as it mounts. */}
+      <Menu
+        visible={isOpen}
+        theme={AT_ONCE}
+        contentStyle={styles.menu}
+        anchor={<View style={styles.anchor} />}
+        onDismiss={() => show(false)}
+      >
+        <View role="menu">
+          {options.map((option) => (
+            <Menu.Item
+              key={option.label}
+              title={option.label}
+              accessibilityLabel={option.label}
+              leadingIcon={option.icon}
+              onPress={() => {
+                show(false);
+                option.onPress();
+              }}
+            />
+          ))}
+        </View>
+      </Menu>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ anchor: { height: 1, marginTop: -1 } });
+const useStyles = themedStyles((colors) => ({
+  // Paper waits until its anchor has a size.
+  anchor: { height: 1 },
+  menu: { borderWidth: 1, borderColor: colors.fieldBorder },
+}));

@@ -6,14 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '../../strings';
 import { GUTTER, RADIUS, themedStyles } from '../../theme';
 import { IconAction } from '../buttons';
-import { Column, Grow, Row } from '../layout';
+import { Column, Grow, KEYBOARD_SCROLLS, Row } from '../layout';
 import { Heading } from '../Typography';
 import { Overlay, WITHIN_SCREEN } from './Overlay';
 
 const SLIDE = { distance: 40, ms: 160 };
 
 /** A bottom sheet, open for as long as it is rendered. Give it `children`, or a `list` that scrolls itself. */
-export function Sheet({ title, onClose, children, list, footer }) {
+export function Sheet({ title, onClose, children, list, footer, contentStyle }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(SLIDE.distance);
@@ -35,7 +35,15 @@ export function Sheet({ title, onClose, children, list, footer }) {
             </Grow>
             <IconAction icon="close" label={strings.common.close} onPress={onClose} />
           </Row>
-          {list ?? <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>}
+          {list ?? (
+            <ScrollView
+              {...KEYBOARD_SCROLLS}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, contentStyle]}
+            >
+              {children}
+            </ScrollView>
+          )}
           {footer && <Column style={styles.footer}>{footer}</Column>}
         </Animated.View>
       </Modal>

@@ -2,7 +2,7 @@ import { strings } from '../../strings';
 import { oldestFirst } from '../filters';
 import { isLargerThan, LIMITS, MAX_BACKUP_BYTES, UserError } from '../limits';
 import { scoreOf } from '../stats';
-import { BACKUP_FORMAT, BACKUP_VERSION } from './schema';
+import { BACKUP_FORMAT, BACKUP_VERSION, PREFERENCE_FIELDS } from './schema';
 
 function gameRecord(game) {
   const { events, untappedGoals, ...fields } = game;
@@ -11,12 +11,12 @@ function gameRecord(game) {
 
 export function buildBackup({ teams, goalies, seasons, games, preferences }, exportedAt) {
   const sorted = oldestFirst(games);
-  const { benchmarkLevel, benchmarkGame } = preferences;
+  const carried = Object.keys(PREFERENCE_FIELDS).map((field) => [field, preferences[field]]);
   const text = JSON.stringify({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     exportedAt,
-    preferences: { benchmarkLevel, benchmarkGame },
+    preferences: Object.fromEntries(carried),
     teams,
     goalies,
     seasons,

@@ -4,6 +4,8 @@ import { lastChangeOf, withEveryGoalie } from '../game';
 import { byId, groupBy, withoutBlanks } from '../records';
 import { withOnlyActive } from '../roster';
 import { statsOf } from '../stats';
+import { timelineOf } from '../timeline';
+import { upgradedGame } from '../versionOne';
 
 const idsOf = (records) => new Set(records.map((record) => record.id));
 
@@ -14,14 +16,15 @@ function gamesIn(file, device) {
   return file.games.map(({ teamGoals, ...game }) => {
     const events = eventsByGame.get(game.id) ?? [];
     const untapped = teamGoals - statsOf(events).counts.team_goal;
-    return withEveryGoalie(
-      withoutBlanks({
-        ...game,
-        seasonId: seasonIds.has(game.seasonId) ? game.seasonId : undefined,
-        untappedGoals: untapped > 0 ? untapped : undefined,
-        events,
-      }),
-    );
+    const stored = withoutBlanks({
+      ...game,
+      seasonId: seasonIds.has(game.seasonId) ? game.seasonId : undefined,
+      untappedGoals: untapped > 0 ? untapped : undefined,
+      // The edits rely on the changes being in timeline order.
+      goalieChanges: game.goalieChanges && timelineOf({ ...game, events: [] }),
+      events,
+    });
+    return withEveryGoalie(upgradedGame(stored));
   });
 }
 

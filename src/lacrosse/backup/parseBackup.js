@@ -1,5 +1,6 @@
 import { strings } from '../../strings';
 import { LIMITS, MAX_BACKUP_BYTES, UserError } from '../limits';
+import { fitsHalves, isInHalves } from '../periods';
 import { groupBy, withoutBlanks } from '../records';
 import { recoverRoster } from './recoverRoster';
 import {
@@ -86,11 +87,17 @@ function refuseBorrowedIds(events, storedGames) {
   }
 }
 
-function refuseLongGames(events) {
-  const games = [...groupBy(events, (event) => event.gameId).values()];
-  if (games.some((plays) => plays.length > LIMITS.eventsPerGame)) {
-    throw new UserError(strings.limits.eventsPerGame(LIMITS.eventsPerGame));
-  }
+function refuseImpossibleGames(games, events) {
+  const eventsByGame = groupBy(events, (event) => event.gameId);
+  games.forEach((game, index) => {
+    const plays = eventsByGame.get(game.id) ?? [];
+    if (plays.length > LIMITS.eventsPerGame) {
+      throw new UserError(strings.limits.eventsPerGame(LIMITS.eventsPerGame));
+    }
+    if (isInHalves(game) && !fitsHalves({ ...game, events: plays })) {
+      throw new UserError(strings.backup.notHalves(strings.backup.place('games', index + 1)));
+    }
+  });
 }
 
 /** Older backups carry names on games and events; once recovered, those are the roster's. */
@@ -109,7 +116,7 @@ function readBackup(text, device) {
   // Plays without their game are no whole copy of it, and would only mix with the device's.
   const gameIds = new Set(games.map((game) => game.id));
   const events = allEvents.filter((event) => gameIds.has(event.gameId));
-  refuseLongGames(events);
+  refuseImpossibleGames(games, events);
   refuseBorrowedIds(events, device.games);
   const recovered = recoverRoster({
     teams: [...teams, ...device.teams],

@@ -15,7 +15,7 @@ function mentionsIn(games, events) {
     mention(teams, game.opponentId, game.opponentName, { kind: 'opponent', createdAt });
     for (const id of game.goalieIds) mention(goalies, id, undefined, { createdAt });
     mention(goalies, game.activeGoalieId, game.goalieName, { createdAt });
-    for (const entry of game.switches ?? [])
+    for (const entry of game.goalieChanges ?? game.switches ?? [])
       mention(goalies, entry.goalieId, undefined, { createdAt });
   }
   for (const { goalieId, goalieName, createdAt } of events) {

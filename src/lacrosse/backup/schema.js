@@ -1,13 +1,15 @@
 import { z } from 'zod';
 import { strings } from '../../strings';
-import { BENCHMARK_GAMES, BENCHMARK_LEVELS } from '../benchmarks';
-import { EVENT_TYPE_IDS } from '../eventTypes';
+
+import { EVENT_TYPE_IDS, isShot } from '../eventTypes';
 import { fields, oneOf, wholeNumber, withDatesInOrder } from '../fields';
 import { LIMITS } from '../limits';
-import { OVERTIME } from '../periods';
+import { HALVES, OVERTIME } from '../periods';
+import { PLACEMENT_PROMPTS, PLACEMENTS } from '../placement';
+import { withoutBlanks } from '../records';
 
 export const BACKUP_FORMAT = 'goalie-tracker-backup';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 export const BACKUP_KINDS = ['teams', 'goalies', 'seasons', 'games', 'events'];
 
 // The app writes UUIDs. Ids become storage keys and object keys, so "constructor" is not one.
@@ -35,19 +37,52 @@ const edgeInstant = z
   });
 const instant = z.union([isoInstant, edgeInstant], { error: strings.rules.instant });
 
-const flag = z
-  .boolean({ error: strings.rules.flag })
-  .nullish()
-  .transform((value) => value ?? false);
+const optionalFlag = z.boolean({ error: strings.rules.flag }).nullish();
+const flag = optionalFlag.transform((value) => value ?? false);
 const period = wholeNumber(1, OVERTIME);
 const record = (shape) => z.object(shape, { error: strings.rules.record });
 const list = (item) => z.array(item, { error: strings.rules.list });
+
+const position = wholeNumber(0, 100_000);
+const clock = wholeNumber(0, 60 * (LIMITS.overtimeMinutes + 1));
+const benchmarkChoice = {
+  benchmarkGame: fields.benchmarkGame.nullish(),
+  benchmarkLevel: fields.benchmarkLevel.nullish(),
+};
+
+/** The one list of a play's fields. Everything else copies a play whole. */
+const PLAY_FIELDS = {
+  id,
+  gameId: id,
+  goalieId: id,
+  period,
+  createdAt: instant,
+  type: oneOf(EVENT_TYPE_IDS),
+  placement: oneOf(PLACEMENTS).nullish(),
+  position: position.nullish(),
+};
+
+const goalieChange = record({
+  goalieId: id,
+  period,
+  position,
+  clock: clock.nullish(),
+  atBreak: optionalFlag,
+}).transform(withoutBlanks);
+
+/** The preferences that a backup carries. The others belong to one device. */
+export const PREFERENCE_FIELDS = {
+  ...benchmarkChoice,
+  benchmarkChosen: optionalFlag,
+  placementPrompt: oneOf(Object.keys(PLACEMENT_PROMPTS)).nullish(),
+};
 
 export const RECORD_SCHEMAS = {
   teams: record({
     id,
     name: fields.name,
     kind: fields.teamKind,
+    ...benchmarkChoice,
     archived: flag,
     createdAt: instant,
   }),
@@ -57,6 +92,7 @@ export const RECORD_SCHEMAS = {
     jersey: fields.jersey.nullish(),
     teamId: id.nullish(),
     gradYear: fields.gradYear.nullish(),
+    hand: fields.hand.nullish(),
     archived: flag,
     createdAt: instant,
   }),
@@ -81,7 +117,12 @@ export const RECORD_SCHEMAS = {
     currentPeriod: period,
     activeGoalieId: id,
     goalieIds: list(id),
+    goalieChanges: list(goalieChange).nullish(),
+    // Version 1's form of the changes.
     switches: list(record({ goalieId: id, period })).nullish(),
+    periodFormat: oneOf([HALVES]).nullish(),
+    periodMinutes: fields.periodMinutes.nullish(),
+    overtimeSeconds: clock.nullish(),
     teamGoals: wholeNumber(0, 2 * LIMITS.eventsPerGame),
     notes: fields.notes.nullish(),
     updatedAt: instant,
@@ -89,15 +130,10 @@ export const RECORD_SCHEMAS = {
     opponentName: fields.nameOrBlank.nullish(),
     goalieName: fields.nameOrBlank.nullish(),
   }),
-  events: record({
-    id,
-    gameId: id,
-    goalieId: id,
-    period,
-    createdAt: instant,
-    type: oneOf(EVENT_TYPE_IDS),
-    goalieName: fields.nameOrBlank.nullish(),
-  }),
+  events: record({ ...PLAY_FIELDS, goalieName: fields.nameOrBlank.nullish() }).refine(
+    (play) => !play.placement || isShot(play),
+    { path: ['placement'], error: strings.rules.shotsOnly },
+  ),
 };
 
 // Records are checked one by one, so a large bad file is refused at its first fault.
@@ -111,8 +147,5 @@ export const envelopeSchema = record({
   seasons: unchecked.nullish(),
   games: unchecked,
   events: unchecked,
-  preferences: record({
-    benchmarkLevel: oneOf(BENCHMARK_LEVELS).nullish(),
-    benchmarkGame: oneOf(BENCHMARK_GAMES).nullish(),
-  }).nullish(),
+  preferences: record(PREFERENCE_FIELDS).nullish(),
 });

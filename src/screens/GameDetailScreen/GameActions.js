@@ -1,34 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { ActionButton, Column, ConfirmDialog, useWhenFocused } from '../../components';
-import { deleteGame, reopenGame, shareSummary } from '../../redux';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  ActionButton,
+  ConfirmDialog,
+  MessageButton,
+  useWhenFocused,
+  withBlank,
+} from '../../components';
+import { buildSummary, goalieName, goaliesWhoPlayed, isFinal, teamName } from '../../lacrosse';
+import { deleteGame, reopenGame, selectNames } from '../../redux';
 import { strings } from '../../strings';
 
 export function MainAction({ game }) {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
-
-  const action =
-    game.status === 'final'
-      ? {
-          icon: 'share-variant',
-          label: strings.detail.shareSummary,
-          onPress: () => dispatch(shareSummary(game.id)),
-        }
-      : {
-          icon: 'play',
-          label: strings.home.resume,
-          onPress: () => navigation.replace('LiveGame', { gameId: game.id }),
-        };
-  return <ActionButton mode="contained" {...action} />;
+  const names = useSelector(selectNames);
+  if (!isFinal(game)) {
+    const resume = () => navigation.replace('LiveGame', { gameId: game.id });
+    return (
+      <ActionButton mode="contained" icon="play" label={strings.home.resume} onPress={resume} />
+    );
+  }
+  const goalies = goaliesWhoPlayed(game).map((id) => ({ value: id, label: goalieName(names, id) }));
+  return (
+    <MessageButton
+      label={strings.detail.shareSummary}
+      options={withBlank(strings.summary.everyone, goalies.length > 1 ? goalies : [])}
+      messageFor={(goalieId) => buildSummary(game, names, goalieId)}
+    />
+  );
 }
 
-export function GameActions({ game, opponent }) {
+/** Edit, Reopen and Delete as the header's `actions`, and the `dialog` that one of them has opened. */
+export function useGameActions(game) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const whenFocused = useWhenFocused();
-  const [question, setQuestion] = useState(null);
+  const names = useSelector(selectNames);
+  const [asking, setAsking] = useState(null);
+  if (!game) return {};
 
   const reopening = {
     title: strings.detail.reopenTitle,
@@ -42,35 +52,23 @@ export function GameActions({ game, opponent }) {
   const deleting = {
     danger: true,
     title: strings.detail.deleteTitle,
-    body: strings.detail.deleteBody(opponent, strings.common.plays(game.events.length)),
+    body: strings.detail.deleteBody(teamName(names, game.opponentId), game.events.length),
     confirmLabel: strings.detail.delete,
     async onConfirm() {
       if (await dispatch(deleteGame(game.id))) whenFocused(navigation.goBack);
     },
   };
-
-  return (
-    <Column>
-      <ActionButton
-        icon="pencil"
-        label={strings.detail.edit}
-        onPress={() => navigation.navigate('GameForm', { gameId: game.id })}
-      />
-      {game.status === 'final' && (
-        <ActionButton
-          icon="restore"
-          label={strings.detail.reopen}
-          onPress={() => setQuestion(reopening)}
-        />
-      )}
-      <ActionButton
-        danger
-        mode="outlined"
-        icon="delete-outline"
-        label={strings.detail.delete}
-        onPress={() => setQuestion(deleting)}
-      />
-      {question && <ConfirmDialog {...question} onClose={() => setQuestion(null)} />}
-    </Column>
-  );
+  const edit = () => navigation.navigate('GameForm', { gameId: game.id });
+  return {
+    actions: [
+      { icon: 'pencil', label: strings.detail.edit, onPress: edit },
+      isFinal(game) && {
+        icon: 'restore',
+        label: strings.detail.reopen,
+        onPress: () => setAsking(reopening),
+      },
+      { icon: 'delete-outline', label: strings.detail.delete, onPress: () => setAsking(deleting) },
+    ].filter(Boolean),
+    dialog: asking && <ConfirmDialog {...asking} onClose={() => setAsking(null)} />,
+  };
 }

@@ -1,119 +1,106 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   Body,
   Caption,
   Column,
-  Figure,
+  GoalieChangeEditor,
   Heading,
   Page,
   Panel,
-  Row,
-  Strong,
+  ShotMap,
+  StatTable,
   Timeline,
 } from '../../components';
-import {
-  formatDayAndTime,
-  formatPeriods,
-  formatScore,
-  goalieName,
-  goalieStats,
-  outcomeOf,
-  periodsInCage,
-  playedIn,
-  seasonLabel,
-  statsOf,
-  teamName,
-} from '../../lacrosse';
+import { cageTimeOf, isFinal, shotMapOf } from '../../lacrosse';
 import { selectGame, selectNames } from '../../redux';
 import { strings } from '../../strings';
 import { GUTTER } from '../../theme';
-import { GameActions, MainAction } from './GameActions';
-import { TotalsCard } from './TotalsCard';
+import { columnsOf, otherRows, periodRows } from './boxScore';
+import { MainAction, useGameActions } from './GameActions';
+import { GoalieLines } from './GoalieLines';
+import { PlaceShots } from './PlaceShots';
+import { Result } from './Result';
+import { WhyThisGgs } from './WhyThisGgs';
 
-function Result({ game, roster }) {
-  const facts = [
-    formatDayAndTime(game.startedAt),
-    strings.common.homeAway[game.homeAway],
-    game.location,
-    seasonLabel(roster, game.seasonId),
-  ];
+function BoxScore({ game, navigation }) {
+  const columns = columnsOf(game, useSelector(selectNames));
+  const goalies = columns.filter(({ goalieId }) => goalieId);
+  const lacks = isFinal(game) && cageTimeOf(game).lacks;
+  const onExplain = (entry, { goalieId = goalies[0].goalieId }) =>
+    navigation.navigate('Guide', { entry, gameId: game.id, goalieId });
+  const totals = columns.map((column) => ({
+    ...column,
+    testID: column.goalieId ? 'goalie-totals' : 'game-totals',
+  }));
   return (
-    <Panel>
-      <Caption style={styles.centred}>{strings.common.outcomes[outcomeOf(game)]}</Caption>
-      <Row>
-        <Strong style={styles.side}>{teamName(roster, game.teamId)}</Strong>
-        <Figure testID="detail-score" style={styles.score}>
-          {formatScore(game)}
-        </Figure>
-        <Strong style={styles.side}>{teamName(roster, game.opponentId)}</Strong>
-      </Row>
-      <Caption style={styles.centred}>{facts.filter(Boolean).join(' · ')}</Caption>
-      {game.untappedGoals > 0 && (
-        <Caption style={styles.centred}>{strings.detail.untappedGoals(game.untappedGoals)}</Caption>
-      )}
-      {game.notes && <Body>{game.notes}</Body>}
-    </Panel>
-  );
-}
-
-function cageNote(game, goalieId) {
-  if (!playedIn(game, goalieId)) return strings.detail.didNotPlay;
-  const periods = formatPeriods(periodsInCage(game, goalieId));
-  return periods ? strings.detail.inCage(periods) : undefined;
-}
-
-export function GameDetailScreen({
-  route: {
-    params: { gameId },
-  },
-}) {
-  const game = useSelector((state) => selectGame(state, gameId));
-  const roster = useSelector(selectNames);
-  if (!game) {
-    return (
-      <Page title={strings.detail.title}>
-        <Caption style={styles.gone}>{strings.detail.gone}</Caption>
-      </Page>
-    );
-  }
-
-  const summary = (
-    <Column style={styles.summary}>
-      <Result game={game} roster={roster} />
+    <Column style={styles.boxScore}>
+      <Result game={game} />
       <MainAction game={game} />
-      {game.goalieIds.map((id) => (
-        <TotalsCard
-          key={id}
-          testID="goalie-totals"
-          title={goalieName(roster, id)}
-          note={cageNote(game, id)}
-          stats={goalieStats(game, id)}
-          explainsGgs
-        />
-      ))}
-      {game.goalieIds.length > 1 && (
-        <TotalsCard
-          testID="game-totals"
-          title={strings.detail.total}
-          stats={statsOf(game.events)}
-        />
+      <GoalieLines {...{ game, columns, onExplain }} />
+      {game.notes && (
+        <Panel>
+          <Body>{game.notes}</Body>
+        </Panel>
       )}
-      <GameActions game={game} opponent={teamName(roster, game.opponentId)} />
+      {goalies.length > 0 && (
+        <>
+          <WhyThisGgs {...{ goalies, onExplain }} />
+          <StatTable
+            title={strings.detail.byPeriod}
+            rows={periodRows(game)}
+            {...{ columns, onExplain }}
+          />
+          <StatTable
+            title={strings.detail.totals}
+            rows={otherRows(columns)}
+            columns={totals}
+            onExplain={onExplain}
+          />
+          {lacks && <Caption>{strings.detail.minutesLack[lacks]}</Caption>}
+        </>
+      )}
+      {goalies.map(({ goalieId, events }) => {
+        const map = shotMapOf(events);
+        return map && <ShotMap key={goalieId} {...{ goalieId, map }} />;
+      })}
+      <PlaceShots game={game} />
       <Heading>{strings.detail.timeline}</Heading>
     </Column>
   );
+}
+
+export function GameDetailScreen({ navigation, route }) {
+  const game = useSelector((state) => selectGame(state, route.params.gameId));
+  const { actions, dialog } = useGameActions(game);
+  const [changeNumber, setChangeNumber] = useState(null);
+  const closeEditor = () => setChangeNumber(null);
   return (
-    <Page title={strings.detail.title}>
-      <Timeline events={game.events} ListHeaderComponent={summary} />
+    <Page title={strings.detail.title} actions={actions}>
+      {game ? (
+        <Timeline
+          game={game}
+          onPressChange={setChangeNumber}
+          ListHeaderComponent={<BoxScore {...{ game, navigation }} />}
+        />
+      ) : (
+        <Caption style={styles.gone}>{strings.detail.gone}</Caption>
+      )}
+      {game?.goalieChanges?.[changeNumber] && (
+        <GoalieChangeEditor
+          game={game}
+          number={changeNumber}
+          onDone={closeEditor}
+          onClose={closeEditor}
+        />
+      )}
+      {dialog}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingTop: GUTTER, gap: 12 },
-  centred: { textAlign: 'center' },
-  side: { flex: 1, textAlign: 'center' },
-  score: { fontSize: 36 },
+  boxScore: { paddingTop: 8 },
   gone: { padding: GUTTER },
 });

@@ -1,33 +1,22 @@
 import { useState } from 'react';
-import { useDispatch, useSelector, useStore } from 'react-redux';
-import {
-  ChipsField,
-  DateField,
-  Field,
-  FormPage,
-  labelOptions,
-  pickable,
-  PickerField,
-  recordOptions,
-  TextField,
-  withBlank,
-} from '../../components';
+import { useDispatch, useStore } from 'react-redux';
+import { Field, FormPage, TextField } from '../../components';
 import { gameForm, toInstant, toLocalMinute } from '../../lacrosse';
-import { editGame, startGame, selectOwnTeams, selectSeasons } from '../../redux';
+import { editGame, startGame } from '../../redux';
 import { strings } from '../../strings';
 import { editsOf } from './editsOf';
 import { GoalieFields } from './GoalieFields';
 import { OpponentField } from './OpponentField';
+import { PeriodFields } from './PeriodFields';
 import { startingValues } from './startingValues';
+import { TeamField } from './TeamField';
+import { SeasonWarning, WhenAndWhereFields } from './WhenAndWhereFields';
 
-/** New Game, or with `gameId` that game's details. */
-export function GameFormScreen({ navigation, route: { params: { gameId } = {} } }) {
+/** New Game, or with `gameId` that game's details. `addedGoalieId` comes back from the goalie form. */
+export function GameFormScreen({ navigation, route: { params: { gameId, addedGoalieId } = {} } }) {
   const dispatch = useDispatch();
   const store = useStore();
   const [start] = useState(() => startingValues(store.getState(), gameId));
-  const teams = pickable(useSelector(selectOwnTeams), [start.teamId]);
-  const seasons = useSelector(selectSeasons);
-  const startMinute = toLocalMinute(start.startedAt);
 
   // An untouched time keeps its seconds, which order two games started in one minute.
   const create = (values, { startedAt }) =>
@@ -40,38 +29,17 @@ export function GameFormScreen({ navigation, route: { params: { gameId } = {} } 
     <FormPage
       title={gameId ? strings.gameForm.editTitle : strings.gameForm.newTitle}
       schema={gameForm}
-      defaultValues={{ ...start, startedAt: startMinute }}
+      defaultValues={{ ...start, startedAt: toLocalMinute(start.startedAt) }}
       saveLabel={gameId ? strings.gameForm.save : strings.gameForm.start}
       onSave={gameId ? edit : create}
       onSaved={gameId ? undefined : (id) => navigation.replace('LiveGame', { gameId: id })}
+      notice={<SeasonWarning />}
     >
       <OpponentField />
-      <GoalieFields gameId={gameId} />
-      <Field
-        as={PickerField}
-        name="teamId"
-        label={strings.gameForm.team}
-        options={recordOptions(teams)}
-      />
-      <Field
-        as={ChipsField}
-        name="homeAway"
-        label={strings.gameForm.homeAway}
-        options={labelOptions(strings.common.homeAway)}
-      />
-      <Field as={DateField} withTime name="startedAt" label={strings.gameForm.startedAt} />
-      <Field
-        as={TextField}
-        name="location"
-        label={strings.forms.optional(strings.common.location)}
-        autoCapitalize="words"
-      />
-      <Field
-        as={PickerField}
-        name="seasonId"
-        label={strings.common.season}
-        options={withBlank(strings.common.noSeason, recordOptions(seasons))}
-      />
+      <TeamField isNewGame={!gameId} startingId={start.teamId} />
+      <GoalieFields gameId={gameId} addedGoalieId={addedGoalieId} />
+      <PeriodFields gameId={gameId} />
+      <WhenAndWhereFields isNewGame={!gameId} />
       {gameId && (
         <Field
           as={TextField}

@@ -1,4 +1,5 @@
 import { pickable } from '../../components';
+import { clockAsTyped, filterGames, stintsOf, toDay } from '../../lacrosse';
 import {
   selectGame,
   selectGames,
@@ -10,28 +11,58 @@ import {
 
 const BLANKS = { opponentId: '', opponentName: '', location: '', seasonId: '', notes: '' };
 
-/** A new game is like the last one, less whoever has been archived since. */
-function likeLastGame(state) {
+const periodValues = (game) => ({
+  periodFormat: game?.periodFormat ?? '',
+  periodMinutes: String(game?.periodMinutes ?? ''),
+});
+
+/** The goalies and periods of a team's last game, less whoever has been archived since. */
+export function likeLastGameOf(state, teamId) {
+  const last = selectGames(state).find((game) => game.teamId === teamId);
+  const roster = pickable(selectGoalies(state));
+  const onTeam = roster.filter((goalie) => goalie.teamId === teamId);
+  const onlyChoice = [onTeam, roster].find((goalies) => goalies.length === 1) ?? [];
+  const returning = last?.goalieIds.filter((id) => roster.some((goalie) => goalie.id === id)) ?? [];
+  const goalieIds = returning.length > 0 ? returning : onlyChoice.map((goalie) => goalie.id);
+  const starterId = last && stintsOf(last)[0]?.goalieId;
+  return {
+    goalieIds,
+    activeGoalieId: goalieIds.includes(starterId) ? starterId : (goalieIds[0] ?? ''),
+    ...periodValues(last),
+  };
+}
+
+/** A tournament stays in one place for the day. Another day's field would be a wrong guess. */
+export function locationOn(state, iso) {
+  const day = toDay(iso);
+  const sameDay = filterGames(selectGames(state), { from: day, to: day });
+  return (day && sameDay.find((game) => game.location)?.location) ?? '';
+}
+
+function newGameValues(state) {
   const [last] = selectGames(state);
   const teamIds = pickable(selectOwnTeams(state)).map((team) => team.id);
-  const rosterIds = pickable(selectGoalies(state)).map((goalie) => goalie.id);
-  const returning = last?.goalieIds.filter((id) => rosterIds.includes(id)) ?? [];
-  const goalieIds = rosterIds.length === 1 ? rosterIds : returning;
-  // If the wrong goalie was started, the first play gets corrected and the switch does not.
-  const lastStarter = (last?.events[0] ?? last?.switches?.[0])?.goalieId;
+  const teamId = teamIds.includes(last?.teamId) ? last.teamId : (teamIds[0] ?? '');
+  const startedAt = new Date().toISOString();
   return {
-    teamId: teamIds.includes(last?.teamId) ? last.teamId : (teamIds[0] ?? ''),
-    startedAt: new Date().toISOString(),
-    location: last?.location ?? '',
+    teamId,
+    startedAt,
+    location: locationOn(state, startedAt),
     seasonId: selectSeasons(state).find((season) => season.active)?.id ?? '',
     homeAway: last?.homeAway ?? 'home',
-    goalieIds,
-    activeGoalieId: goalieIds.includes(lastStarter) ? lastStarter : (goalieIds[0] ?? ''),
+    overtimeSeconds: clockAsTyped(),
+    ...likeLastGameOf(state, teamId),
   };
 }
 
 export function startingValues(state, gameId) {
-  if (!gameId) return { ...BLANKS, ...likeLastGame(state) };
-  const { events, switches, ...game } = selectGame(state, gameId);
-  return { ...BLANKS, ...game, opponentName: selectTeamName(state, game.opponentId) };
+  if (!gameId) return { ...BLANKS, ...newGameValues(state) };
+  const { events, goalieChanges, ...game } = selectGame(state, gameId);
+  return {
+    ...BLANKS,
+    ...game,
+    ...periodValues(game),
+    overtimeSeconds: clockAsTyped(game.overtimeSeconds),
+    opponentName: selectTeamName(state, game.opponentId),
+  };
 }

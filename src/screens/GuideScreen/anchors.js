@@ -1,6 +1,5 @@
 import { createContext, useContext, useState } from 'react';
 import { Column } from '../../components';
-import { GAP } from '../../theme';
 
 export const AnchorsContext = createContext(null);
 
@@ -14,7 +13,7 @@ function createAnchors() {
       views
         .get(name)
         ?.measureLayout(views.get('content'), (x, y) =>
-          views.get('scroller').scrollTo({ y: y - GAP, animated: false }),
+          views.get('scroller').scrollTo({ y, animated: false }),
         ),
   };
 }
@@ -22,11 +21,7 @@ function createAnchors() {
 export const useAnchors = () => useState(createAnchors)[0];
 
 /** A place in the Guide that a link can jump to. */
-export function Anchor({ name, as: Container = Column, ...props }) {
+export function Anchor({ name, ...props }) {
   const { refFor } = useContext(AnchorsContext);
-  return (
-    <Column ref={refFor(name)} collapsable={false} testID={`guide-${name}`}>
-      <Container {...props} />
-    </Column>
-  );
+  return <Column ref={refFor(name)} collapsable={false} testID={`guide-${name}`} {...props} />;
 }

@@ -40,6 +40,8 @@ export function HistoryScreen() {
         )}
       </Row>
       <FlatList
+        // A new list starts at the top.
+        key={JSON.stringify(filters)}
         data={games}
         renderItem={({ item }) => (
           <GameRow testID="game-row" game={item} goalieId={filters.goalieId} />
@@ -54,7 +56,7 @@ export function HistoryScreen() {
           )
         }
         ListEmptyComponent={empty}
-        initialNumToRender={12}
+        initialNumToRender={8}
         windowSize={5}
         contentContainerStyle={styles.list}
       />

@@ -10,8 +10,10 @@ import {
   EmptyState,
   ScrollPage,
 } from '../../components';
+import { isFinal, isInProgress } from '../../lacrosse';
 import { selectGames, selectGoalies, selectOwnTeams } from '../../redux';
 import { strings } from '../../strings';
+import { BackupReminder } from './BackupReminder';
 import { HeldCopyNotice, UnreadableNotice } from './DamageNotices';
 import { ResumeCard } from './ResumeCard';
 
@@ -22,7 +24,7 @@ export function HomeScreen({ navigation }) {
   const hasTeam = pickable(useSelector(selectOwnTeams)).length > 0;
   const hasGoalie = pickable(useSelector(selectGoalies)).length > 0;
   const isReady = hasTeam && hasGoalie;
-  const recent = games.filter((game) => game.status === 'final').slice(0, RECENT_GAMES);
+  const recent = games.filter(isFinal).slice(0, RECENT_GAMES);
   const cog = {
     icon: 'cog',
     label: strings.settings.title,
@@ -42,11 +44,9 @@ export function HomeScreen({ navigation }) {
     <ScrollPage isTab title={strings.home.title} actions={[cog]} footer={newGame}>
       <HeldCopyNotice />
       <UnreadableNotice />
-      {games
-        .filter((game) => game.status === 'in_progress')
-        .map((game) => (
-          <ResumeCard key={game.id} game={game} />
-        ))}
+      {games.filter(isInProgress).map((game) => (
+        <ResumeCard key={game.id} game={game} />
+      ))}
       {!isReady && (
         <EmptyState icon="shield-account" title={strings.home.emptyPrompt}>
           {!hasTeam && (
@@ -71,6 +71,7 @@ export function HomeScreen({ navigation }) {
           <GuideButton />
         </EmptyState>
       )}
+      <BackupReminder />
       {recent.length > 0 && (
         <Column>
           <Heading>{strings.home.recent}</Heading>

@@ -1,33 +1,37 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, Text } from 'react-native';
-import { selectToast, selectWriteFailure } from '../../redux';
+import { selectHasUnsavedSteps, selectToast, selectWriteFailure } from '../../redux';
 import { strings } from '../../strings';
 import { activeStats } from './figures';
 import { useLiveGame } from './liveGame';
+import { Value } from './LiveText';
 
-function nextAnnouncement(game, state) {
-  const trouble = selectWriteFailure(state);
+function announcement(game, state) {
+  const failure = selectWriteFailure(state);
+  if (failure) return failure.headline;
   const toast = selectToast(state, game.id);
-  if (trouble) return { message: trouble.headline };
   // While a write is under way, the toast is still the last play's and the figure is the new one's.
-  if (!toast || state.storage.waiting.length > 0) return { message: '' };
-  return {
-    toast,
-    message: strings.live.announcement(toast.text, activeStats(game).savePct),
-  };
+  if (!toast || selectHasUnsavedSteps(state)) return '';
+  const text = [toast.text, toast.detail].filter(Boolean).join('. ');
+  return strings.live.announcement(text, activeStats(game).savePct);
 }
 
-/** Tells a screen reader of each stored play and the new save %. */
-export function Announcer() {
-  const { toast, message } = useLiveGame(nextAnnouncement);
+function Spoken() {
+  const message = useLiveGame(announcement);
+  // The same words are said again for a new toast.
+  const toast = useLiveGame((game, state) => selectToast(state, game.id));
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [toast, message]);
-  // In a browser that call does nothing, and a live region does the job.
-  if (Platform.OS !== 'web') return null;
+  return null;
+}
+
+/** Tells a screen reader of each stored play and the new save %. A browser needs a live region. */
+export function Announcer() {
+  if (Platform.OS !== 'web') return <Spoken />;
   return (
     <Text role="status" style={styles.unseen}>
-      {message}
+      <Value of={announcement} />
     </Text>
   );
 }

@@ -1,92 +1,102 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { IconAction, Grow } from '../../components';
-import { formatPercent } from '../../lacrosse';
-import { selectGoalieName } from '../../redux';
+import { View } from 'react-native';
+import { LongName } from '../../components';
+import { formatPercent, savePctBand } from '../../lacrosse';
+import { selectBenchmark, selectGoalieName, selectIsBenchmarkChosen } from '../../redux';
 import { strings } from '../../strings';
-import { useColors } from '../../theme';
 import { activeStats, sharedSavePct } from './figures';
-import { HeaderFigure } from './HeaderFigure';
-import { useLiveGameAtOnce } from './liveGame';
-import { LiveText } from './parts';
+import { useLiveGame } from './liveGame';
+import { liveStyles } from './liveStyles';
+import { font, LiveText, Value } from './LiveText';
+import { PeriodButton } from './PeriodButton';
+import { NAME_LINE } from './sizes';
 
-function Labelled({ label, style, ...value }) {
+const COUNTS = { saves: 'live-saves', goalsAgainst: 'live-ga', shots: 'live-sog' };
+
+const savePctText = (game) => formatPercent(activeStats(game).savePct);
+
+function verdict(game, state) {
+  if (!selectIsBenchmarkChosen(state, game.teamId)) return '';
+  const benchmark = selectBenchmark(state, game.teamId);
+  const band = savePctBand(activeStats(game), benchmark);
+  return band ? strings.benchmarks.verdict(band, benchmark.whose) : '';
+}
+
+function GoalieName() {
+  const styles = useStyles();
+  const name = useLiveGame((game, state) => selectGoalieName(state, game.activeGoalieId));
   return (
-    <View accessible style={[styles.labelled, style]}>
-      <LiveText plain size={12} color={useColors().header.ink}>
-        {label}
-      </LiveText>
-      <HeaderFigure {...value} />
+    <View accessible testID="live-goalie" style={styles.goalie}>
+      <LongName as={LiveText} isLarge name={name} style={styles.name} />
     </View>
   );
 }
 
 function GameTotal() {
-  const isShared = useLiveGameAtOnce((game) => sharedSavePct(game) !== null);
+  const styles = useStyles();
+  const isShared = useLiveGame((game) => sharedSavePct(game) !== null);
   return (
     isShared && (
-      <Labelled
-        label={strings.live.gameTotal}
-        testID="live-game-save-pct"
-        size={15}
-        maxFontSizeMultiplier={1}
-        pick={sharedSavePct}
-        style={styles.total}
-      />
+      <LiveText isLarge style={styles.label}>
+        {` · ${strings.live.gameTotal} `}
+        <LiveText isLarge testID="live-game-save-pct">
+          <Value of={sharedSavePct} />
+        </LiveText>
+      </LiveText>
     )
   );
 }
 
-const COUNTS = { saves: 'live-saves', goalsAgainst: 'live-ga', shots: 'live-sog' };
-
-export function GoalieLine({ isRoomy }) {
-  const navigation = useNavigation();
-  const { ink } = useColors().header;
+/** The goalie in the cage, her figures, and the period. */
+export function GoalieLine() {
+  const styles = useStyles();
   return (
-    <View style={[styles.line, isRoomy && styles.roomyLine]}>
-      <Grow style={styles.goalie}>
-        <HeaderFigure
-          testID="live-goalie"
-          size={isRoomy ? 16 : 14}
-          pick={(game, state) => selectGoalieName(state, game.activeGoalieId)}
-        />
-        <View style={styles.percents}>
-          <HeaderFigure
-            testID="live-save-pct"
-            size={isRoomy ? 44 : 35}
-            pick={(game) => formatPercent(activeStats(game).savePct)}
-            style={styles.percent}
-          />
-          <GameTotal />
+    <>
+      <View style={styles.nameLine}>
+        <GoalieName />
+        <LiveText isLarge testID="live-benchmark" style={styles.label}>
+          <Value of={verdict} />
+        </LiveText>
+      </View>
+      <View style={styles.figures}>
+        <View accessible style={styles.savePct}>
+          <LiveText isLarge numberOfLines={1} style={styles.label}>
+            {strings.stats.savePct}
+            <GameTotal />
+          </LiveText>
+          <LiveText isLarge testID="live-save-pct" style={styles.percent}>
+            <Value of={savePctText} />
+          </LiveText>
         </View>
-      </Grow>
-      {Object.entries(COUNTS).map(([stat, testID]) => (
-        <Labelled
-          key={stat}
-          label={strings.stats[stat]}
-          testID={testID}
-          size={isRoomy ? 24 : 22}
-          pick={(game) => activeStats(game)[stat]}
-          style={styles.count}
-        />
-      ))}
-      <IconAction
-        icon="help-circle-outline"
-        label={strings.common.guide}
-        color={ink}
-        onPress={() => navigation.navigate('Guide', { entry: 'whichButton' })}
-      />
-    </View>
+        {Object.entries(COUNTS).map(([stat, testID]) => (
+          <View key={stat} accessible style={styles.counted}>
+            <LiveText isLarge style={styles.label}>
+              {strings.stats[stat]}
+            </LiveText>
+            <LiveText isLarge testID={testID} style={styles.count}>
+              <Value of={(game) => activeStats(game)[stat]} />
+            </LiveText>
+          </View>
+        ))}
+        <PeriodButton />
+      </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  line: { height: 56, flexDirection: 'row', alignItems: 'flex-end' },
-  roomyLine: { height: 72 },
-  goalie: { paddingLeft: 4 },
-  percents: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  percent: { flexShrink: 0 },
-  labelled: { alignItems: 'center' },
-  total: { flexShrink: 1 },
-  count: { minWidth: 38, paddingHorizontal: 2, paddingBottom: 4 },
-});
+const useStyles = liveStyles(({ header: { ink } }, sizes) => ({
+  nameLine: { height: NAME_LINE, flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
+  goalie: { flex: 1, flexDirection: 'row' },
+  name: font(14, ink),
+  figures: { height: sizes.figures, flexDirection: 'row', alignItems: 'flex-end' },
+  savePct: { flex: 1 },
+  label: font(12, ink, { plain: true }),
+  percent: font(sizes.percent, ink),
+  counted: {
+    width: 42,
+    height: 14 + Math.round(sizes.percent * 1.15),
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingBottom: 3,
+  },
+  count: font(sizes.count, ink),
+}));

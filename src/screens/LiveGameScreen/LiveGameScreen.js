@@ -1,77 +1,72 @@
-import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
-import { noteShown, selectGame, toastCleared } from '../../redux';
-import { GAP, themedStyles } from '../../theme';
+import { liveGameOpened, noteShown, selectGame } from '../../redux';
+import { themedStyles } from '../../theme';
 import { Announcer } from './Announcer';
 import { GameControls } from './GameControls';
 import { GoalieLine } from './GoalieLine';
-import { LiveGameProvider } from './liveGame';
+import { LiveCage } from './LiveCage';
+import { GameId } from './liveGame';
+import { Size } from './liveStyles';
 import { PlayGrid } from './PlayGrid';
 import { PlaysRow } from './PlaysRow';
 import { Scoreboard } from './Scoreboard';
-import { ShotStrip } from './ShotStrip';
+import { HEADER_PADDING, LEAST_HEIGHT, MARGIN, sizeFor, SPACE } from './sizes';
+import { ToastRow } from './ToastRow';
+import { TouchSurface } from './touch/TouchSurface';
 import { useLeaveGame } from './useLeaveGame';
-
-// Usable heights: what the layout needs, and what earns the shot strip and larger figures.
-const HEIGHT = { least: 568, withStrip: 600, roomy: 700 };
+import { useScreenAwake } from './useScreenAwake';
 
 /** Draws only the frame. Each figure subscribes by itself, so a tap leaves the grid alone. */
-export function LiveGameScreen({
-  route: {
-    params: { gameId },
-  },
-}) {
+export function LiveGameScreen({ route }) {
+  const { gameId } = route.params;
   const styles = useStyles();
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const frame = useWindowDimensions();
-  const status = useSelector((state) => selectGame(state, gameId)?.status);
-  const leave = useLeaveGame(gameId, status);
+  const exists = useSelector((state) => Boolean(selectGame(state, gameId)));
+  const leave = useLeaveGame(gameId);
 
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  useEffect(() => {
-    // A note from an earlier screen would lie over the two large buttons.
+  useScreenAwake();
+  useLayoutEffect(() => {
+    dispatch(liveGameOpened(gameId));
+    // A note from an earlier screen would lie over the large buttons.
     dispatch(noteShown(null));
-    return () => void dispatch(toastCleared());
-  }, [dispatch]);
+  }, [dispatch, gameId]);
 
-  if (!status) return null;
+  if (!exists) return null;
   const usable = frame.height - insets.top - insets.bottom;
-  // A scroll view can take a hurried tap for a swipe, so it is used only where nothing else fits.
-  const scrolls = usable < HEIGHT.least;
-  const Frame = scrolls ? ScrollView : View;
   return (
-    <LiveGameProvider gameId={gameId}>
-      <Frame style={styles.screen}>
-        <View style={[styles.header, { paddingTop: insets.top + 2 }]}>
-          <Scoreboard onLeave={leave} />
-          <GoalieLine isRoomy={usable >= HEIGHT.roomy && frame.width >= 385} />
-          {usable >= HEIGHT.withStrip && <ShotStrip />}
-        </View>
-        <View
-          style={[
-            styles.controls,
-            !scrolls && styles.still,
-            { paddingBottom: insets.bottom + GAP },
-          ]}
-        >
-          <GameControls />
-          <PlaysRow />
-          <PlayGrid />
-        </View>
-        <Announcer />
-      </Frame>
-    </LiveGameProvider>
+    <GameId value={gameId}>
+      <Size value={sizeFor(frame.width, usable)}>
+        {/* A scroll view can take a hurried tap for a swipe, so it is used only where nothing else fits. */}
+        <TouchSurface scrolls={usable < LEAST_HEIGHT} style={styles.screen}>
+          <View style={[styles.header, { paddingTop: insets.top + HEADER_PADDING.top }]}>
+            <Scoreboard onLeave={leave} />
+            <GoalieLine />
+          </View>
+          <View style={[styles.controls, { paddingBottom: insets.bottom + SPACE }]}>
+            <ToastRow />
+            <PlaysRow />
+            <GameControls />
+            <PlayGrid />
+          </View>
+          <LiveCage top={insets.top} />
+          <Announcer />
+        </TouchSurface>
+      </Size>
+    </GameId>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.page, userSelect: 'none' },
-  header: { paddingHorizontal: GAP, paddingBottom: 4, gap: 2, backgroundColor: colors.header.fill },
-  controls: { flexGrow: 1, padding: GAP, gap: GAP },
-  // Stops a browser from taking a smeared tap for the start of a scroll.
-  still: { touchAction: 'none' },
+  screen: { backgroundColor: colors.page },
+  header: {
+    paddingHorizontal: MARGIN,
+    paddingBottom: HEADER_PADDING.bottom,
+    backgroundColor: colors.header.fill,
+  },
+  controls: { flexGrow: 1, paddingHorizontal: MARGIN, paddingTop: SPACE, gap: SPACE },
 }));

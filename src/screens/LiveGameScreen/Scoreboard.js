@@ -1,81 +1,45 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActionButton, Body, Icon, ConfirmDialog, Row, Sheet } from '../../components';
-import { periodLabel } from '../../lacrosse';
-import { endGame, movePeriod, selectTeamName } from '../../redux';
+import { View } from 'react-native';
+import { ConfirmDialog } from '../../components';
+import { splitName } from '../../lacrosse';
+import { endGame, selectTeamName } from '../../redux';
 import { strings } from '../../strings';
-import { TARGET, useColors } from '../../theme';
+import { TARGET, themedStyles } from '../../theme';
 import { scoreText } from './figures';
-import { HeaderFigure } from './HeaderFigure';
 import { useLiveAction, useLiveGame } from './liveGame';
-import { LiveButton, LiveText } from './parts';
+import { font, LiveText, Value } from './LiveText';
+import { LiveButton } from './touch/LiveButton';
 
-const useScoreLine = () =>
-  useLiveGame((game, state) => ({
-    score: scoreText(game),
-    period: game.currentPeriod,
-    homeAway: game.homeAway,
-    team: selectTeamName(state, game.teamId),
-    opponent: selectTeamName(state, game.opponentId),
-  }));
+const FITS_ONE_LINE = 12;
 
-function ScoreButton({ onPress }) {
-  const { ink } = useColors().header;
-  const { score, period, homeAway, opponent } = useScoreLine();
-  const versus = strings.common.versus(homeAway, opponent);
+const useTeamName = (field) => useLiveGame((game, state) => selectTeamName(state, game[field]));
+
+/** Beside its side of the score. A long name's end gets a line of its own, so that it is never cut. */
+function TeamName({ field, style }) {
+  const styles = useStyles();
+  const name = useTeamName(field);
+  const lines = name.length > FITS_ONE_LINE ? splitName(name).filter(Boolean) : [name];
   return (
-    <LiveButton
-      label={strings.live.scoreboard(score, periodLabel(period), versus)}
-      onPress={onPress}
-      style={styles.score}
-    >
-      <Row>
-        <HeaderFigure testID="live-score" size={24} pick={scoreText} />
-        <View style={styles.period}>
-          <HeaderFigure
-            testID="live-period"
-            size={18}
-            pick={(game) => periodLabel(game.currentPeriod)}
-          />
-          <Icon name="menu-down" size={20} color={ink} />
-        </View>
-      </Row>
-      <LiveText plain size={13} color={ink} style={styles.versus}>
-        {versus}
-      </LiveText>
-    </LiveButton>
-  );
-}
-
-function PeriodSheet({ onClose }) {
-  const act = useLiveAction();
-  const { period } = useScoreLine();
-  const goBack = () => {
-    onClose();
-    act(movePeriod, -1);
-  };
-  return (
-    <Sheet title={strings.live.periodTitle(periodLabel(period))} onClose={onClose}>
-      <Body>{period > 1 ? strings.live.periodHelp : strings.live.firstPeriod}</Body>
-      {period > 1 && (
-        <ActionButton
-          testID="confirm"
-          mode="contained"
-          label={strings.live.goBackTo(periodLabel(period - 1))}
-          onPress={goBack}
-        />
-      )}
-    </Sheet>
+    <View accessible style={styles.team}>
+      {lines.map((line, index) => (
+        <LiveText key={index} isLarge numberOfLines={1} style={[styles.teamName, style]}>
+          {line}
+        </LiveText>
+      ))}
+    </View>
   );
 }
 
 function EndGameDialog({ onClose }) {
   const act = useLiveAction();
-  const { team, score, opponent } = useScoreLine();
   return (
     <ConfirmDialog
       title={strings.live.endTitle}
-      body={strings.live.endBody(team, score, opponent)}
+      body={strings.live.endBody(
+        useTeamName('teamId'),
+        useLiveGame(scoreText),
+        useTeamName('opponentId'),
+      )}
       confirmLabel={strings.live.endGame}
       cancelLabel={strings.live.keepRecording}
       onConfirm={() => act(endGame)}
@@ -85,34 +49,37 @@ function EndGameDialog({ onClose }) {
 }
 
 function CornerButton({ label, onPress }) {
-  const { ink } = useColors().header;
+  const styles = useStyles();
   return (
     <LiveButton label={label} onPress={onPress} style={styles.corner}>
-      <LiveText size={15} color={ink}>
-        {label}
-      </LiveText>
+      <LiveText style={styles.cornerLabel}>{label}</LiveText>
     </LiveButton>
   );
 }
 
 export function Scoreboard({ onLeave }) {
-  const [open, setOpen] = useState(null);
-  const close = () => setOpen(null);
+  const styles = useStyles();
+  const [isEnding, setEnding] = useState(false);
   return (
-    <Row style={styles.row}>
+    <View style={styles.row}>
       <CornerButton label={strings.live.leave} onPress={onLeave} />
-      <ScoreButton onPress={() => setOpen('period')} />
-      <CornerButton label={strings.live.endGame} onPress={() => setOpen('end')} />
-      {open === 'period' && <PeriodSheet onClose={close} />}
-      {open === 'end' && <EndGameDialog onClose={close} />}
-    </Row>
+      <TeamName field="teamId" style={styles.ownTeam} />
+      <LiveText isLarge testID="live-score" style={styles.score}>
+        <Value of={scoreText} />
+      </LiveText>
+      <TeamName field="opponentId" />
+      <CornerButton label={strings.live.endGame} onPress={() => setEnding(true)} />
+      {isEnding && <EndGameDialog onClose={() => setEnding(false)} />}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { height: TARGET },
-  corner: { width: 84, height: TARGET },
-  score: { flex: 1, height: TARGET },
-  period: { flexDirection: 'row', alignItems: 'center' },
-  versus: { maxWidth: '100%' },
-});
+const useStyles = themedStyles(({ header: { ink } }) => ({
+  row: { height: TARGET, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  corner: { width: 50, height: TARGET, borderWidth: 1, borderColor: ink },
+  cornerLabel: font(13, ink, { centered: true }),
+  team: { flex: 1 },
+  teamName: font(13, ink, { plain: true }),
+  ownTeam: { textAlign: 'right' },
+  score: { ...font(24, ink, { centered: true }), minWidth: 56 },
+}));

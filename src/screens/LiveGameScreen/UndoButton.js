@@ -1,11 +1,13 @@
-import { Icon, Row } from '../../components';
-import { LIMITS, playLabel } from '../../lacrosse';
+import { memo } from 'react';
+import { isGoaliePlay, LIMITS, playLabel } from '../../lacrosse';
 import { selectGoalieName, selectIsAtUndoLimit, undoPlay } from '../../redux';
 import { strings } from '../../strings';
-import { themedStyles, useColors } from '../../theme';
+import { controlStyles } from './ControlButton';
 import { playHaptic } from './haptics';
-import { useLiveAction, useLiveGame, useLiveGameAtOnce } from './liveGame';
-import { LiveButton, LiveText } from './parts';
+import { useLiveAction, useLiveGame } from './liveGame';
+import { liveStyles } from './liveStyles';
+import { font, LiveText, Value } from './LiveText';
+import { LiveButton } from './touch/LiveButton';
 
 function whyNoUndo(game, state) {
   if (game.events.length === 0) return strings.live.nothingToUndo;
@@ -15,48 +17,50 @@ function whyNoUndo(game, state) {
 /** What Undo would take, or why it can't. */
 function nextUndo(game, state) {
   const reason = whyNoUndo(game, state);
-  if (reason) return { what: reason };
-  const { type, goalieId } = game.events.at(-1);
-  const goalie = goalieId === game.activeGoalieId ? undefined : selectGoalieName(state, goalieId);
-  return { what: playLabel(type), goalie };
+  if (reason) return reason;
+  const play = game.events.at(-1);
+  const isAnothers = isGoaliePlay(play) && play.goalieId !== game.activeGoalieId;
+  return strings.live.undoWhat(
+    playLabel(play.type),
+    isAnothers && selectGoalieName(state, play.goalieId),
+  );
 }
+
+const Face = memo(function Face({ isOff }) {
+  const styles = useStyles();
+  return (
+    <>
+      <LiveText isLarge style={[styles.label, isOff && styles.offLabel]}>
+        {strings.live.undo}
+      </LiveText>
+      <LiveText isLarge numberOfLines={2} style={[styles.what, isOff && styles.offLabel]}>
+        <Value of={nextUndo} />
+      </LiveText>
+    </>
+  );
+});
 
 export function UndoButton() {
   const styles = useStyles();
-  const colors = useColors();
   const act = useLiveAction();
-  // At once, or an Undo straight after the first play would meet a disabled button.
-  const isEnabled = !useLiveGameAtOnce(whyNoUndo);
-  const { what, goalie } = useLiveGame(nextUndo);
-  const ink = isEnabled ? colors.control.ink : colors.caption;
+  const isOff = useLiveGame((game, state) => whyNoUndo(game, state) !== null);
   return (
     <LiveButton
-      label={`${strings.live.undo} ${strings.live.undoWhat(what, goalie)}`}
-      fill={isEnabled ? colors.control.fill : undefined}
-      disabled={!isEnabled}
+      label={`${strings.live.undo} ${useLiveGame(nextUndo)}`}
+      disabled={isOff}
       onPress={() => act(undoPlay) && playHaptic('undo')}
-      style={styles.button}
+      style={isOff ? [styles.button, styles.off] : styles.button}
     >
-      <Row style={styles.title}>
-        <Icon name="undo-variant" size={16} color={ink} />
-        <LiveText size={15} color={ink}>
-          {strings.live.undo}
-        </LiveText>
-      </Row>
-      <LiveText plain centred size={12} lines={goalie ? 1 : 2} color={ink} style={styles.what}>
-        {what}
-      </LiveText>
-      {goalie && (
-        <LiveText plain size={12} color={ink} style={styles.what}>
-          {goalie}
-        </LiveText>
-      )}
+      <Face isOff={isOff} />
     </LiveButton>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  button: { width: 109, paddingHorizontal: 2, borderWidth: 1, borderColor: colors.fieldBorder },
-  title: { gap: 3 },
-  what: { maxWidth: '100%' },
-}));
+const useStyles = liveStyles((colors, sizes) => {
+  const { control, ...shared } = controlStyles(colors);
+  return {
+    ...shared,
+    button: { ...control, width: sizes.right, paddingHorizontal: 2 },
+    what: font(12, colors.control.ink, { plain: true, centered: true }),
+  };
+});

@@ -1,43 +1,16 @@
-import { createContext, useContext, useMemo } from 'react';
-import {
-  createSelectorHook,
-  Provider,
-  shallowEqual,
-  useDispatch,
-  useSelector,
-  useStore,
-} from 'react-redux';
+import { createContext, useContext } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { selectGame } from '../../redux';
-import { heardAfterFrame } from './heardAfterFrame';
 
-const GameId = createContext(null);
-const AfterFrame = createContext(null);
+export const GameId = createContext(null);
 
-export function LiveGameProvider({ gameId, children }) {
-  const store = useStore();
-  const laterStore = useMemo(() => heardAfterFrame(store), [store]);
-  return (
-    <GameId value={gameId}>
-      <Provider store={laterStore} context={AfterFrame}>
-        {children}
-      </Provider>
-    </GameId>
-  );
+/** Subscribes to `pick(game, state)`. Each use adds to a tap's work, and more so if it changes. */
+export function useLiveGame(pick, isEqual) {
+  const gameId = useContext(GameId);
+  return useSelector((state) => pick(selectGame(state, gameId), state), isEqual);
 }
 
-const gameHookOn = (useStoreSelector) =>
-  function useGame(pick) {
-    const gameId = useContext(GameId);
-    return useStoreSelector((state) => pick(selectGame(state, gameId), state), shallowEqual);
-  };
-
-/** Subscribes to `pick(game, state)`, and re-renders when it changes, once the header is drawn. */
-export const useLiveGame = gameHookOn(createSelectorHook(AfterFrame));
-
-/** The same within the tap's own frame. Each use of it adds to how long a tap takes to show. */
-export const useLiveGameAtOnce = gameHookOn(useSelector);
-
-/** Gives `act(thunk, ...args)`, which dispatches a live step for this game. */
+/** Gives `act(thunk, ...args)`, which dispatches a step for this game. */
 export function useLiveAction() {
   const gameId = useContext(GameId);
   const dispatch = useDispatch();

@@ -40,6 +40,11 @@ export function RosterRow({ group, kind, record, peers }) {
     record.gradYear && strings.roster.classOf(record.gradYear),
   ];
   const options = [
+    kind === 'goalies' && {
+      icon: 'table',
+      label: strings.totals.title,
+      onPress: () => navigation.navigate('SeasonTotals', { goalieId: record.id }),
+    },
     record.archived && {
       icon: 'restore',
       label: strings.roster.restore,

@@ -1,39 +1,64 @@
+import { useDispatch, useSelector } from 'react-redux';
 import {
   BenchmarkChoice,
   Caption,
+  ChipsField,
   Column,
+  ExportBackupButton,
   GuideButton,
   Heading,
   ImportButton,
+  labelOptions,
   Panel,
   ScrollPage,
 } from '../../components';
+import { choosePreferences, selectPreferences } from '../../redux';
 import { strings } from '../../strings';
 import { DeleteAllButton } from './DeleteAllButton';
-import { ExportButtons } from './ExportButtons';
+import { ExportCsvButton } from './ExportCsvButton';
 import { SeasonList } from './SeasonList';
 
+function Section({ title, children }) {
+  return (
+    <Column>
+      <Heading>{title}</Heading>
+      {children}
+    </Column>
+  );
+}
+
 export function SettingsScreen() {
+  const dispatch = useDispatch();
+  const { placementPrompt } = useSelector(selectPreferences);
   return (
     <ScrollPage title={strings.settings.title}>
-      <Column>
-        <Heading>{strings.settings.seasons}</Heading>
+      <Section title={strings.settings.data}>
+        <Caption>{strings.settings.privacy}</Caption>
+        <ExportBackupButton />
+        <ExportCsvButton />
+        <ImportButton />
+      </Section>
+      <Section title={strings.settings.seasons}>
         <SeasonList />
-      </Column>
-      <Column>
-        <Heading>{strings.settings.benchmarks}</Heading>
+      </Section>
+      <Section title={strings.settings.benchmarks}>
         <Panel>
+          <Caption>{strings.settings.benchmarksHint}</Caption>
           <BenchmarkChoice />
         </Panel>
         <GuideButton />
-      </Column>
-      <Column>
-        <Heading>{strings.settings.data}</Heading>
-        <Caption>{strings.settings.privacy}</Caption>
-        <ExportButtons />
-        <ImportButton />
-        <DeleteAllButton />
-      </Column>
+      </Section>
+      <Section title={strings.settings.placement}>
+        <Panel>
+          <ChipsField
+            label={strings.settings.opensCage}
+            options={labelOptions(strings.settings.prompts)}
+            value={placementPrompt}
+            onChange={(value) => dispatch(choosePreferences({ placementPrompt: value }))}
+          />
+        </Panel>
+      </Section>
+      <DeleteAllButton />
     </ScrollPage>
   );
 }

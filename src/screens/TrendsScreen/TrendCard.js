@@ -1,13 +1,23 @@
+import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Caption, Panel, Strong } from '../../components';
 import { formatPercent, METRICS } from '../../lacrosse';
+import { selectBenchmark } from '../../redux';
 import { strings } from '../../strings';
+import { themedStyles } from '../../theme';
 import { LazyChart } from './LazyChart';
+import { PointRow } from './PointRow';
 
-export function TrendCard({ trend: { points, pooled, gameCount }, metric, benchmark }) {
+export function TrendCard({ trend: { points, pooled, games }, metric, teamId }) {
+  const styles = useStyles();
+  const benchmark = useSelector((state) => selectBenchmark(state, teamId));
+  const [tappedGameId, setTappedGameId] = useState();
   const { benchmark: benchmarkField, unit } = METRICS[metric];
   const benchmarkValue = benchmark[benchmarkField];
+  const tapped = points.findIndex(({ game }) => game.id === tappedGameId);
+  const withoutPoint = games.length - points.length;
   return (
     <Panel>
       {metric === 'savePct' && (
@@ -16,7 +26,7 @@ export function TrendCard({ trend: { points, pooled, gameCount }, metric, benchm
             formatPercent(pooled.savePct),
             pooled.saves,
             pooled.shots,
-            gameCount,
+            games.length,
           )}
         </Strong>
       )}
@@ -27,14 +37,29 @@ export function TrendCard({ trend: { points, pooled, gameCount }, metric, benchm
           aria-label={strings.trends.chart(strings.trends.metrics[metric], points.length)}
           style={styles.chart}
         >
-          <LazyChart points={points} metric={metric} benchmarkValue={benchmarkValue} />
+          <LazyChart
+            {...{ points, metric, benchmarkValue, tapped }}
+            onTap={(index) => setTappedGameId(points[index].game.id)}
+          />
         </View>
       </ErrorBoundary>
+      {tapped >= 0 && (
+        <PointRow
+          testID="tapped-point"
+          point={points[tapped]}
+          metric={metric}
+          style={styles.tapped}
+        />
+      )}
       {benchmarkValue !== undefined && (
         <Caption>{strings.trends.dashedLine(`${benchmarkValue}${unit}`, benchmark.whose)}</Caption>
       )}
+      {withoutPoint > 0 && <Caption>{strings.trends.withoutPoint(withoutPoint)}</Caption>}
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ chart: { height: 210 } });
+const useStyles = themedStyles((colors) => ({
+  chart: { height: 210 },
+  tapped: { backgroundColor: colors.page },
+}));

@@ -1,93 +1,69 @@
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import {
   ActionButton,
-  BenchmarkChoice,
-  GameListRow,
   ChipsField,
   Column,
-  DateRangeFields,
-  Figure,
+  EmptyState,
   Grow,
   labelOptions,
   Page,
   PickerField,
-  EmptyState,
   recordOptions,
-  Row,
-  Sheet,
-  withBlank,
+  SpanFields,
+  useSpan,
 } from '../../components';
-import { METRICS, MIN_TREND_POINTS, trendOf } from '../../lacrosse';
-import { selectBenchmark, selectGames, selectGoalies, selectSeasons } from '../../redux';
+import { countFilters, MIN_TREND_POINTS, trendOf } from '../../lacrosse';
+import { choosePreferences, selectGames, selectGoalies } from '../../redux';
 import { strings } from '../../strings';
 import { GAP, GUTTER } from '../../theme';
+import { PointRow } from './PointRow';
+import { TrendBenchmark } from './TrendBenchmark';
 import { TrendCard } from './TrendCard';
+import { useTrendGoalie } from './useTrendGoalie';
 
-const DATE_RANGE = '(dates)';
-
-function PointRow({ point: { game, value }, metric, onPress }) {
-  return (
-    <GameListRow
-      testID="trend-point"
-      game={game}
-      onPress={onPress}
-      right={<Figure>{METRICS[metric].format(value)}</Figure>}
-    />
-  );
+function NoTrend({ trend: { games, points }, isNarrowed }) {
+  const withoutPoint = games.length - points.length;
+  const words =
+    isNarrowed && games.length === 0
+      ? { title: strings.trends.noGames, body: strings.trends.tryAnother }
+      : {
+          title: strings.trends.tooFew,
+          body: withoutPoint > 0 ? strings.trends.withoutPoint(withoutPoint) : undefined,
+        };
+  return <EmptyState icon="chart-line" {...words} />;
 }
 
 export function TrendsScreen({ navigation }) {
+  const dispatch = useDispatch();
   const games = useSelector(selectGames);
   const goalies = useSelector(selectGoalies);
-  const seasons = useSelector(selectSeasons);
-  const benchmark = useSelector(selectBenchmark);
-  const [chosenGoalieId, setGoalieId] = useState();
-  const [chosenSpan, setSpan] = useState('');
-  const [range, setRange] = useState({});
+  const goalieId = useTrendGoalie();
+  const span = useSpan();
   const [metric, setMetric] = useState('savePct');
-  const [isChoosingBenchmark, setChoosingBenchmark] = useState(false);
-
-  const spans = withBlank(strings.trends.allGames, [
-    ...recordOptions(seasons),
-    { value: DATE_RANGE, label: strings.trends.dateRange },
-  ]);
-  // A choice whose record has been deleted gives way to the default.
-  const span = spans.some(({ value }) => value === chosenSpan) ? chosenSpan : '';
-  const playedLast = games.find((game) => game.status === 'final')?.activeGoalieId;
-  const goalieId =
-    goalies.find(({ id }) => id === chosenGoalieId)?.id ?? playedLast ?? goalies[0]?.id;
   const trend = useMemo(
-    () =>
-      trendOf(games, { goalieId, ...(span === DATE_RANGE ? range : { seasonId: span }) }, metric),
-    [games, goalieId, span, range, metric],
+    () => trendOf(games, { goalieId, ...span.filters }, metric),
+    [games, goalieId, span.filters, metric],
   );
   const hasTrend = trend.points.length >= MIN_TREND_POINTS;
+  // A goalie who has moved up is measured by the team of her latest game.
+  const teamId = trend.games.at(-1)?.teamId;
 
   const controls = (
     <Column style={styles.controls}>
       {goalies.length > 0 && (
-        <Row>
+        <SpanFields span={span}>
           <Grow>
             <PickerField
               label={strings.common.goalie}
               options={recordOptions(goalies)}
               value={goalieId}
-              onChange={setGoalieId}
+              onChange={(trendGoalieId) => dispatch(choosePreferences({ trendGoalieId }))}
             />
           </Grow>
-          <Grow>
-            <PickerField
-              label={strings.trends.span}
-              options={spans}
-              value={span}
-              onChange={setSpan}
-            />
-          </Grow>
-        </Row>
+        </SpanFields>
       )}
-      {span === DATE_RANGE && <DateRangeFields {...range} onChange={setRange} />}
       <ChipsField
         hideLabel
         label={strings.trends.metric}
@@ -96,55 +72,41 @@ export function TrendsScreen({ navigation }) {
         onChange={setMetric}
       />
       {hasTrend ? (
-        <TrendCard trend={trend} metric={metric} benchmark={benchmark} />
+        <TrendCard {...{ trend, metric, teamId }} />
       ) : (
-        <EmptyState
-          icon="chart-line"
-          title={strings.trends.tooFew}
-          body={trend.gameCount > trend.points.length ? strings.trends.tooFewShots : undefined}
-        />
+        <NoTrend trend={trend} isNarrowed={countFilters(span.filters) > 0} />
       )}
       <ActionButton
-        mode="text"
-        icon="tune"
-        label={strings.trends.benchmark(benchmark.whose)}
-        onPress={() => setChoosingBenchmark(true)}
+        icon="table"
+        label={strings.totals.title}
+        onPress={() => navigation.navigate('SeasonTotals', { span: span.chosen, goalieId })}
       />
+      {hasTrend && <TrendBenchmark teamId={teamId} />}
     </Column>
   );
   const guide = {
     icon: 'help-circle-outline',
     label: strings.common.guide,
-    onPress: () => navigation.navigate('Guide'),
+    onPress: () =>
+      navigation.navigate('Guide', { teamId, goalieId, savePct: trend.pooled.savePct }),
   };
 
   return (
     <Page isTab title={strings.tabs.Trends} actions={[guide]}>
       <FlatList
-        data={hasTrend ? trend.points : []}
+        data={hasTrend ? [...trend.points].reverse() : []}
         keyExtractor={({ game }) => game.id}
-        renderItem={({ item }) => (
-          <PointRow
-            point={item}
-            metric={metric}
-            onPress={() => navigation.navigate('GameDetail', { gameId: item.game.id })}
-          />
-        )}
+        renderItem={({ item }) => <PointRow testID="trend-point" point={item} metric={metric} />}
         ListHeaderComponent={controls}
+        initialNumToRender={4}
         windowSize={3}
         contentContainerStyle={styles.list}
       />
-      {isChoosingBenchmark && (
-        <Sheet title={strings.trends.benchmarkTitle} onClose={() => setChoosingBenchmark(false)}>
-          <BenchmarkChoice />
-        </Sheet>
-      )}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { padding: GUTTER, gap: GAP },
+  list: { padding: GUTTER, paddingTop: GAP, gap: GAP },
   controls: { gap: 12 },
-  point: { flexDirection: 'row', alignItems: 'center', paddingVertical: GAP },
 });

@@ -5,16 +5,16 @@ import { BOLD, REGULAR, useColors } from '../../../theme';
 export const PICTURE_WIDTH = 300;
 const MAX_WIDTH = 420;
 
-/** A drawing PICTURE_WIDTH units wide that a screen reader hears as `alt`. */
-export function Picture({ alt, height, children }) {
+/** A drawing `width` units wide that a screen reader hears as `alt`. */
+export function Picture({ alt, width = PICTURE_WIDTH, height, children }) {
   return (
     <View
       accessible
       role="img"
       aria-label={alt}
-      style={{ width: '100%', maxWidth: MAX_WIDTH, aspectRatio: PICTURE_WIDTH / height }}
+      style={{ width: '100%', maxWidth: MAX_WIDTH, aspectRatio: width / height }}
     >
-      <Svg width="100%" height="100%" viewBox={`0 0 ${PICTURE_WIDTH} ${height}`}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
         {children}
       </Svg>
     </View>

@@ -9,7 +9,7 @@ const ZERO_X = 252;
 const POINT = 42;
 
 const PLAYS = Object.values(EVENT_TYPES).sort((a, b) => b.ggs - a.ggs);
-const ALT = page.pointsAlt(
+const ALT = page.pictures.pointsAlt(
   [...groupBy(PLAYS, (play) => play.ggs)].map(([points, plays]) => ({
     points,
     labels: plays.map((play) => play.label),

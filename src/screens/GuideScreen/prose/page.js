@@ -1,92 +1,87 @@
-import { formatSigned, MIN_SHOTS_FOR_BAND } from '../../../lacrosse';
+import { formatSigned } from '../../../lacrosse';
 
-// The Guide's headings, opening and benchmark notes. Figures that the app scores with are read
-// from its tables, never typed here.
+// The Guide's opening, its controls and the words in its pictures.
 
 export const page = {
   title: 'Stats guide',
-  contents: 'Contents',
-  sections: {
-    start: 'The one-minute start',
-    whichButton: 'Which button?',
-    buttons: 'The 11 buttons',
-    stats: 'The stats',
-    benchmarks: 'Benchmarks',
-    reading: 'How to read the numbers',
-  },
-  ggsShortcut: 'Why did my GGS drop?',
+  search: 'Search the guide',
+  clearSearch: 'Clear search',
+  answers: (number) => `${number} ${number === 1 ? 'answer' : 'answers'}`,
+  noAnswer: 'Nothing matches. Try one word, such as pipe, penalty or clear.',
+  openAll: 'Open all',
+  closeAll: 'Close all',
 
+  startTitle: 'The one-minute start',
   start: [
     [
       'One play is one tap.',
       'A soft goal is Should-Save Goal instead of Goal Against, never both.',
     ],
-    [
-      'Every shot on goal is a save or a goal.',
-      'Tap one of the two large buttons. The app counts the shots.',
-    ],
-    [
-      'Pipes, misses and blocks get no tap.',
-      'If the goalie did not stop it and it did not go in, leave it.',
-    ],
+    ['Save and Goal Against are enough', 'for a correct save %. The app counts the shots.'],
+    ['Pipes, misses and blocks get no tap.', 'Counting them as saves is the commonest mistake.'],
   ],
-  startClose:
-    'Save and Goal Against alone give a correct save %. Wrong tap? Use Undo, or tap the latest plays to fix an older one.',
-
   shortNames: 'GA is goals against, SOG is shots on goal, and GGS is the Goalie Game Score.',
-  tapIt: 'Tap it',
-  notFor: 'Not for',
+
   noTap: 'No tap',
   then: 'then',
-  noEffect: 'No stat changes',
   teamScore: 'Your score',
-  formula: 'Formula',
-  example: 'Example',
+  formula: (formula) => `Formula: ${formula}`,
 
-  cage: {
-    alt: 'A lacrosse cage. A ball that goes in and a ball the goalie stops are shots on goal. A ball off the pipe, a ball that goes wide and a ball blocked by a defender are not.',
-    goal: 'Goal',
-    save: 'Save',
-    pipe: 'Pipe',
-    wide: 'Wide',
-    block: 'Blocked',
-    onGoal: 'On goal: tap',
-    notOnGoal: 'Not on goal: no tap',
+  pictures: {
+    shots: {
+      save: {
+        title: 'Save',
+        tap: 'Tap Save',
+        alt: "The goalie stops a ball in front of the net with the stick's head. Tap Save.",
+      },
+      pipe: {
+        title: 'Pipe',
+        tap: 'No tap',
+        alt: 'A ball bounces off the frame of the cage. No tap.',
+      },
+      wide: {
+        title: 'Wide',
+        tap: 'No tap',
+        alt: 'A ball flies past the side of the cage. No tap.',
+      },
+      block: {
+        title: 'Block',
+        tap: 'No tap',
+        alt: 'A defender stops a ball before it reaches the goalie. No tap.',
+      },
+    },
+    clear: {
+      alt: 'A field. The goalie passes to a teammate, who carries the ball over midfield into the attacking end.',
+      start: 'Starts: goalie has it',
+      end: 'Arrives: tap Clear',
+      lost: 'Lost on the way: Failed Clear',
+    },
+    manDown: {
+      alt: 'Six attackers against five of your defenders and the goalie, with one of your players in the penalty box.',
+      them: 'Them: 6, man-up',
+      us: 'You: 5, man-down',
+      box: 'Penalty box',
+    },
+    placement: {
+      alt: "The cage as the shooter sees it, in nine zones. A right-handed goalie's stick is on the left.",
+      heights: ['High', 'Mid', 'Low'],
+      stick: 'Stick side',
+      offStick: 'Off-stick',
+    },
+    pointsAlt: (rows) =>
+      `GGS points. ${rows.map(({ points, labels }) => `${formatSigned(points)}: ${labels.join(', ')}`).join('. ')}.`,
   },
-  pointsAlt: (rows) =>
-    `GGS points. ${rows.map(({ points, labels }) => `${formatSigned(points)}: ${labels.join(', ')}`).join('. ')}.`,
 
   benchmarks: {
-    intro:
-      'A benchmark is the save % or GGS of a strong goalie at your level. Choose yours in Settings or on Trends.',
     bandsTitle: (whose) => `Save % for ${whose}`,
+    notChosen: 'Choose the game and level to see the marks that fit.',
+    forTeam: (team) => `The choice is for ${team}.`,
+    figure: (name, savePct) => `${name}: ${savePct}`,
     bandsAlt: ({ whose, savePctGood, savePctElite }) =>
       `Save % bands for ${whose}: good from ${savePctGood}%, elite from ${savePctElite}%.`,
     columns: ['Good save %', 'Elite save %', 'Good GGS'],
     yours: 'Yours',
     fromData: 'Save % from data',
     ruleOfThumb: 'Rule of thumb',
-    notes: [
-      [
-        'College men: from data.',
-        'Good is the top quarter and elite the top tenth of 2,745 NCAA goalie seasons with 100 or more shots (Divisions I–III, 2010–23). The middle goalie saved 52.8%. Source: stats.ncaa.org, as compiled in octonion/lacrosse and dwillis/NCAALacrosseData.',
-      ],
-      [
-        'College women: from data.',
-        'The same two cuts, of 117 NCAA Division I teams in one season. The middle team saved 42.7%. Source: Jacqueline-Kelly/WLax-Scraper.',
-      ],
-      [
-        'Youth and high school: rules of thumb.',
-        "The high-school boys' figures were set by two regional leader lists. The girls' are the boys' less roughly the gap seen in college.",
-      ],
-      [
-        'Every GGS figure is a rule of thumb,',
-        'for a whole game in which clears and ground balls are tapped too.',
-      ],
-      [
-        'In Live Game,',
-        `a star marks good or elite from ${MIN_SHOTS_FOR_BAND} shots on, if the screen has room for it.`,
-      ],
-    ],
   },
 };

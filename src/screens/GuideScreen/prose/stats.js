@@ -2,16 +2,13 @@ import {
   EVENT_TYPES,
   formatPercent,
   formatSigned,
+  MIN_SHOTS_FOR_BAND,
   playLabel,
   statsFromCounts,
   typesOfShot,
 } from '../../../lacrosse';
 
 const sumOfTypes = (shot) => typesOfShot(shot).map(playLabel).join(' + ');
-const tally = (shot, { counts }) =>
-  typesOfShot(shot)
-    .map((type) => `${counts[type]} × ${playLabel(type)}`)
-    .join(' + ');
 
 const game = statsFromCounts({
   save: 10,
@@ -32,58 +29,91 @@ const ggsGame = statsFromCounts({
 const { counts: ggsCounts } = ggsGame;
 const { should_save_goal: soft, goal_against: goal, save } = EVENT_TYPES;
 
-/** Keyed like the stats themselves, which is how Game Detail links to them. */
-export const stats = {
-  saves: {
-    name: 'Saves',
-    means: 'Shots the goalie stopped that would have gone in.',
-    formula: sumOfTypes('save'),
-    example: `${tally('save', game)} = ${game.saves} saves.`,
-  },
-  goalsAgainst: {
-    name: 'GA: goals against',
-    means: 'Goals the other team scored while this goalie was in.',
-    formula: sumOfTypes('goal'),
-    example: `${tally('goal', game)} = ${game.goalsAgainst} GA.`,
-  },
-  shots: {
-    name: 'SOG: shots on goal',
-    means: 'Shots that were saved or went in. It has no button; the app adds it up.',
-    formula: 'Saves + GA',
-    example: `${game.saves} saves + ${game.goalsAgainst} GA = ${game.shots} shots on goal.`,
-  },
-  savePct: {
-    name: 'Save %',
-    means: `The share of shots on goal that the goalie stopped, to one decimal. It shows a dash (${formatPercent(null)}) until the first shot.`,
+// Ids are those of the stats, which is how Game Detail links to them. `extra` names a part that is
+// drawn under the text.
+
+export const benchmarks = [
+  {
+    id: 'savePct',
+    title: 'Save %',
+    text: `The share of shots on goal that the goalie stopped. ${game.saves} saves on ${game.shots} shots is ${formatPercent(game.savePct)}. It shows a dash until the first shot.`,
     formula: 'Saves ÷ SOG',
-    example: `${game.saves} saves ÷ ${game.shots} shots on goal = ${formatPercent(game.savePct)}.`,
+    words: 'save percentage percent pct',
   },
-  clearPct: {
-    name: 'Clear %',
-    means: "The share of the goalie's clears that reached the attacking end.",
-    formula: 'Clears ÷ (Clears + Failed Clears)',
-    example: `${game.counts.clear} clears ÷ ${game.clearAttempts} tries = ${formatPercent(game.clearPct)}.`,
+  {
+    id: 'benchmark',
+    title: 'What is a good save %?',
+    text: `It depends on the game and level. A game gets its verdict from ${MIN_SHOTS_FOR_BAND} shots on.`,
+    extra: 'benchmarkBar',
+    words: 'benchmark elite average compare age youth high school college boys girls',
   },
-  ggs: {
-    name: 'GGS: Goalie Game Score',
-    means:
-      "One number for the whole game: the goalie's good plays less the bad ones. It can go below zero.",
+  {
+    id: 'benchmarkTable',
+    title: 'Every benchmark',
+    extra: 'benchmarkTable',
+    words: 'table levels good GGS',
+  },
+  {
+    id: 'collegeElite',
+    title: "Why is college's elite mark lower than high school's?",
+    text: 'It is the top tenth of whole seasons against college shooters, who are far harder to stop. Levels cannot be compared with each other.',
+  },
+  {
+    id: 'sources',
+    title: 'Where the benchmarks come from',
+    text: 'College save % comes from published NCAA statistics: good is the top quarter and elite the top tenth. For men that is of 2,745 goalie seasons from 2010 to 2023, and for women of 117 Division I teams in one season. The youth and high-school marks are rules of thumb. So is every GGS mark, which is for a whole game with clears and ground balls tapped too.',
+    words: 'source data credit',
+  },
+];
+
+export const stats = [
+  {
+    id: 'ggs',
+    title: 'GGS: Goalie Game Score',
+    text: "One number for the whole game: the goalie's good plays less the bad ones. It can go below zero.",
     formula:
       'Saves + Ground Balls + Caused Turnovers + Clears − GA − Should-Save Goals − Turnovers − Failed Clears',
-    example:
+    extra: 'ggsPoints',
+    words: 'rating negative',
+  },
+  {
+    id: 'ggsExample',
+    title: 'A GGS worked out',
+    text:
       `${ggsGame.saves} saves, ${ggsCounts.ground_ball} ground balls, ${ggsCounts.should_save_goal} should-save goal, ` +
       `${ggsCounts.goal_against} other goals and ${ggsCounts.turnover} turnover. That is ${ggsGame.goalsAgainst} GA, so GGS = ` +
       `${ggsGame.saves} + ${ggsCounts.ground_ball} − ${ggsGame.goalsAgainst} − ${ggsCounts.should_save_goal} − ${ggsCounts.turnover} = ${ggsGame.ggs}.`,
-    itemised: ggsGame,
-    notes: [
-      [
-        'Why a should-save goal costs two.',
-        `It is in the formula twice: ${formatSigned(goal.ggs)} as a goal against, like any goal, and ${formatSigned(soft.ggs - goal.ggs)} more for being stoppable. That makes ${formatSigned(soft.ggs)}.`,
-      ],
-      [
-        'Why did it drop?',
-        `One soft goal in place of a save moves it by ${save.ggs - soft.ggs}. Fewer shots, less time in the cage, or a scorer who skips clears lowers it too. Open the game and tap "Why this GGS?" to see each line.`,
-      ],
-    ],
+    words: 'example',
   },
-};
+  {
+    id: 'ggsDrop',
+    title: 'Why did my GGS drop?',
+    text: `A should-save goal is in the formula twice: ${formatSigned(goal.ggs)} as a goal against and ${formatSigned(soft.ggs - goal.ggs)} more for being stoppable. So one in place of a save moves GGS by ${save.ggs - soft.ggs}. Fewer shots, less time in the cage, or a scorer who skips clears lowers it too. "Why this GGS?" in a game shows each line.`,
+    words: 'low lower counts twice',
+  },
+  {
+    id: 'saves',
+    title: 'Saves',
+    text: 'Shots that the goalie stopped from going in.',
+    formula: sumOfTypes('save'),
+  },
+  {
+    id: 'goalsAgainst',
+    title: 'GA: goals against',
+    text: 'Goals that the other team scored while this goalie was in.',
+    formula: sumOfTypes('goal'),
+  },
+  {
+    id: 'shots',
+    title: 'SOG: shots on goal',
+    text: 'Shots that were saved or went in. It has no button; the app adds it up.',
+    formula: 'Saves + GA',
+  },
+  {
+    id: 'clearPct',
+    title: 'Clear %',
+    text: `The share of the goalie's clears that arrived. ${game.counts.clear} of ${game.clearAttempts} is ${formatPercent(game.clearPct)}.`,
+    formula: 'Clears ÷ (Clears + Failed Clears)',
+    words: 'clearing percentage',
+  },
+];

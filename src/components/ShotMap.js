@@ -1,0 +1,85 @@
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { formatPercent, sideFor, SIDES } from '../lacrosse';
+import { selectGoalieName, selectRecord } from '../redux';
+import { strings } from '../strings';
+import { themedStyles, useColors } from '../theme';
+import { CageGrid } from './CageGrid';
+import { Row } from './layout';
+import { Panel } from './surfaces';
+import { Body, Caption, Heading, Strong } from './Typography';
+
+function zoneInWords(placement, hand) {
+  const [height, side] = placement.split('_');
+  return strings.placement.zoneInWords(height, sideFor(side, hand));
+}
+
+function Zone({ zone: { placement, goalsAgainst, saves, savePct }, mostGoals, hand }) {
+  const styles = useStyles();
+  const shades = useColors().shotShades;
+  const { fill, ink } = shades[Math.ceil(((shades.length - 1) * goalsAgainst) / mostGoals)];
+  const lines = [
+    strings.stats.goals(goalsAgainst),
+    strings.stats.savesCounted(saves),
+    ...(savePct === null ? [] : [formatPercent(savePct)]),
+  ];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${zoneInWords(placement, hand)}: ${lines.join(', ')}`}
+      style={[styles.zone, { backgroundColor: fill }]}
+    >
+      <Strong style={{ color: ink }}>{lines[0]}</Strong>
+      <Caption style={[styles.centered, { color: ink }]}>{lines.slice(1).join('\n')}</Caption>
+    </View>
+  );
+}
+
+/** Where one goalie's shots went. `map` is from `shotMapOf`. */
+export function ShotMap({ goalieId, map: { zones, placed, shots, finding } }) {
+  const styles = useStyles();
+  const name = useSelector((state) => selectGoalieName(state, goalieId));
+  const hand = useSelector((state) => selectRecord(state, 'goalies', goalieId)?.hand);
+  // One goal is never the darkest shade.
+  const mostGoals = Math.max(3, ...zones.map((zone) => zone.goalsAgainst));
+  const renderZone = (placement) => (
+    <Zone zone={zones.find((zone) => zone.placement === placement)} {...{ mostGoals, hand }} />
+  );
+  return (
+    <Panel testID="shot-map">
+      <Heading>{strings.placement.mapTitle(name)}</Heading>
+      {finding && (
+        <Body>
+          {strings.placement.finding(
+            finding.goals,
+            finding.placedGoals,
+            zoneInWords(finding.placement, hand),
+          )}
+        </Body>
+      )}
+      <CageGrid renderZone={renderZone} />
+      <Row>
+        {SIDES.map((side) => (
+          <Caption key={side} style={[styles.side, styles.centered]}>
+            {strings.placement.sides[sideFor(side, hand)]}
+          </Caption>
+        ))}
+      </Row>
+      <Caption>{strings.placement.placedCount(placed, shots)}</Caption>
+    </Panel>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  zone: {
+    flex: 1,
+    minHeight: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+  },
+  side: { flex: 1 },
+  centered: { textAlign: 'center' },
+}));

@@ -1,0 +1,54 @@
+import { finalGames } from './filters';
+import { minutesOf } from './minutes';
+import { periodLabel } from './periods';
+import { shotMapOf } from './placement';
+import { groupBy } from './records';
+import { eventsOfGoalie, outcomeOf, statsOf } from './stats';
+import { playedIn } from './stints';
+
+/** A goalie's stats in each period that she has a play in, by its label: "Q1", "H2", "OT". */
+export function statsByPeriod(games, goalieId) {
+  const plays = games.flatMap((game) =>
+    eventsOfGoalie(game, goalieId).map(({ type, period }) => ({
+      type,
+      label: periodLabel(period, game),
+    })),
+  );
+  return new Map(
+    [...groupBy(plays, ({ label }) => label)].map(([label, some]) => [label, statsOf(some)]),
+  );
+}
+
+/** A goalie's figures over `games`, all of which she played in. Shots are pooled, never averaged. */
+export function goalieTotals(games, goalieId) {
+  const events = games.flatMap((game) => eventsOfGoalie(game, goalieId));
+  const stats = statsOf(events);
+  const outcomes = games.map(outcomeOf);
+  const times = (outcome) => outcomes.filter((other) => other === outcome).length;
+  return {
+    goalieId,
+    teamId: games.at(-1).teamId,
+    gameCount: games.length,
+    record: { won: times('won'), lost: times('lost'), tied: times('tied') },
+    stats,
+    // To a tenth, with halves rounded away from zero.
+    ggsPerGame: (Math.sign(stats.ggs) * Math.round((10 * Math.abs(stats.ggs)) / games.length)) / 10,
+    byPeriod: statsByPeriod(games, goalieId),
+    minutes: minutesOf(games, goalieId),
+    shotMap: shotMapOf(events),
+  };
+}
+
+/** Each goalie who played in a final game that `filters` lets through, with those games. */
+export function gamesByGoalie(allGames, filters) {
+  const appearances = finalGames(allGames, filters).flatMap((game) =>
+    game.goalieIds.filter((id) => playedIn(game, id)).map((goalieId) => ({ goalieId, game })),
+  );
+  return [...groupBy(appearances, ({ goalieId }) => goalieId)]
+    .map(([goalieId, some]) => ({ goalieId, games: some.map(({ game }) => game) }))
+    .sort((a, b) => b.games.length - a.games.length);
+}
+
+/** The goalie with the most games comes first. */
+export const seasonTotals = (allGames, filters) =>
+  gamesByGoalie(allGames, filters).map(({ goalieId, games }) => goalieTotals(games, goalieId));

@@ -1,0 +1,51 @@
+import { isInProgress } from '../lacrosse';
+import { changesBetween } from '../storage';
+import { gamePatch } from './gameThunks';
+import { FRESH_SESSION, selectSession } from './liveSession';
+import { queueStep } from './saving';
+import { selectGame } from './selectors';
+
+/**
+ * Makes a thunk `(gameId, ...args)` from a function that describes one step in a game as
+ * `{ next, toast, session }`, where `next` is the game after it (or give `changes`), or gives nothing to do nothing.
+ * The step is worked out from the state at the instant of the tap, so taps and undos cannot race.
+ * The thunk returns a promise of the write, or undefined if there was no step.
+ */
+export const liveStep =
+  (describe, isAllowed = isInProgress) =>
+  (gameId, ...args) =>
+  (dispatch, getState, { newId }) => {
+    const state = getState();
+    const game = selectGame(state, gameId);
+    if (!game || !isAllowed(game)) return undefined;
+    const session = selectSession(state, gameId);
+    const step = describe({ game, session, state, dispatch, newId }, ...args);
+    if (!step) return undefined;
+    const changes = step.changes ?? changesBetween(game, step.next);
+    return dispatch(
+      queueStep({
+        gameId,
+        changes: [...changes, gamePatch(game)],
+        toast: step.toast,
+        session: step.session ?? { ...FRESH_SESSION, undosInARow: session.undosInARow },
+      }),
+    );
+  };
+
+export const inAnyStatus = () => true;
+
+/** A step whose toast stays, and offers the way back. Removals in a row can all be put back. */
+export function reversible({ game, session }, { next, toast, isRemoval, ...offers }) {
+  const { undosInARow, waysBack } = session;
+  const earlier = isRemoval ? waysBack.filter((way) => way.isRemoval) : [];
+  return {
+    next,
+    toast: { ...toast, stays: true },
+    session: {
+      ...FRESH_SESSION,
+      undosInARow,
+      waysBack: [...earlier, { game, undosInARow, isRemoval, toast }],
+      ...offers,
+    },
+  };
+}

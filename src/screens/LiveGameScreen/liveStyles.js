@@ -1,0 +1,28 @@
+import { createContext, useContext } from 'react';
+import { EVENT_TYPES } from '../../lacrosse';
+import { themedStyles } from '../../theme';
+import { SIZES } from './sizes';
+
+export const Size = createContext('compact');
+
+/** `themedStyles` for a part whose stylesheet is `describe(colors, sizes)`. */
+export function liveStyles(describe) {
+  const useSheets = Object.fromEntries(
+    Object.entries(SIZES).map(([name, sizes]) => [
+      name,
+      themedStyles((colors) => describe(colors, sizes)),
+    ]),
+  );
+  return function useStyles() {
+    return useSheets[useContext(Size)]();
+  };
+}
+
+/** A fill with an edge that stands out from the page. */
+export const tile = ({ fill, edge }) => ({
+  backgroundColor: fill,
+  borderColor: edge,
+  borderWidth: 2,
+});
+
+export const playColors = (colors, type) => colors.plays[EVENT_TYPES[type].tone];

@@ -1,0 +1,47 @@
+import { useContext, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PRESSED, RADIUS } from '../../../theme';
+import { boxOf } from './boxOf';
+import { Fingers } from './TouchSurface';
+
+/**
+ * A bare button on a TouchSurface, which presses it as a finger lifts, however long it was held.
+ * A mouse, a keyboard and TalkBack click it, and VoiceOver taps it.
+ */
+export function LiveButton({ label, onPress, disabled, style, ...props }) {
+  const fingers = useContext(Fingers);
+  const view = useRef(null);
+  const [isPressed, showPressed] = useState(false);
+  const activate = () => disabled || onPress();
+  const press = useEffectEvent(activate);
+  useLayoutEffect(
+    () => fingers.add({ box: () => boxOf(view.current), showPressed, press: () => press() }),
+    [fingers],
+  );
+  return (
+    <View
+      ref={view}
+      accessible
+      focusable
+      role="button"
+      aria-label={label}
+      aria-disabled={disabled}
+      onClick={activate}
+      onAccessibilityTap={activate}
+      {...props}
+      style={[styles.button, style, isPressed && !disabled && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+    cursor: 'pointer',
+    // A touch that began on a label would be lost if the label were replaced under it.
+    pointerEvents: 'box-only',
+  },
+  pressed: PRESSED,
+});

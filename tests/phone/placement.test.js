@@ -1,0 +1,100 @@
+import {
+  backUp,
+  endGame,
+  expectText,
+  importFile,
+  restartApp,
+  startGame,
+  tap,
+  tapAll,
+  tapId,
+} from './app';
+import { screen } from '@testing-library/react-native';
+import { installFresh, phone } from './asyncStorage';
+
+const isCageOpen = () => screen.queryByLabelText('High left') !== null;
+
+async function storedPlays() {
+  await restartApp();
+  const { events } = await backUp();
+  return events.map(({ type, placement }) => [type, placement].join(' ').trim());
+}
+
+async function openCageAfter(choice) {
+  await tapAll('Leave', 'Settings', choice, 'Back', /^Resume game/);
+}
+
+beforeEach(startGame);
+
+test('Where? follows each shot and no other play, and one tap places it', async () => {
+  await tap('Clear');
+  expect(screen.queryByLabelText('Where?')).toBeNull();
+  await tap('Should-Save Goal');
+  expect(isCageOpen()).toBe(false);
+  await tapAll('Where?', 'Low right');
+  expect(isCageOpen()).toBe(false);
+  expect(await storedPlays()).toEqual(['clear', 'should_save_goal low_right']);
+});
+
+test('a rebound with the cage open is recorded, and closes it', async () => {
+  await tapAll('Save', 'Where?', 'Goal Against');
+  expect(isCageOpen()).toBe(false);
+  expect(await storedPlays()).toEqual(['save', 'goal_against']);
+});
+
+test('after goals it opens by itself, for the newest shot', async () => {
+  await openCageAfter('After goals');
+  await tap('Save');
+  expect(isCageOpen()).toBe(false);
+  await tapAll('Goal Against', 'Man-Down Goal Against', 'Mid center');
+  expect(await storedPlays()).toEqual(['save', 'goal_against', 'man_down_goal_against mid_center']);
+});
+
+test('Undo takes the play with its placement, and Put back returns both', async () => {
+  await tapAll('Save', 'Where?', 'High left', 'Undo Save');
+  expect(screen.getByTestId('live-sog')).toHaveTextContent('0');
+  await tap('Put back');
+  expect(await storedPlays()).toEqual(['save high_left']);
+});
+
+test('the editor sets and clears a placement, and a non-shot loses it', async () => {
+  const edit = async (index, ...labels) => {
+    await tap('All plays');
+    await tapId('timeline-play', index);
+    await tapAll(...labels, 'Change play');
+  };
+  await tapAll('Save', 'Where?', 'High left', 'Save', 'Where?', 'High left', 'Save');
+  await edit(0, 'Where?', 'Low left');
+  await edit(1, 'Where? High left', 'No placement');
+  await edit(2, 'Ground Ball');
+  expect(await storedPlays()).toEqual(['ground_ball', 'save', 'save low_left']);
+});
+
+test('a placement whose write fails is reported, and stored by Retry', async () => {
+  await tapAll('Save', 'Where?');
+  phone.storage.faults.isFull = true;
+  await tap('Mid left');
+  expectText('1 tap not saved');
+  phone.storage.revive();
+  await tap('Retry');
+  expect(await storedPlays()).toEqual(['save mid_left']);
+});
+
+test("Game Detail places a final game's shots, and maps them for a left-handed goalie", async () => {
+  await tapAll(...Array(6).fill('Goal Against'), 'Clear', 'Save');
+  await endGame();
+  expect(screen.queryByTestId('shot-map')).toBeNull();
+  await tapAll('Place 7 shots', ...Array(5).fill('Low left'), 'High right', 'Skip');
+  expectText('5 of 6 placed goals went low left.');
+  await tapAll('Back', 'Roster', 'More for Sam', 'Edit', 'Left', 'Save goalie', 'Home');
+
+  const backup = await backUp();
+  installFresh();
+  await restartApp();
+  await importFile(backup);
+  await tapAll('Trends', 'Season totals');
+  expectText('5 of 6 placed goals went off-stick low.');
+  expectText(/^6 of 7 shots placed/);
+  // With the save unplaced, no zone may read 0%.
+  expect(screen.getByLabelText('stick side high: 1 goal, 0 saves')).toBeOnTheScreen();
+});
