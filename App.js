@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -18,6 +19,14 @@ import { ColorsContext, FONT_FILES, useSystemTheme } from './src/theme';
 
 const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
 const thisDevice = connectDevice();
+
+// The splash screen stays until the stored data is read, in place of a blank one.
+SplashScreen.preventAutoHideAsync();
+
+function HideSplashScreen() {
+  useEffect(() => SplashScreen.hide(), []);
+  return null;
+}
 
 function useAppStore(device) {
   const [app] = useState(() => createAppStore(device));
@@ -49,16 +58,17 @@ export default function App({ device = thisDevice }) {
             <ColorsContext value={theme.colors}>
               <PaperProvider theme={theme.paper} settings={PAPER_SETTINGS}>
                 <StatusBar style="light" />
-                <ErrorBoundary FallbackComponent={CrashScreen}>
-                  <PersistGate persistor={persistor}>
+                <PersistGate persistor={persistor}>
+                  <HideSplashScreen />
+                  <ErrorBoundary FallbackComponent={CrashScreen}>
                     <DoubleTapGuard>
                       <OverlayHost>
                         <RootNavigator theme={theme.navigation} />
                         <RootMessages />
                       </OverlayHost>
                     </DoubleTapGuard>
-                  </PersistGate>
-                </ErrorBoundary>
+                  </ErrorBoundary>
+                </PersistGate>
               </PaperProvider>
             </ColorsContext>
           </Provider>

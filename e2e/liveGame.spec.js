@@ -23,7 +23,9 @@ test.describe('on the smallest phone', () => {
           const isCovered = !button.contains(
             document.elementFromPoint(x + width / 2, y + height / 2),
           );
-          const name = button.ariaLabel.replace(/^Undo.*/, 'Undo').replace(/^\w+\. /, '');
+          const name = (button.ariaLabel ?? button.textContent)
+            .replace(/^Undo.*/, 'Undo')
+            .replace(/^\w+\. /, '');
           return [name, { x, y, width, height, isCovered }];
         }),
       ),
@@ -132,7 +134,7 @@ test('an older play can be changed and deleted', async ({ user }) => {
   await user.id('timeline-play').last().click();
   await user.press('Delete play');
   await expect(user.id('live-score')).toHaveText('1–0');
-  await expect(user.id('latest-plays')).toHaveAccessibleName(/: Clear, Team Goal$/);
+  await expect.poll(user.latestPlays).toEqual(['clear', 'team_goal']);
 });
 
 test('tapping the period goes back a period', async ({ user }) => {
@@ -201,7 +203,7 @@ test("the toast has its play's color", async ({ user, page }) => {
   for (const label of COMMONEST) {
     await user.press(label);
     await expect(user.id('toast')).toHaveText(label);
-    expect(await user.id('toast').locator('../..').evaluate(fill)).toBe(
+    expect(await user.id('toast').locator('..').evaluate(fill)).toBe(
       await user.button(label).evaluate(fill),
     );
   }

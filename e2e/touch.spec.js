@@ -58,7 +58,7 @@ test('two fingers that overlap record a play each', async ({ user, page }) => {
   ]) {
     await devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
-  await expect(user.id('latest-plays')).toHaveAccessibleName(/: (Save, Clear|Clear, Save)$/);
+  await expect.poll(async () => (await user.latestPlays()).sort()).toEqual(['clear', 'save']);
 });
 
 test('the keyboard records a play too', async ({ user }) => {

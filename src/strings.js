@@ -183,7 +183,7 @@ export const strings = {
     allPlays: 'All plays',
     takeBack: 'Take back',
     putIn: (name) => `Put in ${name}`,
-    latestPlays: (labels) => `Latest plays, oldest first: ${labels.join(', ') || 'none yet'}`,
+
     noPlays: 'No plays yet',
     announcement: (toast, savePct) =>
       `${toast}. ${savePct === null ? 'No shots yet' : `Save percentage ${savePct}`}.`,

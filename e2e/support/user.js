@@ -122,6 +122,13 @@ export function userOf(page) {
       await expect(user.text('All data deleted.')).toBeVisible();
     },
 
+    /** The types of the plays whose icons Live Game shows. */
+    latestPlays: () =>
+      user
+        .id('latest-plays')
+        .locator('*')
+        .evaluateAll((icons) => icons.map((icon) => icon.dataset.testid.replace('latest-', ''))),
+
     stored: () => page.evaluate(() => ({ ...localStorage })),
   };
   return user;

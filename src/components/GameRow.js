@@ -10,7 +10,7 @@ import {
   goalieStats,
   isInProgress,
   outcomeOf,
-  statsOf,
+  gameStats,
   teamName,
 } from '../lacrosse';
 import { selectNames } from '../redux';
@@ -59,7 +59,7 @@ export const GameRow = memo(function GameRow({ game, goalieId, testID }) {
     <View style={styles.figures}>
       <Figure>{formatScore(game)}</Figure>
       <Outcome game={game} />
-      <Caption>{strings.stats.saved(statsOf(game.events).savePct)}</Caption>
+      <Caption>{strings.stats.saved(gameStats(game).savePct)}</Caption>
     </View>
   );
   return (

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { formatPercent, sideFor, SIDES } from '../lacrosse';
+import { formatPercent, shotMapOf, sideFor, SIDES } from '../lacrosse';
 import { selectGoalieName, selectRecord } from '../redux';
 import { strings } from '../strings';
 import { themedStyles, useColors } from '../theme';
@@ -36,11 +36,14 @@ function Zone({ zone: { placement, goalsAgainst, saves, savePct }, mostGoals, ha
   );
 }
 
-/** Where one goalie's shots went. `map` is from `shotMapOf`. */
-export function ShotMap({ goalieId, map: { zones, placed, shots, finding } }) {
+/** Where the shots among one goalie's `events` went. Nothing, unless one was placed. */
+export function ShotMap({ goalieId, events }) {
   const styles = useStyles();
   const name = useSelector((state) => selectGoalieName(state, goalieId));
   const hand = useSelector((state) => selectRecord(state, 'goalies', goalieId)?.hand);
+  const map = shotMapOf(events);
+  if (!map) return null;
+  const { zones, placed, shots, finding } = map;
   // One goal is never the darkest shade.
   const mostGoals = Math.max(3, ...zones.map((zone) => zone.goalsAgainst));
   const renderZone = (placement) => (

@@ -1,7 +1,7 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, Text, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { strings } from '../strings';
-import { TARGET, themedStyles } from '../theme';
+import { BOLD, REGULAR, TARGET, themedStyles } from '../theme';
 import { Panel } from './surfaces';
 import { Caption, Strong } from './Typography';
 
@@ -24,16 +24,11 @@ export function StatTable({ title, rows, columns, onExplain }) {
         onPress={() => onExplain(entry, column)}
         style={[styles.cell, line]}
       >
-        <View>
-          <Strong testID={testID} style={styles.centered}>
-            {value}
-          </Strong>
-          {detail && (
-            <Caption numberOfLines={1} style={[styles.centered, styles.detail]}>
-              {detail}
-            </Caption>
-          )}
-        </View>
+        {/* Bare text, since a table has some sixty cells and Paper's doubles the time to draw them. */}
+        <Text testID={detail ? undefined : testID} style={styles.value}>
+          {detail ? <Text testID={testID}>{value}</Text> : value}
+          {detail && <Text style={styles.detail}>{`\n${detail}`}</Text>}
+        </Text>
       </TouchableRipple>
     );
   };
@@ -79,5 +74,6 @@ const useStyles = themedStyles((colors) => ({
   name: { fontSize: 13, lineHeight: 15 },
   cell: { justifyContent: 'center', borderTopWidth: 1, borderTopColor: colors.divider },
   centered: { textAlign: 'center' },
-  detail: { fontSize: 12, lineHeight: 15 },
+  value: { ...BOLD, fontSize: 16, lineHeight: 19, textAlign: 'center', color: colors.text },
+  detail: { ...REGULAR, fontSize: 12, color: colors.caption },
 }));

@@ -8,13 +8,23 @@ export function withoutBlanks(record) {
   return kept;
 }
 
+/** Works `compute(record)` out once for each record. A record that changes is a new object. */
+export function oncePerRecord(compute) {
+  const results = new WeakMap();
+  return (record) => {
+    if (!results.has(record)) results.set(record, compute(record));
+    return results.get(record);
+  };
+}
+
 export const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
 
 export function groupBy(items, keyOf) {
   const groups = new Map();
   for (const item of items) {
     const key = keyOf(item);
-    if (groups.has(key)) groups.get(key).push(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
     else groups.set(key, [item]);
   }
   return groups;

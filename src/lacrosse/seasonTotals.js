@@ -1,27 +1,28 @@
 import { finalGames } from './filters';
 import { minutesOf } from './minutes';
 import { periodLabel } from './periods';
-import { shotMapOf } from './placement';
+
 import { groupBy } from './records';
 import { eventsOfGoalie, outcomeOf, statsOf } from './stats';
 import { playedIn } from './stints';
 
-/** A goalie's stats in each period that she has a play in, by its label: "Q1", "H2", "OT". */
-export function statsByPeriod(games, goalieId) {
-  const plays = games.flatMap((game) =>
-    eventsOfGoalie(game, goalieId).map(({ type, period }) => ({
-      type,
-      label: periodLabel(period, game),
-    })),
-  );
-  return new Map(
-    [...groupBy(plays, ({ label }) => label)].map(([label, some]) => [label, statsOf(some)]),
-  );
+/** Stats for each period that has a play, by its label: "Q1", "H2", "OT". */
+function statsByPeriod(games, eventsOfEach) {
+  const byLabel = new Map();
+  games.forEach((game, index) => {
+    for (const [period, events] of groupBy(eventsOfEach[index], (event) => event.period)) {
+      const label = periodLabel(period, game);
+      if (!byLabel.has(label)) byLabel.set(label, []);
+      byLabel.get(label).push(...events);
+    }
+  });
+  return new Map([...byLabel].map(([label, events]) => [label, statsOf(events)]));
 }
 
 /** A goalie's figures over `games`, all of which she played in. Shots are pooled, never averaged. */
 export function goalieTotals(games, goalieId) {
-  const events = games.flatMap((game) => eventsOfGoalie(game, goalieId));
+  const eventsOfEach = games.map((game) => eventsOfGoalie(game, goalieId));
+  const events = [].concat(...eventsOfEach);
   const stats = statsOf(events);
   const outcomes = games.map(outcomeOf);
   const times = (outcome) => outcomes.filter((other) => other === outcome).length;
@@ -33,9 +34,9 @@ export function goalieTotals(games, goalieId) {
     stats,
     // To a tenth, with halves rounded away from zero.
     ggsPerGame: (Math.sign(stats.ggs) * Math.round((10 * Math.abs(stats.ggs)) / games.length)) / 10,
-    byPeriod: statsByPeriod(games, goalieId),
+    byPeriod: statsByPeriod(games, eventsOfEach),
     minutes: minutesOf(games, goalieId),
-    shotMap: shotMapOf(events),
+    events,
   };
 }
 

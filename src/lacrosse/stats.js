@@ -1,5 +1,6 @@
 import { strings } from '../strings';
 import { EVENT_TYPES, EVENT_TYPE_IDS, typesOfShot } from './eventTypes';
+import { oncePerRecord } from './records';
 import { isFinal } from './status';
 
 const SAVE_TYPES = typesOfShot('save');
@@ -64,9 +65,11 @@ export const eventsOfGoalie = (game, goalieId) =>
 
 export const goalieStats = (game, goalieId) => statsOf(eventsOfGoalie(game, goalieId));
 
+export const gameStats = oncePerRecord((game) => statsOf(game.events));
+
 /** `untappedGoals` are team goals that an imported game states but has no events for. */
 export function scoreOf(game) {
-  const { counts, goalsAgainst } = statsOf(game.events);
+  const { counts, goalsAgainst } = gameStats(game);
   return { team: counts.team_goal + (game.untappedGoals ?? 0), opponent: goalsAgainst };
 }
 

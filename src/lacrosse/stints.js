@@ -1,5 +1,6 @@
 import { isGoaliePlay } from './eventTypes';
 import { lastPeriodPlayed, OVERTIME, periodAfter, periodReached, periodsOf } from './periods';
+import { oncePerRecord } from './records';
 import { hasGoalieChanges, isGoalieChange, timelineOf } from './timeline';
 
 // A stint is one goalie's unbroken time in the cage: `{ goalieId, period, isAtBreak, clock }` says
@@ -39,8 +40,17 @@ function isSwappedStraightOut(stint, next) {
   return !stint.isAtBreak && (stint.clock ?? next.clock) === next.clock;
 }
 
-export function stintsOf(game) {
-  const entries = timelineOf(game).filter((entry) => isGoalieChange(entry) || isGoaliePlay(entry));
+/** The entries that can begin or end a stint. Most games have one goalie, and need no timeline. */
+function entriesThatMatter(game) {
+  const [starter, second] = game.goalieChanges ?? [];
+  if (!second && game.events.every((play) => play.goalieId === starter?.goalieId)) {
+    return game.goalieChanges ?? [];
+  }
+  return timelineOf(game).filter((entry) => isGoalieChange(entry) || isGoaliePlay(entry));
+}
+
+export const stintsOf = oncePerRecord((game) => {
+  const entries = entriesThatMatter(game);
   const stints = [];
   entries.forEach((entry, index) => {
     // A play by a goalie who was not in shows that she went in before it.
@@ -54,7 +64,7 @@ export function stintsOf(game) {
     .filter((stint, index) => !isSwappedStraightOut(stint, stints[index + 1]))
     .filter((stint, index, kept) => stint.goalieId !== kept[index - 1]?.goalieId)
     .filter((stint) => stint.period <= lastPeriod);
-}
+});
 
 export const goalieAtEndOf = (game, period) =>
   stintsOf(game).findLast((stint) => stint.period <= period)?.goalieId ?? game.activeGoalieId;
@@ -65,8 +75,9 @@ const playsOf = (goalieId) => (event) => event.goalieId === goalieId && isGoalie
 export function periodsInCage(game, goalieId) {
   const stints = hasGoalieChanges(game) ? stintsOf(game) : [];
   const plays = game.events.filter(playsOf(goalieId));
+  const end = { period: lastPeriodPlayed(game) };
   const covers = (period) => (stint, index) => {
-    const next = stints[index + 1] ?? { period: lastPeriodPlayed(game) };
+    const next = stints[index + 1] ?? end;
     const lasts = next.isAtBreak ? period < next.period : period <= next.period;
     return stint.goalieId === goalieId && stint.period <= period && lasts;
   };

@@ -1,4 +1,4 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, prepareAutoBatched } from '@reduxjs/toolkit';
 
 // Actions that several slices answer.
 
@@ -11,8 +11,8 @@ export const recordsLoaded = createAction('records/loaded');
 /** `{ changes }` that are in storage already. */
 export const changesStored = createAction('records/changesStored');
 
-/** A step, shown at once and stored next: `{ changes }` to one value, and Live Game's own fields. */
-export const stepQueued = createAction('records/stepQueued');
+/** A step, applied at once and stored next: `{ changes }` to one value, and Live Game's own fields. */
+export const stepQueued = createAction('records/stepQueued', prepareAutoBatched());
 
 /** The queued steps that have reached storage. */
 export const stepsStored = createAction('records/stepsStored');

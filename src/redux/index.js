@@ -10,12 +10,12 @@ export { noteShown, problemShown, selectMessages } from './messagesSlice';
 export { choosePreferences } from './preferences';
 export { storeWaiting } from './saving';
 export {
-  cageToggled,
   liveGameOpened,
   selectIsAtUndoLimit,
   selectSession,
   selectToast,
   toastCleared,
+  toggleCage,
 } from './liveSession';
 export {
   describeValues,

@@ -19,8 +19,11 @@ export const FRESH_SESSION = {
 
 export const toastCleared = createAction('live/toastCleared');
 
-/** `{ gameId, isCageOpen }`. */
-export const cageToggled = createAction('live/cageToggled');
+const cageToggled = createAction('live/cageToggled');
+
+/** Does nothing unless the last play was a shot. */
+export const toggleCage = (gameId, isCageOpen) => (dispatch, getState) =>
+  selectSession(getState(), gameId).shotId && dispatch(cageToggled({ gameId, isCageOpen }));
 
 /** With the game's id. What was offered on an earlier visit no longer has its toast to explain it. */
 export const liveGameOpened = createAction('live/opened');

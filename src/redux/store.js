@@ -23,6 +23,10 @@ const slicesReducer = combineReducers({
   messages: messagesSlice.reducer,
 });
 
+// A tap is drawn once, figures and toast together, as its write answers. A write that takes longer
+// than this does not hold up the figures.
+const DRAW_ONCE = { type: 'timer', timeout: 50 };
+
 const rootReducer = (state, action) =>
   slicesReducer(everythingDeleted.match(action) ? undefined : state, action);
 
@@ -39,6 +43,7 @@ export function createAppStore(device) {
   const store = configureStore({
     reducer: persistReducer(persistConfig, rootReducer),
     devTools: false,
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: DRAW_ONCE }),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: { ...device, nextWrite: { current: null } } },

@@ -35,6 +35,15 @@ const isSoundGame = (game, name) =>
       PERIODS.includes(event.period),
   );
 
+/** Parsing gives each play its own copy of two ids. Sharing them cuts the memory and so the start-up. */
+function withSharedIds(game) {
+  for (const event of game.events) {
+    event.gameId = game.id;
+    event.goalieId = game.goalieIds.find((id) => id === event.goalieId) ?? event.goalieId;
+  }
+  return game;
+}
+
 /** A stored value that can't be read. Nothing is written over it unless the user says so. */
 export class DamagedError extends UserError {
   constructor(valueName) {
@@ -47,7 +56,8 @@ export class DamagedError extends UserError {
 export function parseValue(name, text) {
   try {
     const value = JSON.parse(text);
-    if (isGameValue(name)) return isSoundGame(value, name) ? upgradedGame(value) : null;
+    if (isGameValue(name))
+      return isSoundGame(value, name) ? upgradedGame(withSharedIds(value)) : null;
     return value.every((record) => hasTexts(record, TEXT_FIELDS[name])) ? value : null;
   } catch {
     return null;

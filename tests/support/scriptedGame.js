@@ -7,6 +7,7 @@ import {
   periodsInCage,
   startingWith,
   timelineOf,
+  withCorrectedChange,
   withPlayAtEndOf,
   withSwitch,
 } from '../../src/lacrosse';
@@ -22,8 +23,8 @@ const STEPS = [
     /^([A-D])@(\d+):(\d\d)$/,
     (game, [, goalieId, minutes, seconds]) => {
       const next = withSwitch(game, goalieId);
-      next.goalieChanges.at(-1).clock = 60 * minutes + Number(seconds);
-      return next;
+      const clock = 60 * minutes + Number(seconds);
+      return withCorrectedChange(next, next.goalieChanges.length - 1, { goalieId, clock });
     },
   ],
   [

@@ -13,7 +13,7 @@ import {
   StatTable,
   Timeline,
 } from '../../components';
-import { cageTimeOf, isFinal, shotMapOf } from '../../lacrosse';
+import { cageTimeOf, isFinal } from '../../lacrosse';
 import { selectGame, selectNames } from '../../redux';
 import { strings } from '../../strings';
 import { GUTTER } from '../../theme';
@@ -61,10 +61,9 @@ function BoxScore({ game, navigation }) {
           {lacks && <Caption>{strings.detail.minutesLack[lacks]}</Caption>}
         </>
       )}
-      {goalies.map(({ goalieId, events }) => {
-        const map = shotMapOf(events);
-        return map && <ShotMap key={goalieId} {...{ goalieId, map }} />;
-      })}
+      {goalies.map(({ goalieId, events }) => (
+        <ShotMap key={goalieId} {...{ goalieId, events }} />
+      ))}
       <PlaceShots game={game} />
       <Heading>{strings.detail.timeline}</Heading>
     </Column>

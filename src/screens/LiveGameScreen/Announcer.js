@@ -4,6 +4,7 @@ import { selectHasUnsavedSteps, selectToast, selectWriteFailure } from '../../re
 import { strings } from '../../strings';
 import { activeStats } from './figures';
 import { useLiveGame } from './liveGame';
+import { SELF_CONTAINED } from './liveStyles';
 import { Value } from './LiveText';
 
 function announcement(game, state) {
@@ -37,5 +38,5 @@ export function Announcer() {
 }
 
 const styles = StyleSheet.create({
-  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
+  unseen: { ...SELF_CONTAINED, width: 1, height: 1, overflow: 'hidden', opacity: 0 },
 });

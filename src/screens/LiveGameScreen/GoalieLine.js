@@ -5,7 +5,7 @@ import { selectBenchmark, selectGoalieName, selectIsBenchmarkChosen } from '../.
 import { strings } from '../../strings';
 import { activeStats, sharedSavePct } from './figures';
 import { useLiveGame } from './liveGame';
-import { liveStyles } from './liveStyles';
+import { liveStyles, SELF_CONTAINED } from './liveStyles';
 import { font, LiveText, Value } from './LiveText';
 import { PeriodButton } from './PeriodButton';
 import { NAME_LINE } from './sizes';
@@ -83,20 +83,24 @@ export function GoalieLine() {
   );
 }
 
-const useStyles = liveStyles(({ header: { ink } }, sizes) => ({
-  nameLine: { height: NAME_LINE, flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
-  goalie: { flex: 1, flexDirection: 'row' },
-  name: font(14, ink),
-  figures: { height: sizes.figures, flexDirection: 'row', alignItems: 'flex-end' },
-  savePct: { flex: 1 },
-  label: font(12, ink, { plain: true }),
-  percent: font(sizes.percent, ink),
-  counted: {
-    width: 42,
-    height: 14 + Math.round(sizes.percent * 1.15),
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingBottom: 3,
-  },
-  count: font(sizes.count, ink),
-}));
+const useStyles = liveStyles(({ header: { ink } }, sizes) => {
+  const label = font(12, ink, { plain: true });
+  const percent = font(sizes.percent, ink);
+  const height = label.lineHeight + percent.lineHeight;
+  const underLabel = { ...SELF_CONTAINED, top: label.lineHeight };
+  return {
+    nameLine: { height: NAME_LINE, flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
+    goalie: { flex: 1, flexDirection: 'row' },
+    name: font(14, ink),
+    figures: { height: sizes.figures, flexDirection: 'row', alignItems: 'flex-end' },
+    label,
+    savePct: { flex: 1, height },
+    percent: { ...percent, ...underLabel },
+    counted: { width: 42, height, alignItems: 'center' },
+    count: {
+      ...font(sizes.count, ink, { centered: true }),
+      ...underLabel,
+      lineHeight: percent.lineHeight,
+    },
+  };
+});

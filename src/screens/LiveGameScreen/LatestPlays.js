@@ -1,46 +1,54 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { Icon } from '../../components';
-import { EVENT_TYPES, playLabel } from '../../lacrosse';
+import { EVENT_TYPE_IDS, EVENT_TYPES } from '../../lacrosse';
 import { strings } from '../../strings';
-import { themedStyles, useColors } from '../../theme';
+import { themedStyles } from '../../theme';
+import { iconCharacter, iconFont } from './iconText';
 import { useLiveGame } from './liveGame';
-import { playColors } from './liveStyles';
+import { playColors, SELF_CONTAINED } from './liveStyles';
 import { font, LiveText } from './LiveText';
 
 const PLAYS_SHOWN = 5;
 
-const PlayIcon = memo(function PlayIcon({ type }) {
+const PlayIcon = memo(function PlayIcon({ type, style }) {
   return (
-    <Icon name={EVENT_TYPES[type].icon} size={26} color={playColors(useColors(), type).edge} />
+    <Text allowFontScaling={false} testID={`latest-${type}`} style={style}>
+      {iconCharacter(EVENT_TYPES[type].icon)}
+    </Text>
   );
 });
 
-/** The newest plays, with the newest of all beside Undo. */
+function Icons({ styles }) {
+  const plays = useLiveGame((game) => game.events.slice(-PLAYS_SHOWN), shallowEqual);
+  if (plays.length === 0) return <LiveText style={styles.none}>{strings.live.noPlays}</LiveText>;
+  return plays.map(({ id, type }) => <PlayIcon key={id} type={type} style={styles[type]} />);
+}
+
+/** The newest plays, with the newest of all beside Undo. A screen reader has Undo and All plays. */
 export function LatestPlays() {
   const styles = useStyles();
-  const plays = useLiveGame((game) => game.events.slice(-PLAYS_SHOWN), shallowEqual);
-  const label = strings.live.latestPlays(plays.map(({ type }) => playLabel(type)));
   return (
-    <View accessible role="img" aria-label={label} testID="latest-plays" style={styles.plays}>
-      {plays.length === 0 && <LiveText style={styles.none}>{strings.live.noPlays}</LiveText>}
-      {plays.map(({ id, type }) => (
-        <PlayIcon key={id} type={type} />
-      ))}
+    <View aria-hidden style={styles.frame}>
+      <View testID="latest-plays" style={styles.plays}>
+        <Icons styles={styles} />
+      </View>
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  ...Object.fromEntries(
+    EVENT_TYPE_IDS.map((type) => [type, iconFont(26, playColors(colors, type).edge)]),
+  ),
+  // A touch that began on an icon would be lost if the icon went from under it.
+  frame: { flex: 1, pointerEvents: 'box-only' },
   plays: {
-    flex: 1,
+    ...SELF_CONTAINED,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 3,
-    // A touch that began on an icon would be lost if the icon went from under it.
-    pointerEvents: 'box-only',
   },
   none: { ...font(13, colors.caption, { plain: true, centered: true }), flex: 1 },
 }));

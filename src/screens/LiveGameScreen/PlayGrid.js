@@ -35,19 +35,14 @@ function PlayButton({ type, row }) {
       style={[styles.button, row.isSideways && styles.sideways, tile(colors)]}
     >
       {hasIcon && <Icon name={icon} size={row.icon} color={colors.ink} />}
-      <View>
-        <LiveText
-          isLarge={row.basis > TARGET}
-          style={font(row.text, colors.ink, { centered: true })}
-        >
-          {label}
-        </LiveText>
+      <LiveText isLarge={row.basis > TARGET} style={font(row.text, colors.ink, { centered: true })}>
+        {label}
         {type === 'team_goal' && (
-          <LiveText style={font(13, colors.ink, { plain: true, centered: true })}>
-            {strings.live.weScored}
-          </LiveText>
+          <LiveText
+            style={font(13, colors.ink, { plain: true })}
+          >{`\n${strings.live.weScored}`}</LiveText>
         )}
-      </View>
+      </LiveText>
     </LiveButton>
   );
 }

@@ -7,6 +7,7 @@ import { strings } from '../../strings';
 import { TARGET, themedStyles } from '../../theme';
 import { scoreText } from './figures';
 import { useLiveAction, useLiveGame } from './liveGame';
+import { SELF_CONTAINED } from './liveStyles';
 import { font, LiveText, Value } from './LiveText';
 import { LiveButton } from './touch/LiveButton';
 
@@ -64,9 +65,11 @@ export function Scoreboard({ onLeave }) {
     <View style={styles.row}>
       <CornerButton label={strings.live.leave} onPress={onLeave} />
       <TeamName field="teamId" style={styles.ownTeam} />
-      <LiveText isLarge testID="live-score" style={styles.score}>
-        <Value of={scoreText} />
-      </LiveText>
+      <View style={styles.scoreFrame}>
+        <LiveText isLarge testID="live-score" style={styles.score}>
+          <Value of={scoreText} />
+        </LiveText>
+      </View>
       <TeamName field="opponentId" />
       <CornerButton label={strings.live.endGame} onPress={() => setEnding(true)} />
       {isEnding && <EndGameDialog onClose={() => setEnding(false)} />}
@@ -81,5 +84,7 @@ const useStyles = themedStyles(({ header: { ink } }) => ({
   team: { flex: 1 },
   teamName: font(13, ink, { plain: true }),
   ownTeam: { textAlign: 'right' },
-  score: { ...font(24, ink, { centered: true }), minWidth: 56 },
+  // Wide enough for "18–18", so that the names never move.
+  scoreFrame: { width: 74, height: 28 },
+  score: { ...font(24, ink, { centered: true }), ...SELF_CONTAINED },
 }));

@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
-import { Icon } from '../../components';
+
 import { EVENT_TYPE_IDS, EVENT_TYPES } from '../../lacrosse';
 import { selectToast, selectWriteFailure, toastCleared } from '../../redux';
 import { strings } from '../../strings';
-import { useColors } from '../../theme';
+import { iconCharacter, iconFont } from './iconText';
 import { useLiveGame } from './liveGame';
-import { liveStyles, playColors, tile } from './liveStyles';
-import { font, LiveText } from './LiveText';
+import { liveStyles, playColors, SELF_CONTAINED, tile } from './liveStyles';
+import { font } from './LiveText';
 import { MARGIN } from './sizes';
 
 const TOAST_MS = 3000;
@@ -38,30 +38,35 @@ function failureToast({ headline, isRetrying, isFull, isDamaged }) {
 /** Short of room, it drops the icon and shrinks. */
 function Message({ message: { type, icon, text, detail }, isFailure, isNarrow }) {
   const styles = useStyles();
-  const colors = useColors();
   const tone = isFailure ? 'warning' : (type ?? 'notice');
-  const { ink } = type ? playColors(colors, type) : colors[tone];
-  const isLarge = type && !detail && !isNarrow;
+  const size = type && !detail && !isNarrow ? 'large' : 'small';
+  const words = (
+    <Text
+      testID="toast"
+      maxFontSizeMultiplier={1}
+      numberOfLines={detail ? 1 : undefined}
+      style={styles[`${tone}-${size}`]}
+    >
+      {text}
+    </Text>
+  );
   return (
     <View role={isFailure ? 'alert' : undefined} style={styles[tone]}>
       {!isNarrow && (
-        <Icon name={icon ?? EVENT_TYPES[type].icon} size={isLarge ? 36 : 24} color={ink} />
+        <Text aria-hidden maxFontSizeMultiplier={1} style={styles[`${tone}-icon`]}>
+          {iconCharacter(icon ?? EVENT_TYPES[type].icon)}
+        </Text>
       )}
-      <View style={styles.words}>
-        <LiveText
-          isLarge
-          testID="toast"
-          numberOfLines={detail ? 1 : 3}
-          style={[styles[`${tone}Ink`], isLarge ? styles.large : styles.small]}
-        >
-          {text}
-        </LiveText>
-        {detail && (
-          <LiveText isLarge numberOfLines={2} style={[styles[`${tone}Ink`], styles.detail]}>
+      {detail ? (
+        <View style={styles.lines}>
+          {words}
+          <Text maxFontSizeMultiplier={1} numberOfLines={2} style={styles[`${tone}-detail`]}>
             {detail}
-          </LiveText>
-        )}
-      </View>
+          </Text>
+        </View>
+      ) : (
+        words
+      )}
     </View>
   );
 }
@@ -91,7 +96,7 @@ const useStyles = liveStyles((colors, sizes) => {
     ['warning', colors.warning],
   ];
   const box = {
-    flex: 1,
+    ...SELF_CONTAINED,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
@@ -101,13 +106,13 @@ const useStyles = liveStyles((colors, sizes) => {
     paddingRight: 4,
     borderLeftWidth: 0,
   };
-  return {
-    ...Object.fromEntries(tones.map(([name, tone]) => [name, { ...box, ...tile(tone) }])),
-    ...Object.fromEntries(tones.map(([name, { ink }]) => [`${name}Ink`, { color: ink }])),
-    fade: { flex: 1 },
-    words: { flex: 1 },
-    large: font(sizes.toastText),
-    small: font(sizes.toastText * 0.7),
-    detail: font(13, undefined, { plain: true }),
-  };
+  // Every look is built here, so that a tap only picks one.
+  const looks = tones.flatMap(([name, tone]) => [
+    [name, { ...box, ...tile(tone) }],
+    [`${name}-icon`, iconFont(EVENT_TYPES[name] ? 36 : 24, tone.ink)],
+    [`${name}-large`, { ...font(sizes.toastText, tone.ink), flexShrink: 1 }],
+    [`${name}-small`, { ...font(sizes.toastText * 0.7, tone.ink), flexShrink: 1 }],
+    [`${name}-detail`, font(13, tone.ink, { plain: true })],
+  ]);
+  return { ...Object.fromEntries(looks), fade: { flex: 1 }, lines: { flex: 1 } };
 });

@@ -1,8 +1,9 @@
-import { View } from 'react-native';
+import { memo } from 'react';
+import { Platform, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { remedyFor, useDoubleTapGuard } from '../../components';
 import {
-  cageToggled,
+  toggleCage,
   selectGoalieName,
   selectSession,
   selectWriteFailure,
@@ -14,7 +15,7 @@ import { ControlButton } from './ControlButton';
 import { playHaptic } from './haptics';
 import { selectIsCageOpen } from './LiveCage';
 import { useLiveAction, useLiveGame } from './liveGame';
-import { liveStyles } from './liveStyles';
+import { liveStyles, SELF_CONTAINED } from './liveStyles';
 import { SPACE } from './sizes';
 import { Toast } from './Toast';
 
@@ -27,14 +28,11 @@ function offerOf(game, state) {
   return isCageOpen ? 'closeCage' : 'where';
 }
 
-/** What the last step offers. It has a place of its own, so that it never replaces another button. */
-function Offer() {
+const OfferButton = memo(function OfferButton({ offer }) {
   const styles = useStyles();
   const act = useLiveAction();
   const dispatch = useDispatch();
   const guardDoubleTap = useDoubleTapGuard();
-  const offer = useLiveGame(offerOf);
-  if (!offer) return null;
 
   const back = (label, icon) => ({
     label,
@@ -45,8 +43,7 @@ function Offer() {
     label,
     icon,
     onPress() {
-      act((gameId) => cageToggled({ gameId, isCageOpen }));
-      guardDoubleTap();
+      if (act(toggleCage, isCageOpen)) guardDoubleTap();
     },
   });
   const remedy = (isDamaged) => {
@@ -62,6 +59,20 @@ function Offer() {
     closeCage: () => cage(strings.placement.skip, 'close', false),
   }[offer]();
   return <ControlButton {...button} style={styles.offer} />;
+});
+
+/**
+ * What the last step offers. It has a place of its own, so that it never replaces another button.
+ * Where? comes and goes with every other play, so it is hidden and not drawn anew.
+ */
+function Offer() {
+  const styles = useStyles();
+  const offer = useLiveGame(offerOf);
+  return (
+    <View style={offer ? styles.slot : styles.emptySlot}>
+      <OfferButton offer={offer ?? 'where'} />
+    </View>
+  );
 }
 
 function swapName(game, state) {
@@ -86,7 +97,7 @@ export function ToastRow() {
           style={styles.swap}
         />
       )}
-      <View style={styles.slot}>
+      <View style={styles.slotFrame}>
         <Offer />
       </View>
     </View>
@@ -98,6 +109,11 @@ const useStyles = liveStyles((colors, sizes) => ({
   toast: { flex: 1, pointerEvents: 'none' },
   besideCage: { width: sizes.left, pointerEvents: 'none' },
   swap: { width: sizes.right },
-  slot: { width: sizes.right },
+  slotFrame: { width: sizes.right },
+  slot: SELF_CONTAINED,
+  emptySlot: {
+    ...SELF_CONTAINED,
+    ...Platform.select({ web: { visibility: 'hidden' }, default: { display: 'none' } }),
+  },
   offer: { flex: 1 },
 }));

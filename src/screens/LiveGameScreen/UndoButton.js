@@ -1,11 +1,11 @@
-import { memo } from 'react';
+import { View } from 'react-native';
 import { isGoaliePlay, LIMITS, playLabel } from '../../lacrosse';
 import { selectGoalieName, selectIsAtUndoLimit, undoPlay } from '../../redux';
 import { strings } from '../../strings';
 import { controlStyles } from './ControlButton';
 import { playHaptic } from './haptics';
 import { useLiveAction, useLiveGame } from './liveGame';
-import { liveStyles } from './liveStyles';
+import { liveStyles, SELF_CONTAINED } from './liveStyles';
 import { font, LiveText, Value } from './LiveText';
 import { LiveButton } from './touch/LiveButton';
 
@@ -26,32 +26,25 @@ function nextUndo(game, state) {
   );
 }
 
-const Face = memo(function Face({ isOff }) {
-  const styles = useStyles();
-  return (
-    <>
-      <LiveText isLarge style={[styles.label, isOff && styles.offLabel]}>
-        {strings.live.undo}
-      </LiveText>
-      <LiveText isLarge numberOfLines={2} style={[styles.what, isOff && styles.offLabel]}>
-        <Value of={nextUndo} />
-      </LiveText>
-    </>
-  );
-});
-
+/** It has no label of its own: a screen reader reads its two lines. */
 export function UndoButton() {
   const styles = useStyles();
   const act = useLiveAction();
   const isOff = useLiveGame((game, state) => whyNoUndo(game, state) !== null);
   return (
     <LiveButton
-      label={`${strings.live.undo} ${useLiveGame(nextUndo)}`}
       disabled={isOff}
       onPress={() => act(undoPlay) && playHaptic('undo')}
-      style={isOff ? [styles.button, styles.off] : styles.button}
+      style={[styles.button, isOff && styles.off]}
     >
-      <Face isOff={isOff} />
+      <View style={styles.face}>
+        <LiveText isLarge style={[styles.label, isOff && styles.offLabel]}>
+          {strings.live.undo}
+        </LiveText>
+        <LiveText isLarge style={[styles.what, isOff && styles.offLabel]}>
+          <Value of={nextUndo} />
+        </LiveText>
+      </View>
     </LiveButton>
   );
 }
@@ -60,7 +53,12 @@ const useStyles = liveStyles((colors, sizes) => {
   const { control, ...shared } = controlStyles(colors);
   return {
     ...shared,
-    button: { ...control, width: sizes.right, paddingHorizontal: 2 },
-    what: font(12, colors.control.ink, { plain: true, centered: true }),
+    button: { ...control, width: sizes.right },
+    face: { ...SELF_CONTAINED, justifyContent: 'center', paddingHorizontal: 2 },
+    what: {
+      ...font(12, colors.control.ink, { plain: true, centered: true }),
+      maxHeight: 28,
+      overflow: 'hidden',
+    },
   };
 });

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { EVENT_TYPES } from '../../lacrosse';
 import { themedStyles } from '../../theme';
 import { SIZES } from './sizes';
@@ -26,3 +27,9 @@ export const tile = ({ fill, edge }) => ({
 });
 
 export const playColors = (colors, type) => colors.plays[EVENT_TYPES[type].tone];
+
+/** Fills a parent of fixed size, so that a change inside it lays out nothing else. */
+export const SELF_CONTAINED = {
+  ...StyleSheet.absoluteFill,
+  ...Platform.select({ web: { contain: 'size layout style' } }),
+};

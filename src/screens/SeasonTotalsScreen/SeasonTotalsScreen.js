@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   EmptyState,
   MessageButton,
-  ScrollPage,
+  Column,
+  Page,
   ShotMap,
   SpanFields,
   StatTable,
@@ -12,6 +14,7 @@ import {
 import { buildSeasonSummary, describeFilters, goalieName, seasonTotals } from '../../lacrosse';
 import { selectGames, selectNames } from '../../redux';
 import { strings } from '../../strings';
+import { GAP, GUTTER } from '../../theme';
 import { seasonRows } from './seasonRows';
 
 /** The goalies side by side over `span`, a `useSpan`'s choice, with `goalieId` first. */
@@ -38,8 +41,8 @@ export function SeasonTotalsScreen({ navigation, route: { params = {} } }) {
       names,
       describeFilters(span.filters, names).join(', '),
     );
-  return (
-    <ScrollPage title={strings.totals.title}>
+  const header = (
+    <Column style={styles.header}>
       <SpanFields span={span} />
       {columns.length === 0 ? (
         <EmptyState icon="table" title={strings.trends.noGames} body={strings.trends.tryAnother} />
@@ -58,10 +61,23 @@ export function SeasonTotalsScreen({ navigation, route: { params = {} } }) {
           />
         </>
       )}
-      {columns.map(
-        ({ goalieId, shotMap }) =>
-          shotMap && <ShotMap key={goalieId} goalieId={goalieId} map={shotMap} />,
-      )}
-    </ScrollPage>
+    </Column>
+  );
+  return (
+    <Page title={strings.totals.title}>
+      <FlatList
+        ListHeaderComponent={header}
+        data={columns.filter(({ events }) => events.some((event) => event.placement))}
+        renderItem={({ item }) => <ShotMap goalieId={item.goalieId} events={item.events} />}
+        // The maps start two screens down.
+        initialNumToRender={0}
+        contentContainerStyle={styles.list}
+      />
+    </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: GUTTER },
+  list: { padding: GUTTER, paddingTop: GAP, gap: GUTTER },
+});

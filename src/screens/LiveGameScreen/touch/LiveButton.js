@@ -1,8 +1,10 @@
-import { useContext, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useContext, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PRESSED, RADIUS } from '../../../theme';
-import { boxOf } from './boxOf';
+import { RADIUS } from '../../../theme';
+import { boxOf, setOpacity } from './hostView';
 import { Fingers } from './TouchSurface';
+
+const PRESSED_OPACITY = 0.65;
 
 /**
  * A bare button on a TouchSurface, which presses it as a finger lifts, however long it was held.
@@ -11,11 +13,17 @@ import { Fingers } from './TouchSurface';
 export function LiveButton({ label, onPress, disabled, style, ...props }) {
   const fingers = useContext(Fingers);
   const view = useRef(null);
-  const [isPressed, showPressed] = useState(false);
   const activate = () => disabled || onPress();
   const press = useEffectEvent(activate);
   useLayoutEffect(
-    () => fingers.add({ box: () => boxOf(view.current), showPressed, press: () => press() }),
+    () =>
+      fingers.add({
+        box: () => boxOf(view.current),
+        // A button may go from under a finger.
+        showPressed: (isPressed) =>
+          view.current && setOpacity(view.current, isPressed ? PRESSED_OPACITY : 1),
+        press: () => press(),
+      }),
     [fingers],
   );
   return (
@@ -29,7 +37,7 @@ export function LiveButton({ label, onPress, disabled, style, ...props }) {
       onClick={activate}
       onAccessibilityTap={activate}
       {...props}
-      style={[styles.button, style, isPressed && !disabled && styles.pressed]}
+      style={[styles.button, style]}
     />
   );
 }
@@ -43,5 +51,4 @@ const styles = StyleSheet.create({
     // A touch that began on a label would be lost if the label were replaced under it.
     pointerEvents: 'box-only',
   },
-  pressed: PRESSED,
 });

@@ -1,5 +1,6 @@
 import { createContext, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { SELF_CONTAINED } from '../liveStyles';
 import { createFingers } from './fingers';
 
 export const Fingers = createContext(null);
@@ -29,5 +30,5 @@ export function TouchSurface({ scrolls, style, children }) {
 const styles = StyleSheet.create({
   surface: { userSelect: 'none' },
   // Stops a browser from taking a smeared tap for a scroll, or two fingers for a pinch.
-  still: { flex: 1, touchAction: 'none' },
+  still: { ...SELF_CONTAINED, touchAction: 'none' },
 });

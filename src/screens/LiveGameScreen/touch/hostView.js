@@ -4,3 +4,6 @@ export function boxOf(view) {
   view.measure((x, y, width, height, left, top) => (box = { left, top, width, height }));
   return box;
 }
+
+/** Without a render, which a tap would otherwise need both as it lands and as it lifts. */
+export const setOpacity = (view, opacity) => view.setNativeProps({ opacity });

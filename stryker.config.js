@@ -1,0 +1,13 @@
+const { projects } = require('./jest.config');
+
+// Puts faults into the rules one at a time, and counts those that tests/rules catches.
+module.exports = {
+  mutate: ['src/lacrosse/**/*.js'],
+  testRunner: 'jest',
+  jest: { config: projects.find(({ displayName }) => displayName === 'rules') },
+  ignorePatterns: ['build', 'dist', 'test-results'],
+  tempDirName: 'build/stryker',
+  reporters: ['clear-text'],
+  clearTextReporter: { logTests: false, reportTests: false },
+  timeoutMS: 30_000,
+};
