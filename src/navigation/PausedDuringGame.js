@@ -3,7 +3,8 @@ import { Provider, useStore } from 'react-redux';
 
 /**
  * While Live Game covers the tabs they hear of no change, so a tap costs the same however long
- * the lists behind it are. They catch up on the next move of the stack.
+ * the lists behind it are. They catch up on the next move of the stack. `freezeOnBlur` would not do:
+ * it stops their rendering, but their selectors would still sort every game on every tap.
  */
 export function PausedDuringGame({ navigation, children }) {
   const store = useStore();

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components';
 import { HistoryScreen, HomeScreen, RosterScreen, TrendsScreen } from '../screens';
@@ -10,6 +11,7 @@ import { PausedDuringGame } from './PausedDuringGame';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 58;
+const LABEL_HEIGHT = 16;
 
 const TABS = [
   ['Home', HomeScreen, 'home'],
@@ -31,11 +33,14 @@ const tabLayout = (screen) => <HiddenWhenAway>{guardedScreen(screen)}</HiddenWhe
 export function Tabs({ navigation }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // Android grows the labels with the system's text size. iOS magnifies one on a long press instead.
+  const { fontScale } = useWindowDimensions();
+  const labelGrowth = Platform.OS === 'android' ? LABEL_HEIGHT * Math.max(0, fontScale - 1) : 0;
   const screenOptions = {
     headerShown: false,
     tabBarInactiveTintColor: colors.caption,
-    tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
-    tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+    tabBarLabelStyle: { fontSize: 12, lineHeight: LABEL_HEIGHT },
+    tabBarStyle: { height: BAR_HEIGHT + labelGrowth + insets.bottom },
   };
   return (
     <PausedDuringGame navigation={navigation}>
