@@ -22,6 +22,7 @@ const SITUATIONS = {
   caughtWide: [NOTHING, 'caught a wide shot', 'goalie catches one going wide'],
   block: [NOTHING, 'blocked', 'defenseman blocks shots'],
   ontoPipe: [SAVE, 'tipped onto the post', 'deflects it over'],
+  stuck: [SAVE, 'ball stuck in pads', 'lodged'],
   twoSaves: [['0–0', 'Saves +2 · SOG +2 · GGS +2'], 'double save', 'two saves'],
   lateShot: [NOTHING, 'after the whistle', 'buzzer'],
   goal_against: [GOAL, 'they scored', 'opponent scores'],

@@ -6,7 +6,7 @@ export const clears = [
     title: "The goalie's pass or run gets the ball to the attacking end",
     taps: ['clear'],
     text: 'However many teammates carry it on. Tap when it arrives.',
-    words: 'successful clear outlet upfield carries',
+    words: 'successful clear outlet upfield carries ran it over midfield',
   },
   {
     id: 'clearEnds',
@@ -26,7 +26,8 @@ export const clears = [
     title: "The goalie's outlet is intercepted or goes out of bounds",
     taps: ['failed_clear'],
     text: 'One tap. Do not add Turnover.',
-    words: 'picked off bad pass threw it away overthrown giveaway',
+    words:
+      'picked off bad pass threw it away throws it to the other team overthrown giveaway stepped out with the ball',
   },
   {
     id: 'teammateLoses',
@@ -60,7 +61,7 @@ export const clears = [
     id: 'clearAtHorn',
     title: 'The period ends during a clear',
     taps: [],
-    text: 'It was neither made nor lost.',
+    text: 'It was neither made nor lost. After a timeout, the same clear goes on.',
     words: 'horn buzzer quarter runs out while clearing',
   },
 ];
@@ -71,7 +72,7 @@ export const looseBalls = [
     title: 'The goalie wins a loose ball under pressure',
     taps: ['ground_ball'],
     text: 'In the crease or outside it, with an opponent close by.',
-    words: 'GB scoop scrum behind the cage rake clamp',
+    words: 'GB scoop scrum behind the cage rake clamps the ball',
   },
   {
     id: 'uncontested',

@@ -7,8 +7,8 @@ export const stayedOut = [
     id: 'save',
     title: 'The goalie stops a shot that would have gone in',
     taps: ['save'],
-    text: 'With stick, body or helmet, caught or not.',
-    words: 'save stop stuffed kick foot leg chest mask bounce shot',
+    text: 'With stick, body or helmet, and wherever the ball goes next.',
+    words: 'save stop stuffed kick foot leg chest head facemask bounce shot saved it out of bounds',
   },
   {
     id: 'pipe',
@@ -35,7 +35,7 @@ export const stayedOut = [
     title: 'A defender blocks it',
     taps: [],
     text: "A block is not the goalie's save, even on the goal line.",
-    words: 'blocked shot teammate defenseman soak',
+    words: 'blocked shot teammate defenseman defender stops it soak',
   },
   {
     id: 'ontoPipe',
@@ -43,6 +43,13 @@ export const stayedOut = [
     taps: ['save'],
     text: 'If it was going in before the touch.',
     words: 'deflects post crossbar tipped out',
+  },
+  {
+    id: 'stuck',
+    title: "A shot sticks in the goalie's gear, or is trapped in the crease",
+    taps: ['save'],
+    text: 'Holding a ball just stopped is part of the save.',
+    words: 'lodged stuck pads jersey covers sits on',
   },
   {
     id: 'twoSaves',
@@ -55,7 +62,7 @@ export const stayedOut = [
     title: 'A shot after the whistle or the horn',
     taps: [],
     text: 'Play had stopped, so neither a save nor a goal counts.',
-    words: 'buzzer late dead ball time expired',
+    words: 'buzzer late dead ball time expired ran out',
   },
 ];
 
@@ -64,22 +71,23 @@ export const wentIn = [
     id: 'goal_against',
     title: 'The other team scores',
     taps: ['goal_against'],
-    text: 'Any goal of theirs that the referee allows.',
-    words: 'opponent they scored conceded allowed let in',
+    text: 'Any goal of theirs that the referee allows, even a pass or a kick that goes in.',
+    words: 'opponent they scored conceded allowed let in pass goes in accidentally kicked',
   },
   {
     id: 'should_save_goal',
     title: 'A soft goal that this goalie usually stops',
     taps: ['should_save_goal'],
     text: 'A slow or long shot in plain view. It is your judgment; in doubt, tap Goal Against.',
-    words: 'easy weak bad goal should have had stoppable',
+    words: 'easy weak slow rolled bad goal should have had stoppable',
   },
   {
     id: 'hardShot',
     title: 'A screened, tipped or point-blank shot goes in',
     taps: ['goal_against'],
     text: 'The goalie had little chance, so it is not a soft goal.',
-    words: 'could not see doorstep fast break breakaway one on one quick stick',
+    words:
+      'shot tipped by their player could not see doorstep fast break breakaway one on one quick stick',
   },
   {
     id: 'fiveHole',
@@ -97,9 +105,9 @@ export const wentIn = [
   },
   {
     id: 'pipeIn',
-    title: 'It goes in off the pipe or off a defender',
+    title: "It goes in off the pipe, a defender or the goalie's back",
     taps: ['goal_against'],
-    words: 'post and in bar down ricochet deflected',
+    words: 'post and in bar down ricochet deflected bounced off',
   },
   {
     id: 'rebound',
@@ -148,7 +156,7 @@ export const wentIn = [
     title: 'Your team scores',
     taps: ['team_goal'],
     text: 'Whoever scores it, also with an extra player or by their own goal.',
-    words: 'we scored our goal offense',
+    words: 'we scored our goal offense on a man up',
   },
   {
     id: 'goalieScores',
