@@ -26,14 +26,15 @@ function phone(platform) {
 }
 
 // The rules and the store need no phone, so they run in plain Node.
-const inNode = (folder) => ({
-  displayName: folder,
+const rules = require('./jest.rules.config');
+const logic = {
+  displayName: 'logic',
   testEnvironment: 'node',
+  testMatch: ['<rootDir>/tests/logic/*.test.js'],
   transformIgnorePatterns: ['/node_modules/(?!stemmer)'],
-  testMatch: [`<rootDir>/tests/${folder}/*.test.js`],
-});
+};
 
 module.exports = {
-  projects: [inNode('rules'), inNode('logic'), phone('ios'), phone('android')],
+  projects: [rules, logic, phone('ios'), phone('android')],
   testTimeout: 120_000,
 };
