@@ -2,6 +2,8 @@ import { formatPeriods, periodsInCage } from '../../src/lacrosse';
 import { exportBackup, recordPlay } from '../../src/redux';
 import backupOne from '../fixtures/version-1/backup.json';
 import storeOne from '../fixtures/version-1/store.json';
+import backupTwo from '../fixtures/version-2/backup.json';
+import storeTwo from '../fixtures/version-2/store.json';
 import { createMemoryStore, PHONES } from '../support/memoryStore';
 import { startApp } from './startApp';
 
@@ -18,6 +20,13 @@ async function importing(backup) {
   expect(await app.importText(JSON.stringify(backup))).toBe(true);
   return startApp(app.keyValues.restart());
 }
+
+test.each([
+  ['store opens', () => opening(storeTwo)],
+  ['backup imports', () => importing(backupTwo)],
+])('the version 2 %s whole', async (_, open) =>
+  expect(await exportOf(await open())).toEqual({ ...backupTwo, exportedAt: expect.any(String) }),
+);
 
 describe('version 1', () => {
   const { version, exportedAt, games, ...unchanged } = backupOne;
