@@ -5,7 +5,7 @@ export const glossary = [
     'Crease',
     "The circle around the cage, which attackers must stay out of. In the girls' game it is the goal circle.",
   ],
-  ['Outlet', "The goalie's first pass upfield, which starts a clear."],
+  ['Outlet', "The goalie's first pass upfield in a clear."],
   ['Ride', "The other team's effort to stop your clear."],
   ['Check', "A hit on a player's stick, or in the boys' game on the body, to free the ball."],
   ['Screen', "A player standing between the shooter and the goalie's view."],

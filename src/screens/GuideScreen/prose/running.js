@@ -28,10 +28,10 @@ export const running = [
   },
   {
     id: 'shootout',
-    title: 'A shootout or braveheart settles a tie',
+    title: 'A shootout settles a tie',
     taps: [],
     text: "Shots outside normal play would skew save %. Put the result in the game's notes.",
-    words: 'tiebreaker tournament',
+    words: 'braveheart tiebreaker tournament',
   },
   {
     id: 'stepAway',
@@ -82,7 +82,7 @@ export const fixing = [
     id: 'earlyPeriod',
     title: 'You tapped Period + by mistake',
     control: strings.live.takeBack,
-    text: 'It is beside the toast. Later, tap the period at the top to go back. Undo would take a play instead.',
+    text: 'It appears beside the new period. Later, tap the period at the top to go back. Undo would take a play instead.',
     words: 'too early previous quarter go back',
   },
 ];

@@ -59,7 +59,7 @@ export const stayedOut = [
   },
   {
     id: 'lateShot',
-    title: 'A shot after the whistle or the horn',
+    title: 'A shot taken after the whistle or the horn',
     taps: [],
     text: 'Play had stopped, so neither a save nor a goal counts.',
     words: 'buzzer late dead ball time expired ran out',
