@@ -10,11 +10,12 @@ import {
 } from '../lacrosse';
 import { correctGoalieChange, removeGoalieChange, selectNames } from '../redux';
 import { strings } from '../strings';
-import { ActionButton } from './buttons';
+
 import { ChipsField } from './forms/ChipsField';
 import { ClockField } from './forms/ClockField';
-import { Grow, Row } from './layout';
+
 import { Sheet } from './overlays/Sheet';
+import { SheetButtons } from './overlays/SheetButtons';
 import { Caption } from './Typography';
 
 function clockError(game, period, { data, error }) {
@@ -38,26 +39,17 @@ export function GoalieChangeEditor({ game, number, onDone, onClose }) {
     dispatch(thunk(game.id, number, { goalieId, clock: clock.data }));
   };
 
-  const footer = (
-    <Row wrap>
-      {!isStart && isInProgress(game) && (
-        <ActionButton
-          danger
-          mode="text"
-          label={strings.timeline.removeChange}
-          onPress={finishWith(removeGoalieChange)}
-        />
-      )}
-      <Grow />
-      <ActionButton
-        testID="confirm"
-        mode="contained"
-        label={strings.common.done}
-        disabled={Boolean(error)}
-        onPress={finishWith(correctGoalieChange)}
-      />
-    </Row>
-  );
+  const remove = {
+    danger: true,
+    label: strings.timeline.removeChange,
+    onPress: finishWith(removeGoalieChange),
+  };
+  const done = {
+    label: strings.common.done,
+    disabled: Boolean(error),
+    onPress: finishWith(correctGoalieChange),
+  };
+  const footer = <SheetButtons quiet={!isStart && isInProgress(game) && remove} confirm={done} />;
   const title = strings.timeline.change(goalieName(names, change.goalieId), isStart);
   return (
     <Sheet title={`${title}, ${periodLabel(change.period, game)}`} {...{ footer, onClose }}>

@@ -5,10 +5,11 @@ import { formatDayAndTime, formatScore, lastChangeOf, teamName } from '../lacros
 import { importBackup } from '../redux';
 import { strings } from '../strings';
 import { GUTTER, useColors } from '../theme';
-import { ActionButton } from './buttons';
+
 import { Icon } from './Icon';
-import { Column, Grow, Row } from './layout';
+import { Column } from './layout';
 import { Sheet } from './overlays/Sheet';
+import { SheetButtons } from './overlays/SheetButtons';
 import { ListRow } from './surfaces';
 import { Body, Caption, Strong } from './Typography';
 
@@ -85,16 +86,10 @@ export function ImportSheet({ records, names, counts, conflicts, onClose }) {
     />
   );
   const footer = (
-    <Row>
-      <Grow />
-      <ActionButton mode="text" label={strings.common.cancel} onPress={onClose} />
-      <ActionButton
-        testID="confirm"
-        mode="contained"
-        label={strings.backup.confirm}
-        onPress={confirm}
-      />
-    </Row>
+    <SheetButtons
+      quiet={{ label: strings.common.cancel, onPress: onClose }}
+      confirm={{ label: strings.backup.confirm, onPress: confirm }}
+    />
   );
   return <Sheet title={strings.backup.confirmTitle} {...{ list, footer, onClose }} />;
 }

@@ -15,8 +15,13 @@ export const nameKey = (text) =>
 
 const END_LENGTH = 11;
 
-/** A name as `[start, end]`, where the end is its last short words with the space before them. */
+const LONG_NAME = 20;
+
+/** A name as `[start, end]`. The end is its last short words, or else a long name's last letters. */
 export function splitName(name) {
-  const at = name.indexOf(' ', name.length - END_LENGTH - 1);
-  return at > 0 ? [name.slice(0, at), name.slice(at)] : [name, ''];
+  const space = name.indexOf(' ', name.length - END_LENGTH - 1);
+  if (space > 0) return [name.slice(0, space), name.slice(space)];
+  const letters = [...name];
+  const at = letters.length > LONG_NAME ? letters.length - END_LENGTH : letters.length;
+  return [letters.slice(0, at).join(''), letters.slice(at).join('')];
 }

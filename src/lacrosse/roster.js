@@ -5,7 +5,7 @@ import { groupBy } from './records';
 export const isOwnTeam = (team) => team.kind === 'own';
 
 /** A version 1 name may be all invisible characters. */
-export const nameOf = ({ name }) => (looksBlank(name) ? strings.common.unnamed : name);
+const nameOf = ({ name }) => (looksBlank(name) ? strings.common.unnamed : name);
 
 export const nameWithJersey = (goalie) => strings.common.withJersey(nameOf(goalie), goalie.jersey);
 

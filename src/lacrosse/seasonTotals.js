@@ -20,7 +20,7 @@ function statsByPeriod(games, eventsOfEach) {
 }
 
 /** A goalie's figures over `games`, all of which she played in. Shots are pooled, never averaged. */
-export function goalieTotals(games, goalieId) {
+function goalieTotals(games, goalieId) {
   const eventsOfEach = games.map((game) => eventsOfGoalie(game, goalieId));
   const events = [].concat(...eventsOfEach);
   const stats = statsOf(events);

@@ -50,7 +50,7 @@ export const selectGames = createSelector([(state) => state.games], (games) =>
   oldestFirst(Object.values(games)).reverse(),
 );
 
-export const selectIsInAGame = (state, kind, id) =>
+const selectIsInAGame = (state, kind, id) =>
   selectGames(state).some((game) => usesRecord(game, kind, id));
 
 /** A game that can't be read may use any record. */

@@ -26,7 +26,7 @@ test('the screen is kept awake again when the app comes back', () => {
 test.each(['accessibilityTap', 'click'])(
   "a screen reader's %s records one play",
   async (action) => {
-    fireEvent(screen.getByLabelText('Save'), action);
+    fireEvent(screen.getByLabelText('Save'), action, { nativeEvent: {} });
     await settle();
     expect(screen.getByTestId('live-saves')).toHaveTextContent('1');
   },

@@ -68,6 +68,7 @@ test.each([
   ['Harbor City Elite 2028 White', ['Harbor City Elite', ' 2028 White']],
   ['Northern Lights 2028/29 Blu', ['Northern Lights', ' 2028/29 Blu']],
   ['Team Massachusetts', ['Team Massachusetts', '']],
+  ['Harbor-City-2028-White', ['Harbor-City', '-2028-White']],
   ['Summit', ['Summit', '']],
 ])('%s keeps its end', (name, parts) => expect(splitName(name)).toEqual(parts));
 

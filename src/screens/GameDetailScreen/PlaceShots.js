@@ -1,6 +1,14 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { ActionButton, CagePicker, Caption, Grow, PlayBadge, Row, Sheet } from '../../components';
+import {
+  ActionButton,
+  CagePicker,
+  Caption,
+  PlayBadge,
+  Row,
+  Sheet,
+  SheetButtons,
+} from '../../components';
 import { formatTime, periodLabel, timelineOf, unplacedShots } from '../../lacrosse';
 import { placeShot, selectGoalieName } from '../../redux';
 import { strings } from '../../strings';
@@ -18,16 +26,14 @@ function PlaceShotsSheet({ game, onClose }) {
     next();
   };
   const footer = (
-    <Row>
-      <ActionButton
-        mode="text"
-        label={strings.placement.previous}
-        disabled={index === 0}
-        onPress={() => setIndex(index - 1)}
-      />
-      <Grow />
-      <ActionButton label={strings.placement.skip} onPress={next} />
-    </Row>
+    <SheetButtons
+      quiet={{
+        label: strings.placement.previous,
+        disabled: index === 0,
+        onPress: () => setIndex(index - 1),
+      }}
+      confirm={{ mode: 'contained-tonal', label: strings.placement.skip, onPress: next }}
+    />
   );
   return (
     <Sheet title={strings.placement.stepTitle(index + 1, ids.length)} {...{ footer, onClose }}>

@@ -1,14 +1,12 @@
 import { useSelector } from 'react-redux';
 import {
-  ActionButton,
   ChipsField,
   DateRangeFields,
-  Grow,
   labelOptions,
   PickerField,
   recordOptions,
-  Row,
   Sheet,
+  SheetButtons,
   withBlank,
 } from '../../components';
 import { distinctLocations, NO_SEASON } from '../../lacrosse';
@@ -34,16 +32,10 @@ export function FilterSheet({ filters, matches, onChange, onClose }) {
     onClose();
   };
   const footer = (
-    <Row wrap>
-      <ActionButton mode="text" label={strings.history.clear} onPress={clear} />
-      <Grow />
-      <ActionButton
-        testID="confirm"
-        mode="contained"
-        label={strings.history.show(matches)}
-        onPress={onClose}
-      />
-    </Row>
+    <SheetButtons
+      quiet={{ label: strings.history.clear, onPress: clear }}
+      confirm={{ label: strings.history.show(matches), onPress: onClose }}
+    />
   );
 
   return (

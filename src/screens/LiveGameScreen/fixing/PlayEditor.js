@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ActionButton, CagePicker, Caption, Grow, Row, Sheet } from '../../../components';
+import { ActionButton, CagePicker, Caption, Sheet, SheetButtons } from '../../../components';
 import {
   goalieName,
   goaliesWhoCouldGoIn,
@@ -96,21 +96,10 @@ export function PlayEditor({ game, play, onAddBefore, onDone, onClose }) {
     onPress: () => setPlacing(true),
   };
   const footer = (
-    <Row wrap>
-      <ActionButton
-        danger
-        mode="text"
-        label={strings.editor.deletePlay}
-        onPress={finishWith(deletePlay)}
-      />
-      <Grow />
-      <ActionButton
-        testID="confirm"
-        mode="contained"
-        label={strings.editor.apply}
-        onPress={finishWith(correctPlay, edits)}
-      />
-    </Row>
+    <SheetButtons
+      quiet={{ danger: true, label: strings.editor.deletePlay, onPress: finishWith(deletePlay) }}
+      confirm={{ label: strings.editor.apply, onPress: finishWith(correctPlay, edits) }}
+    />
   );
   return (
     <Sheet title={strings.editor.title} contentStyle={styles.content} {...{ footer, onClose }}>

@@ -14,6 +14,8 @@ export function LiveButton({ label, onPress, disabled, style, ...props }) {
   const fingers = useContext(Fingers);
   const view = useRef(null);
   const activate = () => disabled || onPress();
+  // With pointer events on, a phone also reports each touch as a click, with its own `pointerType`.
+  const click = ({ nativeEvent }) => Object.hasOwn(nativeEvent, 'pointerType') || activate();
   const press = useEffectEvent(activate);
   useLayoutEffect(
     () =>
@@ -34,7 +36,7 @@ export function LiveButton({ label, onPress, disabled, style, ...props }) {
       role="button"
       aria-label={label}
       aria-disabled={disabled}
-      onClick={activate}
+      onClick={click}
       onAccessibilityTap={activate}
       {...props}
       style={[styles.button, style]}
