@@ -78,13 +78,9 @@ test("minutes follow from a period length and a change's time, entered after the
   await fillIn('Minutes', '2');
   await fillIn('Seconds', '30');
   await tap('Done');
-  const figures = screen
-    .getAllByTestId('goalie-totals')
-    .map((column) =>
-      ['minutes', 'gaa'].map((stat) => within(column).getByTestId(`stat-${stat}`).props.children),
-    );
-  expect(figures).toEqual([
-    ['7:30', '5.33'],
-    ['32:30', '0.00'],
-  ]);
+  const [first, second] = screen.getAllByTestId('goalie-totals').map((column) => within(column));
+  expect(first.getByTestId('stat-minutes')).toHaveTextContent('7:30');
+  expect(first.getByTestId('stat-gaa')).toHaveTextContent('5.33');
+  expect(second.getByTestId('stat-minutes')).toHaveTextContent('32:30');
+  expect(second.getByTestId('stat-gaa')).toHaveTextContent('0.00');
 });

@@ -1,6 +1,6 @@
 import './mocks';
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -41,9 +41,19 @@ export async function restartApp() {
   await openApp();
 }
 
+const textIn = (node) => (typeof node === 'string' ? node : node.children.map(textIn).join(''));
+
+// A screen reader names a button with no label by all its lines, and the library by any one of them.
+const buttonReading = (name) =>
+  screen
+    .queryAllByRole('button')
+    .find((button) => within(button).queryAllByText(/./).map(textIn).join(' ') === name);
+
 /** Presses the button, tab, chip or menu item that a screen reader calls `name`. */
 export async function tap(name) {
-  fireEvent.press(screen.queryByLabelText(name) ?? screen.getByRole('button', { name }));
+  fireEvent.press(
+    screen.queryByLabelText(name) ?? buttonReading(name) ?? screen.getByRole('button', { name }),
+  );
   await settle();
 }
 

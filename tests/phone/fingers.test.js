@@ -1,4 +1,4 @@
-import { createHand, mockBoxes, renderNatively } from './nativeRenderer';
+import { createHand, mockBoxes, mockOpacities, renderNatively } from './nativeRenderer';
 import './mocks';
 import { View } from 'react-native';
 import { LiveButton } from '../../src/screens/LiveGameScreen/touch/LiveButton';
@@ -70,4 +70,12 @@ test.each([
     await jest.advanceTimersByTimeAsync(/^\d/.test(step) ? Number(step) : 20);
   }
   expect(presses.join(' ')).toBe(expected);
+  expect(Object.values(mockOpacities).filter((opacity) => opacity < 1)).toEqual([]);
+});
+
+test('a button dims while a finger is on it', () => {
+  const hand = createHand();
+  hand.land('Save');
+  expect(mockOpacities.Save).toBeLessThan(1);
+  hand.cancel('Save');
 });

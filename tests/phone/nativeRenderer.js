@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 
 /** `[left, top, width, height]` by test id. */
 export const mockBoxes = {};
+/** What was last set on a view without a render, by test id. */
+export const mockOpacities = {};
 
 jest.mock('react-native/Libraries/ReactPrivate/ReactNativePrivateInterface', () => ({
   BatchedBridge: { registerCallableModule() {} },
@@ -29,6 +31,7 @@ jest.mock('react-native/Libraries/ReactPrivate/ReactNativePrivateInterface', () 
   deepFreezeAndThrowOnMutationInDev() {},
   createPublicRootInstance: () => ({}),
   createPublicInstance: (tag, config, { memoizedProps: { testID } }) => ({
+    setNativeProps: ({ opacity }) => (mockOpacities[testID] = opacity),
     measure(report) {
       const [left, top, width, height] = mockBoxes[testID];
       report(0, 0, width, height, left, top);

@@ -4,12 +4,13 @@ import {
   expectText,
   importFile,
   restartApp,
+  settle,
   startGame,
   tap,
   tapAll,
   tapId,
 } from './app';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { installFresh, phone } from './asyncStorage';
 
 const isCageOpen = () => screen.queryByLabelText('High left') !== null;
@@ -93,6 +94,11 @@ test("Game Detail places a final game's shots, and maps them for a left-handed g
   await restartApp();
   await importFile(backup);
   await tapAll('Trends', 'Season totals');
+  // A list draws what lies below its header once it knows its own size.
+  const list = screen.getByTestId('season-totals');
+  fireEvent(list, 'layout', { nativeEvent: { layout: { width: 360, height: 640 } } });
+  fireEvent(list, 'contentSizeChange', 360, 1300);
+  await settle();
   expectText('5 of 6 placed goals went off-stick low.');
   expectText(/^6 of 7 shots placed/);
   // With the save unplaced, no zone may read 0%.

@@ -76,6 +76,8 @@ test('a repeated play gets a toast of its own, for the full time', async () => {
   await settle();
   await tap('Save');
   await settle();
+  // By now the first toast would have faded.
+  await settle();
   expect(screen.getByTestId('toast')).toHaveTextContent('Save');
   await settle();
   await settle();

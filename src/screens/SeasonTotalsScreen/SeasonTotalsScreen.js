@@ -66,6 +66,7 @@ export function SeasonTotalsScreen({ navigation, route: { params = {} } }) {
   return (
     <Page title={strings.totals.title}>
       <FlatList
+        testID="season-totals"
         ListHeaderComponent={header}
         data={columns.filter(({ events }) => events.some((event) => event.placement))}
         renderItem={({ item }) => <ShotMap goalieId={item.goalieId} events={item.events} />}
