@@ -1,12 +1,5 @@
 import { dequal } from 'dequal/lite';
-import {
-  byId,
-  changeGoalies,
-  mergeInGame,
-  patchGame,
-  withGoalies,
-  withoutBlanks,
-} from '../lacrosse';
+import { changeGoalies, mergeInGame, patchGame, withGoalies, withoutBlanks } from '../lacrosse';
 import { gameValueName } from './storedValues';
 
 // A change is plain data. The same change is applied to Redux and to storage, and can wait in
@@ -28,16 +21,18 @@ export const mergeChange = (id, edit) => ({ op: 'merge', kind: 'games', record: 
 
 /** The changes that turn one state of a game into another. */
 export function changesBetween(game, next) {
-  const [before, after] = [game, next].map(({ events }) => byId(events));
+  // Every undo comes through here, and a Map of ids is quicker to build than an object.
+  const before = new Map(game.events.map((event) => [event.id, event]));
+  const kept = new Set(next.events.map(({ id }) => id));
   const { events, goalieIds, updatedAt, ...fields } = { ...game, ...next };
   const changed = Object.keys(fields).filter((field) => !dequal(game[field], next[field]));
   const removed = game.goalieIds.filter((id) => !next.goalieIds.includes(id));
   // A play that goes last is given no position, so that it follows another tab's plays too.
   const positionOf = (index) => (index < next.events.length - 1 ? index : undefined);
   return [
-    ...game.events.filter(({ id }) => !after[id]).map((event) => removeChange('events', event)),
+    ...game.events.filter(({ id }) => !kept.has(id)).map((event) => removeChange('events', event)),
     ...next.events.flatMap((event, index) =>
-      dequal(event, before[event.id]) ? [] : [putChange('events', event, positionOf(index))],
+      dequal(event, before.get(event.id)) ? [] : [putChange('events', event, positionOf(index))],
     ),
     ...changed.map((field) => patchChange('games', game.id, { [field]: next[field] })),
     ...(removed.length > 0 ? [goaliesChange(game.id, { added: [], removed })] : []),
