@@ -77,7 +77,6 @@ export const strings = {
     goalsAgainst: 'GA',
     shots: 'SOG',
     savePct: 'Save %',
-    clearPct: 'Clear %',
     ggs: 'GGS',
     // As the rows of a table.
     names: {

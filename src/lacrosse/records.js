@@ -17,6 +17,8 @@ export function oncePerRecord(compute) {
   };
 }
 
+export const idsOf = (records) => new Set(records.map((record) => record.id));
+
 export const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
 
 export function groupBy(items, keyOf) {

@@ -4,7 +4,7 @@ import { periodLabel } from './periods';
 
 import { groupBy } from './records';
 import { eventsOfGoalie, outcomeOf, statsOf } from './stats';
-import { playedIn } from './stints';
+import { goaliesWhoPlayed } from './stints';
 
 /** Stats for each period that has a play, by its label: "Q1", "H2", "OT". */
 function statsByPeriod(games, eventsOfEach) {
@@ -43,7 +43,7 @@ function goalieTotals(games, goalieId) {
 /** Each goalie who played in a final game that `filters` lets through, with those games. */
 export function gamesByGoalie(allGames, filters) {
   const appearances = finalGames(allGames, filters).flatMap((game) =>
-    game.goalieIds.filter((id) => playedIn(game, id)).map((goalieId) => ({ goalieId, game })),
+    goaliesWhoPlayed(game).map((goalieId) => ({ goalieId, game })),
   );
   return [...groupBy(appearances, ({ goalieId }) => goalieId)]
     .map(([goalieId, some]) => ({ goalieId, games: some.map(({ game }) => game) }))

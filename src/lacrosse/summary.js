@@ -2,7 +2,7 @@ import { strings } from '../strings';
 import { formatLongDay } from './dates';
 import { isInHalves, OVERTIME } from './periods';
 import { goalieName, teamName } from './roster';
-import { formatPercent, goalieStats, outcomeOf, scoreOf, statsOf } from './stats';
+import { formatPercent, gameStats, goalieStats, outcomeOf, scoreOf } from './stats';
 import { goaliesWhoPlayed, periodsInCage } from './stints';
 
 // Messages for someone who was not there and knows no abbreviation.
@@ -36,7 +36,7 @@ export function buildSummary(game, names, goalieId) {
     ),
   );
   const together =
-    isShared && !goalieId ? [strings.summary.together(shotsInWords(statsOf(game.events)))] : [];
+    isShared && !goalieId ? [strings.summary.together(shotsInWords(gameStats(game)))] : [];
   return [result, ...lines, ...together].join('\n\n');
 }
 

@@ -9,6 +9,8 @@ export const isGoalieChange = (entry) => entry.type === undefined;
 
 export const hasGoalieChanges = (game) => game.goalieChanges?.length > 0;
 
+export const findPlay = (game, id) => game.events.find((event) => event.id === id);
+
 export const indexOfPlay = (entries, id) => entries.findIndex((entry) => entry.id === id);
 
 export const inserted = (entries, index, entry) => [

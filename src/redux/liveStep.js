@@ -7,7 +7,8 @@ import { selectGame } from './selectors';
 
 /**
  * Makes a thunk `(gameId, ...args)` from a function that describes one step in a game as
- * `{ next, toast, session }`, where `next` is the game after it (or give `changes`), or gives nothing to do nothing.
+ * `{ next, toast, session }`, or gives nothing for no step. `next` is the game after it; a step that
+ * already knows its `changes` gives those instead.
  * The step is worked out from the state at the instant of the tap, so taps and undos cannot race.
  * The thunk returns a promise of the write, or undefined if there was no step.
  */

@@ -1,4 +1,5 @@
 import {
+  findPlay,
   isInPastPeriod,
   isShot,
   LIMITS,
@@ -21,8 +22,6 @@ import { selectGoalieName, selectPreferences } from './selectors';
 // The steps that add, change and remove plays.
 
 const REPEAT_MS = 500;
-
-const findPlay = (game, id) => game.events.find((event) => event.id === id);
 
 /** Null, and a message, when the game is full. */
 function newPlay({ game, dispatch, newId }, type) {

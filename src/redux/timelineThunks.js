@@ -1,4 +1,5 @@
 import {
+  findPlay,
   formatClock,
   formatStatLine,
   inPeriod,
@@ -23,8 +24,6 @@ import { selectGoalieName } from './selectors';
 
 const GOALIE_ICON = 'account-switch';
 const PERIOD_ICON = 'timer-outline';
-
-const hasPlay = (game, id) => game.events.some((event) => event.id === id);
 
 /** How many plays have another `field` in `next`. */
 const movedPlays = (game, next, field) =>
@@ -78,13 +77,13 @@ export const putGoalieInBefore = liveStep((context, playId, goalieId) => {
   const { game, state } = context;
   const text = strings.live.toast.wentIn(selectGoalieName(state, goalieId));
   return (
-    hasPlay(game, playId) && goalieFix(context, withChangeBefore(game, playId, goalieId), text)
+    findPlay(game, playId) && goalieFix(context, withChangeBefore(game, playId, goalieId), text)
   );
 });
 
 export const beginPeriodBefore = liveStep((context, playId, period) => {
   const { game } = context;
-  if (!hasPlay(game, playId)) return null;
+  if (!findPlay(game, playId)) return null;
   const next = withPeriodBefore(game, playId, period);
   const text = strings.live.toast.periodMoved(periodLabel(period, game));
   const toast = { icon: PERIOD_ICON, text, detail: movedPlays(game, next, 'period') };

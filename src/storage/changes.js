@@ -1,5 +1,12 @@
 import { dequal } from 'dequal/lite';
-import { changeGoalies, mergeInGame, patchGame, withGoalies, withoutBlanks } from '../lacrosse';
+import {
+  changeGoalies,
+  idsOf,
+  mergeInGame,
+  patchGame,
+  withGoalies,
+  withoutBlanks,
+} from '../lacrosse';
 import { gameValueName } from './storedValues';
 
 // A change is plain data. The same change is applied to Redux and to storage, and can wait in
@@ -23,7 +30,7 @@ export const mergeChange = (id, edit) => ({ op: 'merge', kind: 'games', record: 
 export function changesBetween(game, next) {
   // Every undo comes through here, and a Map of ids is quicker to build than an object.
   const before = new Map(game.events.map((event) => [event.id, event]));
-  const kept = new Set(next.events.map(({ id }) => id));
+  const kept = idsOf(next.events);
   const { events, goalieIds, updatedAt, ...fields } = { ...game, ...next };
   const changed = Object.keys(fields).filter((field) => !dequal(game[field], next[field]));
   const removed = game.goalieIds.filter((id) => !next.goalieIds.includes(id));

@@ -1,13 +1,11 @@
 import { dequal } from 'dequal/lite';
 import { isLater } from '../dates';
 import { lastChangeOf, withEveryGoalie } from '../game';
-import { byId, groupBy, withoutBlanks } from '../records';
+import { byId, groupBy, idsOf, withoutBlanks } from '../records';
 import { withOnlyActive } from '../roster';
 import { statsOf } from '../stats';
 import { timelineOf } from '../timeline';
 import { upgradedGame } from '../versionOne';
-
-const idsOf = (records) => new Set(records.map((record) => record.id));
 
 /** The file's copy of each game, in the form that the device stores. */
 function gamesIn(file, device) {

@@ -1,7 +1,7 @@
 import { strings } from '../../strings';
 import { LIMITS, MAX_BACKUP_BYTES, UserError } from '../limits';
 import { fitsHalves, isInHalves } from '../periods';
-import { groupBy, withoutBlanks } from '../records';
+import { groupBy, idsOf, withoutBlanks } from '../records';
 import { recoverRoster } from './recoverRoster';
 import {
   BACKUP_FORMAT,
@@ -71,7 +71,7 @@ function readRecords(kind, entries) {
 }
 
 function refuseStrayEvents(events, games) {
-  const gameIds = new Set(games.map((game) => game.id));
+  const gameIds = idsOf(games);
   const stray = events.findIndex((event) => !gameIds.has(event.gameId));
   if (stray >= 0)
     throw new UserError(strings.backup.strayEvent(strings.backup.place('events', stray + 1)));
@@ -114,7 +114,7 @@ function readBackup(text, device) {
   );
   refuseStrayEvents(allEvents, [...games, ...device.games]);
   // Plays without their game are no whole copy of it, and would only mix with the device's.
-  const gameIds = new Set(games.map((game) => game.id));
+  const gameIds = idsOf(games);
   const events = allEvents.filter((event) => gameIds.has(event.gameId));
   refuseImpossibleGames(games, events);
   refuseBorrowedIds(events, device.games);

@@ -9,7 +9,7 @@ import {
   Sheet,
   SheetButtons,
 } from '../../components';
-import { formatTime, periodLabel, timelineOf, unplacedShots } from '../../lacrosse';
+import { findPlay, formatTime, periodLabel, timelineOf, unplacedShots } from '../../lacrosse';
 import { placeShot, selectGoalieName } from '../../redux';
 import { strings } from '../../strings';
 
@@ -18,7 +18,7 @@ function PlaceShotsSheet({ game, onClose }) {
   const dispatch = useDispatch();
   const [ids] = useState(() => unplacedShots(timelineOf(game)).map(({ id }) => id));
   const [index, setIndex] = useState(0);
-  const shot = game.events.find(({ id }) => id === ids[index]);
+  const shot = findPlay(game, ids[index]);
   const goalie = useSelector((state) => selectGoalieName(state, shot?.goalieId));
   const next = () => (index + 1 < ids.length ? setIndex(index + 1) : onClose());
   const place = (placement) => {

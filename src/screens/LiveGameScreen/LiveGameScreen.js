@@ -27,7 +27,7 @@ export function LiveGameScreen({ route }) {
   const insets = useSafeAreaInsets();
   const frame = useWindowDimensions();
   const exists = useSelector((state) => Boolean(selectGame(state, gameId)));
-  const leave = useLeaveGame(gameId);
+  const leave = useLeaveGame(gameId, exists);
 
   useScreenAwake();
   useLayoutEffect(() => {

@@ -6,8 +6,7 @@ import { isFinal } from '../../lacrosse';
 import { selectGame } from '../../redux';
 
 /** Gives `leave`, which Android's back button also calls. A game that ends or is gone leaves too. */
-export function useLeaveGame(gameId) {
-  const exists = useSelector((state) => Boolean(selectGame(state, gameId)));
+export function useLeaveGame(gameId, exists) {
   const hasEnded = useSelector((state) => exists && isFinal(selectGame(state, gameId) ?? {}));
   const navigation = useNavigation();
   const leave = useCallback(() => navigation.popTo('Tabs', { screen: 'Home' }), [navigation]);

@@ -7,14 +7,14 @@ import {
   SHOT_ROWS,
   statRow,
 } from '../../components';
-import { formatNumber, HALVES, periodLabel, PERIODS, periodsOf } from '../../lacrosse';
+import { formatNumber, HALVES, periodLabel, periodsOf, regulationPeriodsOf } from '../../lacrosse';
 import { strings } from '../../strings';
 
 // The rows of Season totals. A column is a `goalieTotals`.
 
 const IN_HALVES = { periodFormat: HALVES };
 const PERIOD_LABELS = [
-  ...PERIODS.slice(0, -1).map((period) => periodLabel(period, {})),
+  ...regulationPeriodsOf({}).map((period) => periodLabel(period, {})),
   ...periodsOf(IN_HALVES).map((period) => periodLabel(period, IN_HALVES)),
 ];
 

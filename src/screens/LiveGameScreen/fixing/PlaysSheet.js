@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { Caption, GoalieChangeEditor, Sheet, Timeline } from '../../../components';
 import { addMissedPlay } from '../../../redux';
+import { findPlay } from '../../../lacrosse';
 import { strings } from '../../../strings';
 import { useColors } from '../../../theme';
 import { useLiveAction, useLiveGame } from '../liveGame';
@@ -29,7 +30,7 @@ export function PlaysSheet({ onClose }) {
   const addTo = useCallback((period) => setOpen({ place: { period } }), []);
   const exits = { onDone: onClose, onClose: () => setOpen({}) };
 
-  const play = game.events.find(({ id }) => id === open.playId);
+  const play = findPlay(game, open.playId);
   if (play) {
     const addBefore = () => setOpen({ place: { beforeId: play.id } });
     return <PlayEditor game={game} play={play} onAddBefore={addBefore} {...exits} />;
