@@ -1,0 +1,190 @@
+import { count, grouped, listed } from './phrases';
+
+const ORDINALS = [null, 'first', 'second', 'third', 'fourth'];
+
+const SIDE_WORDS = {
+  left: 'left',
+  center: 'center',
+  right: 'right',
+  stick: 'stick side',
+  offStick: 'off-stick',
+};
+
+export const stats = {
+  saves: 'Saves',
+  goalsAgainst: 'GA',
+  shots: 'SOG',
+  savePct: 'Save %',
+  ggs: 'GGS',
+  // As the rows of a table.
+  names: {
+    games: 'Games played',
+    record: 'Won–lost–tied',
+    saves: 'Saves',
+    goalsAgainst: 'Goals against',
+    shots: 'Shots on goal',
+    savePct: 'Save %',
+    clearPct: 'Clear %',
+    minutes: 'Minutes',
+    gaa: 'GAA',
+    manDownSavePct: 'Man-down save %',
+    shouldSaveShare: 'Should-save share of goals',
+    ggsPerGame: 'GGS a game',
+  },
+  savesCounted: (number) => count(number, 'save'),
+  goals: (number) => count(number, 'goal'),
+  outOf: (part, whole) => `${part} of ${whole}`,
+  saved: (savePct) => (savePct === null ? 'No shots' : `${savePct.toFixed(1)}% saved`),
+  line: (saves, goalsAgainst, savePct) =>
+    `${count(saves, 'save')} · ${goalsAgainst} GA · ${savePct}`,
+};
+
+export const benchmarks = {
+  game: 'Game',
+  level: 'Level',
+  games: { boys: 'Boys / men', girls: 'Girls / women' },
+  levels: { youth: 'Youth', high_school: 'High school', college: 'College' },
+  bands: { good: 'Good', elite: 'Elite' },
+  verdict: (band, whose) => `${band === 'elite' ? '★ Elite' : 'Good'} for ${whose}`,
+  below: (mark, whose) => `Under the ${mark}% mark for ${whose}`,
+  tooFewShots: 'Too few shots to compare',
+  choose: 'Tap the save % to choose a benchmark',
+  ask: 'Whose benchmark should this be compared with?',
+};
+
+export const placement = {
+  where: 'Where?',
+  skip: 'Skip',
+  previous: 'Previous',
+  clear: 'No placement',
+  cage: 'The cage, as the shooter sees it',
+  asShooterSees: 'As the shooter sees it',
+  zones: {
+    high_left: 'High left',
+    high_center: 'High center',
+    high_right: 'High right',
+    mid_left: 'Mid left',
+    mid_center: 'Mid center',
+    mid_right: 'Mid right',
+    low_left: 'Low left',
+    low_center: 'Low center',
+    low_right: 'Low right',
+  },
+  sides: {
+    left: 'Left',
+    center: 'Center',
+    right: 'Right',
+    stick: 'Stick side',
+    offStick: 'Off-stick',
+  },
+  zoneInWords: (height, side) =>
+    /stick/i.test(side) ? `${SIDE_WORDS[side]} ${height}` : `${height} ${SIDE_WORDS[side]}`,
+  mapTitle: (name) => `Shots on ${name}`,
+  finding: (goals, placed, zone) => `${goals} of ${placed} placed goals went ${zone}.`,
+  placedCount: (placed, shots) =>
+    `${grouped(placed)} of ${count(shots, 'shot')} placed, as the shooter sees the cage. Darker means more goals.`,
+  placeShots: (shots) => `Place ${count(shots, 'shot')}`,
+  stepTitle: (number, shots) => `Where? Shot ${number} of ${shots}`,
+};
+
+export const totals = {
+  title: 'Season totals',
+  savePctIn: (period) => `Save % in ${period}`,
+  share: 'Share season line',
+};
+
+export const detail = {
+  title: 'Game detail',
+  total: 'Game total',
+  savesOfShots: 'Saves/SOG',
+  bench: (names) => `Did not play: ${names.join(', ')}`,
+  byPeriod: 'By period',
+  totals: 'Totals',
+  minutesLack: {
+    periodLength: 'For minutes and GAA, enter the minutes in a period under Edit game.',
+    goalieChanges:
+      'Minutes and GAA are not known, because this game was imported without its goalie changes.',
+    ending: 'Minutes and GAA are not known, because this game ended before its last period.',
+    overtimeLength: 'For minutes and GAA, enter the time played in overtime under Edit game.',
+    clock:
+      "For minutes and GAA, tap each mid-period goalie change below and enter the scoreboard's time.",
+    clockOrder:
+      'Minutes and GAA are not known, because the times of the goalie changes below are out of order.',
+  },
+  aboutStat: (label, value) => `${label} ${value}. Explain in the Guide`,
+  whyGgs: 'Why this GGS?',
+  ggsIntro: 'Each good play adds to the score and each bad one takes away.',
+  ggsInGuide: 'GGS in the Guide',
+  timeline: 'Timeline',
+  untappedGoals: (number) =>
+    `The score includes ${count(number, 'imported team goal')} with no play.`,
+  shareSummary: 'Share summary',
+  edit: 'Edit game',
+  reopen: 'Reopen game',
+  reopenTitle: 'Reopen this game?',
+  reopenBody: 'It leaves Trends and exports until you end it again.',
+  delete: 'Delete game',
+  deleteTitle: 'Delete this game?',
+  deleteBody: (opponent, plays) =>
+    `The game against ${opponent} and its ${count(plays, 'play')} will be gone for good.`,
+  gone: 'This game is no longer on this device.',
+};
+
+export const history = {
+  filters: 'Filters',
+  filtersOn: (number) => `Filters (${number} on)`,
+  clear: 'Clear filters',
+  status: 'Status',
+  games: (number) => count(number, 'game'),
+  someGames: (shown, total) => `${grouped(shown)} of ${count(total, 'game')}`,
+  show: (number) => `Show ${count(number, 'game')}`,
+  noMatch: 'No games match these filters',
+  emptyTitle: 'No games yet',
+  empty: 'Start one from Home and it will be listed here.',
+};
+
+export const trends = {
+  metric: 'Metric',
+  metrics: { savePct: 'Save %', ggs: 'GGS', goalsAgainst: 'Goals Against', saves: 'Saves' },
+  span: 'Season or dates',
+  allGames: 'All games',
+  dateRange: 'Date range',
+  tooFew: 'Play two finished games to see a trend.',
+  noGames: 'No finished games in this season or these dates',
+  tryAnother: 'Choose another season or other dates.',
+  withoutPoint: (games) =>
+    `${count(games, 'game')} with no shots on goal ${games === 1 ? 'has' : 'have'} no Save % point.`,
+  pooled: (savePct, saves, shots, games) =>
+    `${savePct} over ${count(games, 'game')} (${count(saves, 'save')} on ${count(shots, 'shot')})`,
+  chart: (metric, points) => `${metric} line chart with ${points} points, listed below`,
+  chartFailed: 'The chart could not be drawn. Its values are listed below.',
+  dashedLine: (value, whose) => `Dashed line: ${value}, the mark for ${whose}`,
+  benchmark: (whose) => `Benchmark: ${whose}`,
+  benchmarkTitle: 'Benchmark',
+};
+
+export const summary = {
+  everyone: 'Everyone',
+  send: 'Send',
+  copy: 'Copy',
+  copied: 'Copied',
+  result({ outcome, teamName, opponentName, team, opponent, day, location }) {
+    const verb = { won: 'beat', lost: 'lost to', tied: 'tied' }[outcome];
+    const place = location ? ` at ${location}` : '';
+    return `${teamName} ${verb} ${opponentName} ${team}–${opponent} on ${day}${place}.`;
+  },
+  shots: (saves, shots, savePct) =>
+    shots === 0
+      ? 'faced no shots on goal'
+      : `made ${count(saves, 'save')} on ${count(shots, 'shot')}, a save percentage of ${savePct}`,
+  periods(periods, isInHalves, hasOvertime) {
+    const [one, many] = isInHalves ? ['half', 'halves'] : ['quarter', 'quarters'];
+    const regulation = `the ${listed(periods.map((period) => ORDINALS[period]))} ${periods.length > 1 ? many : one}`;
+    return listed([periods.length > 0 && regulation, hasOvertime && 'overtime'].filter(Boolean));
+  },
+  goalie: (name, periods, shots) =>
+    periods ? `${name} was in goal in ${periods}, and ${shots}.` : `In goal, ${name} ${shots}.`,
+  together: (shots) => `Together they ${shots}.`,
+  season: ({ span, name, gameCount, shots, won, lost, tied }) =>
+    `${span && `${span}: `}${name} played ${count(gameCount, 'game')} in goal and ${shots}. The team ${listed([`won ${won}`, `lost ${lost}`, ...(tied ? [`tied ${tied}`] : [])])}.`,
+};

@@ -1,0 +1,78 @@
+import { count } from './phrases';
+
+export const live = {
+  leave: 'Leave',
+  endGame: 'End game',
+  switchGoalie: 'Switch goalie',
+  nextPeriod: 'Period +',
+  weScored: 'We scored',
+  gameTotal: 'Game',
+  changePeriod: (period) => `${period}. Change period`,
+  undo: 'Undo',
+  undoWhat: (label, goalie) => (goalie ? `${label} · ${goalie}` : label),
+  nothingToUndo: 'nothing left',
+  undoLimit: (limit) => `limit: ${limit} in a row`,
+  putBack: 'Put back',
+  allPlays: 'All plays',
+  takeBack: 'Take back',
+  putIn: (name) => `Put in ${name}`,
+
+  noPlays: 'No plays yet',
+  announcement: (toast, savePct) =>
+    `${toast}. ${savePct === null ? 'No shots yet' : `Save percentage ${savePct}`}.`,
+  gameFull: 'This play was not recorded',
+  endTitle: 'End this game?',
+  endBody: (team, score, opponent) => `${team} ${score} ${opponent}\n\nYou can reopen it later.`,
+  keepRecording: 'Keep recording',
+  fromRoster: 'Add from the roster',
+  periodTitle: (period) => `Now in ${period}`,
+  goBackTo: (period) => `Return to ${period}`,
+  periodHelp: 'Plays keep the period they were tapped in. To move some, open All plays.',
+  firstPeriod: 'This is the first period. Period + moves to the next.',
+
+  toast: {
+    recorded: (label, repeats) => (repeats > 1 ? `${label} ×${repeats}` : label),
+    undone: (label) => `Undid ${label}`,
+    deleted: (label) => `Deleted ${label}`,
+    putBack: (label) => `Restored ${label}`,
+    corrected: (label) => `Changed to ${label}`,
+    edited: (label) => `Edited ${label}`,
+    added: (label) => `Added ${label}`,
+    takenBack: 'Taken back',
+    switched: (name) => `Now in goal: ${name}`,
+    inGoal: (name) => `In goal: ${name}`,
+    wentIn: (name) => `${name} went in`,
+    changeRemoved: 'Change removed',
+    noClock: 'Time cleared',
+    period: (period) => `Now in ${period}`,
+    periodMoved: (period) => `Start of ${period} moved`,
+    moved: (plays) => `${count(plays, 'play')} moved`,
+  },
+};
+
+export const editor = {
+  listHint: 'Tap a line to fix it, or + to add a missed play.',
+  title: 'Change this play',
+  play: 'Play',
+  period: 'Period',
+  apply: 'Change play',
+  deletePlay: 'Delete play',
+  before: 'Or, just before this play:',
+  beforeThis: (what) => `${what} before this play`,
+  began: (period) => `${period} began`,
+  addPlay: 'Add a missed play',
+  addTitle: 'Which play was missed?',
+};
+
+export const timeline = {
+  change: (name, isStart) => `${name} ${isStart ? 'started' : 'went in'}`,
+  left: (clock) => `${clock} left`,
+  played: (clock) => `${clock} played`,
+  addTo: (period) => `Add a missed play to ${period}`,
+  clock: 'Time left on the scoreboard',
+  overtimeClock: 'Time played in overtime by then',
+  clockHint: 'For minutes and GAA. A change at a break needs none.',
+  removeChange: 'Remove change',
+  moveHint: 'To move this change, tap the first play after it really happened.',
+  reopenHint: 'To change who was in, reopen the game.',
+};
