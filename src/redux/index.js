@@ -1,4 +1,6 @@
+export * from './benchmarkSelectors';
 export * from './exportThunks';
+export * from './filterSelectors';
 export * from './gameThunks';
 export * from './importThunks';
 export * from './playThunks';

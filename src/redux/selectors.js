@@ -2,19 +2,14 @@ import { createSelector } from '@reduxjs/toolkit';
 import {
   rosterNames,
   usesRecord,
-  benchmarkFor,
   compareText,
-  filterGames,
   goalieName,
-  isBenchmarkChosen,
   isFinal,
   isLater,
   isOwnTeam,
   nameKey,
-  NO_SEASON,
   oldestFirst,
   teamName,
-  withoutBlanks,
 } from '../lacrosse';
 import { isGameValue } from '../storage';
 import { goaliesSlice, seasonsSlice, teamsSlice } from './rosterSlices';
@@ -58,10 +53,6 @@ export const selectMayBeInAGame = (state, kind, id) =>
   selectMissingValues(state).some(isGameValue) || selectIsInAGame(state, kind, id);
 
 export const selectPreferences = (state) => state.preferences;
-export const selectBenchmark = (state, teamId) =>
-  benchmarkFor(selectRecord(state, 'teams', teamId), state.preferences);
-export const selectIsBenchmarkChosen = (state, teamId) =>
-  isBenchmarkChosen(selectRecord(state, 'teams', teamId), state.preferences);
 
 /** The finished games that no backup made on this device holds as they are now. */
 export const selectGamesNotBackedUp = createSelector(
@@ -71,20 +62,6 @@ export const selectGamesNotBackedUp = createSelector(
       (game) => isFinal(game) && (!lastBackupAt || isLater(game.updatedAt, lastBackupAt)),
     ),
 );
-
-/** The remembered History filters, less any whose record is gone. */
-export const selectFilters = createSelector(
-  [(state) => state.preferences.lastFilters, selectNames],
-  ({ goalieId, opponentId, seasonId, ...others }, { teams, goalies, seasons }) =>
-    withoutBlanks({
-      ...others,
-      goalieId: goalies[goalieId] && goalieId,
-      opponentId: teams[opponentId] && opponentId,
-      seasonId: seasonId === NO_SEASON || seasons[seasonId] ? seasonId : undefined,
-    }),
-);
-
-export const selectFilteredGames = createSelector([selectGames, selectFilters], filterGames);
 
 /** Everything a backup holds, in stored order. */
 export const selectAllRecords = (state) => ({

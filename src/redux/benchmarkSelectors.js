@@ -1,0 +1,7 @@
+import { benchmarkFor, isBenchmarkChosen } from '../lacrosse';
+import { selectRecord } from './selectors';
+
+export const selectBenchmark = (state, teamId) =>
+  benchmarkFor(selectRecord(state, 'teams', teamId), state.preferences);
+export const selectIsBenchmarkChosen = (state, teamId) =>
+  isBenchmarkChosen(selectRecord(state, 'teams', teamId), state.preferences);
