@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { formatDayAndTime, formatScore, lastChangeOf, teamName } from '../lacrosse';
+import { eventsOf, formatDayAndTime, formatScore, lastChangeOf, teamName } from '../lacrosse';
 import { importBackup } from '../redux';
 import { strings } from '../strings';
 import { GUTTER, useColors } from '../theme';
@@ -17,7 +17,7 @@ function Copy({ whose, game, isChosen, onPress }) {
   const { link } = useColors();
   const title = `${whose}: ${formatScore(game)}, ${strings.common.statuses[game.status]}`;
   const changed = formatDayAndTime(lastChangeOf(game));
-  const description = strings.backup.copyDetails(game.events.length, changed);
+  const description = strings.backup.copyDetails(eventsOf(game).length, changed);
   return (
     <ListRow
       role="radio"

@@ -6,7 +6,8 @@ import { finalGames } from './filters';
 import { minutesOf, toHundredths } from './minutes';
 import { formatPeriods } from './periods';
 import { goalieName, seasonLabel, teamName } from './roster';
-import { goalieStats, outcomeOf, scoreOf } from './stats';
+import { outcomeOf, scoreOf } from './score';
+import { goalieStats } from './stats';
 import { periodsInCage } from './stints';
 
 const countOf = (type) => [EVENT_TYPES[type].plural, (stats) => stats.counts[type]];

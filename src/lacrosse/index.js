@@ -19,6 +19,7 @@ export * from './placement';
 export * from './playEdits';
 export * from './records';
 export * from './roster';
+export * from './score';
 export * from './seasonTotals';
 export * from './stats';
 export * from './status';

@@ -3,7 +3,8 @@ import { minutesOf } from './minutes';
 import { periodLabel } from './periods';
 
 import { groupBy } from './records';
-import { eventsOfGoalie, outcomeOf, statsOf } from './stats';
+import { outcomeOf } from './score';
+import { eventsOfGoalie, statsOf } from './stats';
 import { goaliesWhoPlayed } from './stints';
 
 /** Stats for each period that has a play, by its label: "Q1", "H2", "OT". */

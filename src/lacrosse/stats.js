@@ -1,7 +1,7 @@
 import { strings } from '../strings';
 import { EVENT_TYPES, EVENT_TYPE_IDS, typesOfShot } from './eventTypes';
 import { oncePerRecord } from './records';
-import { isFinal } from './status';
+import { eventsOf } from './timeline';
 
 const SAVE_TYPES = typesOfShot('save');
 const GOAL_TYPES = typesOfShot('goal');
@@ -61,27 +61,8 @@ export function statsOf(events) {
 }
 
 export const eventsOfGoalie = (game, goalieId) =>
-  game.events.filter((event) => event.goalieId === goalieId);
+  eventsOf(game).filter((event) => event.goalieId === goalieId);
 
 export const goalieStats = (game, goalieId) => statsOf(eventsOfGoalie(game, goalieId));
 
-export const gameStats = oncePerRecord((game) => statsOf(game.events));
-
-/** `untappedGoals` are team goals that an imported game states but has no events for. */
-export function scoreOf(game) {
-  const { counts, goalsAgainst } = gameStats(game);
-  return { team: counts.team_goal + (game.untappedGoals ?? 0), opponent: goalsAgainst };
-}
-
-export function formatScore(game) {
-  const { team, opponent } = scoreOf(game);
-  return `${team}–${opponent}`;
-}
-
-/** 'won', 'lost' or 'tied' for a final game, else 'in_progress'. */
-export function outcomeOf(game) {
-  if (!isFinal(game)) return game.status;
-  const { team, opponent } = scoreOf(game);
-  if (team === opponent) return 'tied';
-  return team > opponent ? 'won' : 'lost';
-}
+export const gameStats = oncePerRecord((game) => statsOf(eventsOf(game)));

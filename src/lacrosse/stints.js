@@ -94,3 +94,6 @@ export function playedIn(game, goalieId) {
 }
 
 export const goaliesWhoPlayed = (game) => game.goalieIds.filter((id) => playedIn(game, id));
+
+/** The id of the goalie who started, or undefined where that is not known. */
+export const starterOf = (game) => stintsOf(game)[0]?.goalieId;

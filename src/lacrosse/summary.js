@@ -2,7 +2,8 @@ import { strings } from '../strings';
 import { formatLongDay } from './dates';
 import { isInHalves, OVERTIME } from './periods';
 import { goalieName, teamName } from './roster';
-import { formatPercent, gameStats, goalieStats, outcomeOf, scoreOf } from './stats';
+import { outcomeOf, scoreOf } from './score';
+import { formatPercent, gameStats, goalieStats } from './stats';
 import { goaliesWhoPlayed, periodsInCage } from './stints';
 
 // Messages for someone who was not there and knows no abbreviation.

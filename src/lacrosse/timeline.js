@@ -65,3 +65,8 @@ export function withTimeline(game, entries) {
 
 /** A new game's changes: the starter's is the first line of the timeline. */
 export const startingWith = (goalieId) => [{ goalieId, period: 1, position: 0 }];
+
+/** The game's plays in tapped order, each with the spec's fields. */
+export const eventsOf = (game) => game.events;
+export const activeGoalieOf = (game) => game.activeGoalieId;
+export const currentPeriodOf = (game) => game.currentPeriod;

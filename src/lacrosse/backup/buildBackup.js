@@ -1,13 +1,9 @@
 import { strings } from '../../strings';
 import { oldestFirst } from '../filters';
 import { isLargerThan, LIMITS, MAX_BACKUP_BYTES, UserError } from '../limits';
-import { scoreOf } from '../stats';
+import { eventsOf } from '../timeline';
+import { gameRecordOf } from './gameRecords';
 import { BACKUP_FORMAT, BACKUP_VERSION, PREFERENCE_FIELDS } from './schema';
-
-function gameRecord(game) {
-  const { events, untappedGoals, ...fields } = game;
-  return { ...fields, teamGoals: scoreOf(game).team };
-}
 
 export function buildBackup({ teams, goalies, seasons, games, preferences }, exportedAt) {
   const sorted = oldestFirst(games);
@@ -20,8 +16,8 @@ export function buildBackup({ teams, goalies, seasons, games, preferences }, exp
     teams,
     goalies,
     seasons,
-    games: sorted.map(gameRecord),
-    events: sorted.flatMap((game) => game.events),
+    games: sorted.map(gameRecordOf),
+    events: sorted.flatMap(eventsOf),
   });
   // A backup that could not be imported would only look like safety.
   if (isLargerThan(text, MAX_BACKUP_BYTES)) {

@@ -1,29 +1,21 @@
 import { dequal } from 'dequal/lite';
 import { isLater } from '../dates';
-import { lastChangeOf, withEveryGoalie } from '../game';
-import { byId, groupBy, idsOf, withoutBlanks } from '../records';
+import { lastChangeOf } from '../game';
+import { byId, groupBy, idsOf } from '../records';
 import { withOnlyActive } from '../roster';
-import { statsOf } from '../stats';
-import { timelineOf } from '../timeline';
-import { upgradedGame } from '../versionOne';
+import { eventsOf } from '../timeline';
+import { storedGameOf } from './gameRecords';
 
 /** The file's copy of each game, in the form that the device stores. */
 function gamesIn(file, device) {
   const seasonIds = idsOf([...file.seasons, ...device.seasons]);
   const eventsByGame = groupBy(file.events, (event) => event.gameId);
-  return file.games.map(({ teamGoals, ...game }) => {
-    const events = eventsByGame.get(game.id) ?? [];
-    const untapped = teamGoals - statsOf(events).counts.team_goal;
-    const stored = withoutBlanks({
-      ...game,
-      seasonId: seasonIds.has(game.seasonId) ? game.seasonId : undefined,
-      untappedGoals: untapped > 0 ? untapped : undefined,
-      // The edits rely on the changes being in timeline order.
-      goalieChanges: game.goalieChanges && timelineOf({ ...game, events: [] }),
-      events,
-    });
-    return withEveryGoalie(upgradedGame(stored));
-  });
+  return file.games.map(({ seasonId, ...game }) =>
+    storedGameOf(
+      seasonIds.has(seasonId) ? { ...game, seasonId } : game,
+      eventsByGame.get(game.id) ?? [],
+    ),
+  );
 }
 
 function goaliesIn(file, device) {
@@ -70,7 +62,9 @@ const isFilePreferred = (fromFile, onDevice) =>
 /** What the user confirms: counts for each kind, and the games whose two copies differ. */
 export function previewImport(file, device) {
   const stored = byId(device.games);
-  const storedEvents = file.games.flatMap((game) => stored[game.id]?.events ?? []);
+  const storedEvents = file.games.flatMap((game) =>
+    stored[game.id] ? eventsOf(stored[game.id]) : [],
+  );
   const compared = { ...compareAll(file, device), events: compare(file.events, storedEvents) };
   return {
     counts: Object.entries(compared).map(([kind, { added, changed, same }]) => ({

@@ -1,7 +1,8 @@
 import { strings } from '../../strings';
 import { LIMITS, MAX_BACKUP_BYTES, UserError } from '../limits';
-import { fitsHalves, isInHalves } from '../periods';
 import { groupBy, idsOf, withoutBlanks } from '../records';
+import { eventsOf } from '../timeline';
+import { faultOf } from './gameRecords';
 import { recoverRoster } from './recoverRoster';
 import {
   BACKUP_FORMAT,
@@ -82,7 +83,7 @@ function refuseBorrowedIds(events, storedGames) {
   if (storedGames.length === 0) return;
   const gameOfEvent = new Map(events.map((event) => [event.id, event.gameId]));
   for (const game of storedGames) {
-    const borrowed = game.events.find(({ id }) => (gameOfEvent.get(id) ?? game.id) !== game.id);
+    const borrowed = eventsOf(game).find(({ id }) => (gameOfEvent.get(id) ?? game.id) !== game.id);
     if (borrowed) throw new UserError(strings.backup.borrowedId(borrowed.id));
   }
 }
@@ -90,13 +91,9 @@ function refuseBorrowedIds(events, storedGames) {
 function refuseImpossibleGames(games, events) {
   const eventsByGame = groupBy(events, (event) => event.gameId);
   games.forEach((game, index) => {
-    const plays = eventsByGame.get(game.id) ?? [];
-    if (plays.length > LIMITS.eventsPerGame) {
-      throw new UserError(strings.limits.eventsPerGame(LIMITS.eventsPerGame));
-    }
-    if (isInHalves(game) && !fitsHalves({ ...game, events: plays })) {
-      throw new UserError(strings.backup.notHalves(strings.backup.place('games', index + 1)));
-    }
+    const place = strings.backup.place('games', index + 1);
+    const fault = faultOf(game, eventsByGame.get(game.id) ?? [], place);
+    if (fault) throw new UserError(fault);
   });
 }
 

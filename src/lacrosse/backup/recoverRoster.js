@@ -1,4 +1,5 @@
 import { strings } from '../../strings';
+import { goaliesPutIn } from './gameRecords';
 
 /** The teams and goalies that games and events refer to, in order of first appearance. */
 function mentionsIn(games, events) {
@@ -15,8 +16,7 @@ function mentionsIn(games, events) {
     mention(teams, game.opponentId, game.opponentName, { kind: 'opponent', createdAt });
     for (const id of game.goalieIds) mention(goalies, id, undefined, { createdAt });
     mention(goalies, game.activeGoalieId, game.goalieName, { createdAt });
-    for (const entry of game.goalieChanges ?? game.switches ?? [])
-      mention(goalies, entry.goalieId, undefined, { createdAt });
+    for (const id of goaliesPutIn(game)) mention(goalies, id, undefined, { createdAt });
   }
   for (const { goalieId, goalieName, createdAt } of events) {
     mention(goalies, goalieId, goalieName, { createdAt });

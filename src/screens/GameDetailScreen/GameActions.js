@@ -8,7 +8,14 @@ import {
   useWhenFocused,
   withBlank,
 } from '../../components';
-import { buildSummary, goalieName, goaliesWhoPlayed, isFinal, teamName } from '../../lacrosse';
+import {
+  buildSummary,
+  eventsOf,
+  goalieName,
+  goaliesWhoPlayed,
+  isFinal,
+  teamName,
+} from '../../lacrosse';
 import { deleteGame, reopenGame, selectNames } from '../../redux';
 import { strings } from '../../strings';
 
@@ -52,7 +59,7 @@ export function useGameActions(game) {
   const deleting = {
     danger: true,
     title: strings.detail.deleteTitle,
-    body: strings.detail.deleteBody(teamName(names, game.opponentId), game.events.length),
+    body: strings.detail.deleteBody(teamName(names, game.opponentId), eventsOf(game).length),
     confirmLabel: strings.detail.delete,
     async onConfirm() {
       if (await dispatch(deleteGame(game.id))) whenFocused(navigation.goBack);

@@ -3,6 +3,7 @@ import {
   EVENT_TYPE_IDS,
   goalieName,
   goaliesWhoPlayed,
+  eventsOf,
   eventsOfGoalie,
   isGoaliePlay,
   lastPeriodPlayed,
@@ -32,7 +33,7 @@ export function columnsOf(game, names) {
     ),
   );
   if (goalies.length < 2) return goalies;
-  return [...goalies, column({ key: '/total', title: strings.detail.total }, game.events)];
+  return [...goalies, column({ key: '/total', title: strings.detail.total }, eventsOf(game))];
 }
 
 export const periodRows = (game) =>

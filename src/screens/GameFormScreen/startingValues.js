@@ -1,5 +1,5 @@
 import { pickable } from '../../components';
-import { clockAsTyped, filterGames, stintsOf, toDay } from '../../lacrosse';
+import { clockAsTyped, filterGames, starterOf, toDay } from '../../lacrosse';
 import {
   selectGame,
   selectGames,
@@ -24,7 +24,7 @@ export function likeLastGameOf(state, teamId) {
   const onlyChoice = [onTeam, roster].find((goalies) => goalies.length === 1) ?? [];
   const returning = last?.goalieIds.filter((id) => roster.some((goalie) => goalie.id === id)) ?? [];
   const goalieIds = returning.length > 0 ? returning : onlyChoice.map((goalie) => goalie.id);
-  const starterId = last && stintsOf(last)[0]?.goalieId;
+  const starterId = last && starterOf(last);
   return {
     goalieIds,
     activeGoalieId: goalieIds.includes(starterId) ? starterId : (goalieIds[0] ?? ''),

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Caption, Figure, GameListRow, Icon } from '../../components';
-import { formatScore, periodLabel } from '../../lacrosse';
+import { currentPeriodOf, formatScore, periodLabel } from '../../lacrosse';
 import { strings } from '../../strings';
 import { useColors } from '../../theme';
 
@@ -12,7 +12,7 @@ export function ResumeCard({ game }) {
     <View style={styles.standing}>
       <Icon name="play-circle" size={32} color={ink} />
       <Figure>{formatScore(game)}</Figure>
-      <Caption>{periodLabel(game.currentPeriod, game)}</Caption>
+      <Caption>{periodLabel(currentPeriodOf(game), game)}</Caption>
     </View>
   );
   return (
