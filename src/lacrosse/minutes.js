@@ -1,7 +1,7 @@
 import { lastPeriodPlayed, OVERTIME, periodsOf, regulationPeriodsOf } from './periods';
 import { goalieStats, sum } from './stats';
 import { isFinal } from './status';
-import { stintsOf } from './stints';
+import { playedIn, stintsOf } from './stints';
 import { hasGoalieChanges } from './timeline';
 
 const regulationSecondsOf = (game) => regulationPeriodsOf(game).length * game.periodMinutes * 60;
@@ -61,3 +61,10 @@ export const toHundredths = (value) => Math.round(value * 100 + 1e-9) / 100;
 /** 330 gives "5:30". */
 export const formatClock = (seconds) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+
+/** Whether a clock time is all that a finished game needs to give this goalie her minutes. */
+export const lacksTime = (game, goalieId) =>
+  Boolean(game.periodMinutes) &&
+  isFinal(game) &&
+  playedIn(game, goalieId) &&
+  !minutesOf([game], goalieId);

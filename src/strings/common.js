@@ -34,6 +34,7 @@ export const common = {
   statuses: { in_progress: 'In progress', final: 'Final' },
   outcomes: {
     in_progress: 'In progress',
+    final: 'Final',
     won: 'Final · Won',
     lost: 'Final · Lost',
     tied: 'Final · Tied',

@@ -36,6 +36,7 @@ export const usesOf = (roles) => ({
     won: { fill: tones.mint[30], ink: tones.white },
     lost: { fill: roles.badTint, ink: roles.onBadTint },
     tied: { fill: roles.ground, ink: roles.ink },
+    final: { fill: roles.ground, ink: roles.ink },
     in_progress: { fill: roles.goodTint, ink: roles.onGoodTint },
   },
   plays: {
