@@ -1,7 +1,8 @@
 /**
  * The 11 plays. The grid, totals, GGS, CSV and Guide all read this table.
  * `shot` says which side of Save % a play lands on, `ggs` is what it adds to the Goalie Game
- * Score, and `tone` names its color in the theme.
+ * Score, and `tone` names its color in the theme. `grid` is its button's row and column in Live
+ * Game, counted from the top left.
  */
 export const EVENT_TYPES = {
   save: {
@@ -11,6 +12,7 @@ export const EVENT_TYPES = {
     ggs: 1,
     icon: 'shield-check',
     tone: 'save',
+    grid: [3, 0],
   },
   man_up_save: {
     label: 'Man-Up Save',
@@ -19,6 +21,7 @@ export const EVENT_TYPES = {
     ggs: 1,
     icon: 'shield-star',
     tone: 'softSave',
+    grid: [1, 0],
   },
   goal_against: {
     label: 'Goal Against',
@@ -27,6 +30,7 @@ export const EVENT_TYPES = {
     ggs: -1,
     icon: 'close-octagon',
     tone: 'goal',
+    grid: [3, 1],
   },
   should_save_goal: {
     label: 'Should-Save Goal',
@@ -35,6 +39,7 @@ export const EVENT_TYPES = {
     ggs: -2,
     icon: 'alert-octagon',
     tone: 'softGoal',
+    grid: [1, 1],
   },
   man_down_goal_against: {
     label: 'Man-Down Goal Against',
@@ -43,14 +48,23 @@ export const EVENT_TYPES = {
     ggs: -1,
     icon: 'account-minus',
     tone: 'softGoal',
+    grid: [1, 2],
   },
-  clear: { label: 'Clear', plural: 'Clears', ggs: 1, icon: 'arrow-up-bold', tone: 'won' },
+  clear: {
+    label: 'Clear',
+    plural: 'Clears',
+    ggs: 1,
+    icon: 'arrow-up-bold',
+    tone: 'won',
+    grid: [2, 0],
+  },
   failed_clear: {
     label: 'Failed Clear',
     plural: 'Failed Clears',
     ggs: -1,
     icon: 'arrow-u-left-bottom-bold',
     tone: 'lost',
+    grid: [0, 3],
   },
   ground_ball: {
     label: 'Ground Ball',
@@ -58,6 +72,7 @@ export const EVENT_TYPES = {
     ggs: 1,
     icon: 'circle-double',
     tone: 'won',
+    grid: [0, 0],
   },
   caused_turnover: {
     label: 'Caused Turnover',
@@ -65,6 +80,7 @@ export const EVENT_TYPES = {
     ggs: 1,
     icon: 'hand-back-right',
     tone: 'won',
+    grid: [0, 1],
   },
   turnover: {
     label: 'Turnover',
@@ -72,6 +88,7 @@ export const EVENT_TYPES = {
     ggs: -1,
     icon: 'swap-horizontal-bold',
     tone: 'lost',
+    grid: [0, 2],
   },
   team_goal: {
     label: 'Team Goal',
@@ -79,6 +96,7 @@ export const EVENT_TYPES = {
     ggs: 0,
     icon: 'flag-checkered',
     tone: 'team',
+    grid: [2, 1],
   },
 };
 
