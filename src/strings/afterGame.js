@@ -102,14 +102,7 @@ export const detail = {
   totals: 'Totals',
   minutesLack: {
     periodLength: 'For minutes and GAA, enter the minutes in a period under Edit game.',
-    goalieChanges:
-      'Minutes and GAA are not known, because this game was imported without its goalie changes.',
-    ending: 'Minutes and GAA are not known, because this game ended before its last period.',
-    overtimeLength: 'For minutes and GAA, enter the time played in overtime under Edit game.',
-    clock:
-      "For minutes and GAA, tap each mid-period goalie change below and enter the scoreboard's time.",
-    clockOrder:
-      'Minutes and GAA are not known, because the times of the goalie changes below are out of order.',
+    time: 'For minutes and GAA, add the missing time under Score and times.',
   },
   aboutStat: (label, value) => `${label} ${value}. Explain in the Guide`,
   whyGgs: 'Why this GGS?',

@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   Body,
   Caption,
   Column,
-  GoalieChangeEditor,
   Heading,
   Page,
   Panel,
@@ -13,7 +11,7 @@ import {
   StatTable,
   Timeline,
 } from '../../components';
-import { cageTimeOf, isFinal } from '../../lacrosse';
+import { isFinal, lacksTime } from '../../lacrosse';
 import { selectGame, selectNames } from '../../redux';
 import { strings } from '../../strings';
 import { GUTTER } from '../../theme';
@@ -27,7 +25,9 @@ import { WhyThisGgs } from './WhyThisGgs';
 function BoxScore({ game, navigation }) {
   const columns = columnsOf(game, useSelector(selectNames));
   const goalies = columns.filter(({ goalieId }) => goalieId);
-  const lacks = isFinal(game) && cageTimeOf(game).lacks;
+  const lacks = game.periodMinutes
+    ? goalies.some(({ goalieId }) => lacksTime(game, goalieId)) && 'time'
+    : isFinal(game) && 'periodLength';
   const onExplain = (entry, { goalieId = goalies[0].goalieId }) =>
     navigation.navigate('Guide', { entry, gameId: game.id, goalieId });
   const totals = columns.map((column) => ({
@@ -73,26 +73,12 @@ function BoxScore({ game, navigation }) {
 export function GameDetailScreen({ navigation, route }) {
   const game = useSelector((state) => selectGame(state, route.params.gameId));
   const { actions, dialog } = useGameActions(game);
-  const [changeNumber, setChangeNumber] = useState(null);
-  const closeEditor = () => setChangeNumber(null);
   return (
     <Page title={strings.detail.title} actions={actions}>
       {game ? (
-        <Timeline
-          game={game}
-          onPressChange={setChangeNumber}
-          ListHeaderComponent={<BoxScore {...{ game, navigation }} />}
-        />
+        <Timeline game={game} ListHeaderComponent={<BoxScore {...{ game, navigation }} />} />
       ) : (
         <Caption style={styles.gone}>{strings.detail.gone}</Caption>
-      )}
-      {game?.goalieChanges?.[changeNumber] && (
-        <GoalieChangeEditor
-          game={game}
-          number={changeNumber}
-          onDone={closeEditor}
-          onClose={closeEditor}
-        />
       )}
       {dialog}
     </Page>
