@@ -35,7 +35,7 @@ export function OverlayHost({ children }) {
 }
 
 /** Lifts a dialog or sheet over the app, clear of the keyboard, for as long as it is rendered. */
-export function Overlay({ title, children }) {
+export function Overlay({ title, step = title, children }) {
   const id = useId();
   const open = useContext(OpenOverlays);
   const setOpen = useContext(SetOpenOverlays);
@@ -45,11 +45,11 @@ export function Overlay({ title, children }) {
     return () => setOpen((ids) => ids.filter((other) => other !== id));
   }, [id, setOpen]);
   const guardDoubleTap = useDoubleTapGuard();
-  // One sheet may turn into another, which its title tells.
+  // One sheet may turn into another, which its step tells.
   useLayoutEffect(() => {
     guardDoubleTap();
     return guardDoubleTap;
-  }, [guardDoubleTap, title]);
+  }, [guardDoubleTap, step]);
 
   return (
     <Portal>

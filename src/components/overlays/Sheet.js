@@ -7,13 +7,26 @@ import { strings } from '../../strings';
 import { GUTTER, RADIUS, themedStyles } from '../../theme';
 import { IconAction } from '../buttons';
 import { Column, Grow, KEYBOARD_SCROLLS, Row } from '../layout';
-import { Heading } from '../Typography';
+import { Caption, Heading } from '../Typography';
 import { Overlay, WITHIN_SCREEN } from './Overlay';
 
 const SLIDE = { distance: 40, ms: 160 };
 
-/** A bottom sheet, open for as long as it is rendered. Give it `children`, or a `list` that scrolls itself. */
-export function Sheet({ title, onClose, children, list, footer, contentStyle }) {
+/**
+ * A bottom sheet, open for as long as it is rendered. Give it `children`, or a `list` that scrolls
+ * itself. A new `step` makes it another sheet, which the other half of a double tap must not reach.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  badge,
+  step = title,
+  onClose,
+  children,
+  list,
+  footer,
+  contentStyle,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(SLIDE.distance);
@@ -21,7 +34,7 @@ export function Sheet({ title, onClose, children, list, footer, contentStyle }) 
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   return (
-    <Overlay title={title}>
+    <Overlay title={title} step={step}>
       <Modal
         visible
         onDismiss={onClose}
@@ -30,8 +43,10 @@ export function Sheet({ title, onClose, children, list, footer, contentStyle }) 
       >
         <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, sliding]}>
           <Row style={styles.titleRow}>
+            {badge}
             <Grow>
               <Heading numberOfLines={2}>{title}</Heading>
+              {subtitle ? <Caption>{subtitle}</Caption> : null}
             </Grow>
             <IconAction icon="close" label={strings.common.close} onPress={onClose} />
           </Row>
@@ -59,7 +74,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopLeftRadius: RADIUS,
     borderTopRightRadius: RADIUS,
   },
-  titleRow: { paddingLeft: GUTTER, paddingRight: 4, paddingVertical: 4 },
+  titleRow: { paddingLeft: GUTTER, paddingRight: 4, paddingTop: 8, paddingBottom: 4, gap: 12 },
   content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER, gap: 12 },
   footer: {
     padding: GUTTER,
