@@ -80,6 +80,5 @@ export const gameForm = z.object({
   activeGoalieId: z.string(),
   periodFormat: orBlank(z.literal(HALVES)),
   periodMinutes: typedNumber(fields.periodMinutes),
-  overtimeSeconds: typedClock,
   notes: fields.notes,
 });

@@ -40,7 +40,6 @@ export const gameForm = {
   quarters: 'Quarters',
   halves: 'Halves',
   periodMinutes: 'Minutes in a period',
-  overtime: 'Time played in overtime',
   outsideSeason: {
     after: (season, day) => `${season} ended on ${day}. Check the season.`,
     before: (season, day) => `${season} starts on ${day}. Check the season.`,

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
-import { ChipsField, ClockField, Field, TextField } from '../../components';
-import { fitsHalves, HALVES, OVERTIME, periodReached } from '../../lacrosse';
+import { ChipsField, Field, TextField } from '../../components';
+import { fitsHalves, HALVES } from '../../lacrosse';
 import { selectGame } from '../../redux';
 import { strings } from '../../strings';
 
@@ -11,7 +11,6 @@ const FORMATS = [
 
 export function PeriodFields({ gameId }) {
   const game = useSelector((state) => selectGame(state, gameId));
-  const hasOvertime = game && (periodReached(game) === OVERTIME || game.overtimeSeconds > 0);
   return (
     <>
       {(!game || fitsHalves(game)) && (
@@ -28,13 +27,6 @@ export function PeriodFields({ gameId }) {
         label={strings.forms.optional(strings.gameForm.periodMinutes)}
         inputMode="numeric"
       />
-      {hasOvertime && (
-        <Field
-          as={ClockField}
-          name="overtimeSeconds"
-          label={strings.forms.optional(strings.gameForm.overtime)}
-        />
-      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { pickable } from '../../components';
-import { clockAsTyped, filterGames, starterOf, toDay } from '../../lacrosse';
+import { filterGames, starterOf, toDay } from '../../lacrosse';
 import {
   selectGame,
   selectGames,
@@ -8,8 +8,6 @@ import {
   selectSeasons,
   selectTeamName,
 } from '../../redux';
-
-const BLANKS = { opponentId: '', opponentName: '', location: '', seasonId: '', notes: '' };
 
 const periodValues = (game) => ({
   periodFormat: game?.periodFormat ?? '',
@@ -46,23 +44,32 @@ function newGameValues(state) {
   const startedAt = new Date().toISOString();
   return {
     teamId,
+    opponentId: '',
+    opponentName: '',
     startedAt,
     location: locationOn(state, startedAt),
     seasonId: selectSeasons(state).find((season) => season.active)?.id ?? '',
     homeAway: last?.homeAway ?? 'home',
-    overtimeSeconds: clockAsTyped(),
+    notes: '',
     ...likeLastGameOf(state, teamId),
   };
 }
 
-export function startingValues(state, gameId) {
-  if (!gameId) return { ...BLANKS, ...newGameValues(state) };
-  const { events, goalieChanges, ...game } = selectGame(state, gameId);
+function savedGameValues(state, game) {
   return {
-    ...BLANKS,
-    ...game,
-    ...periodValues(game),
-    overtimeSeconds: clockAsTyped(game.overtimeSeconds),
+    teamId: game.teamId,
+    opponentId: game.opponentId,
     opponentName: selectTeamName(state, game.opponentId),
+    startedAt: game.startedAt,
+    location: game.location ?? '',
+    seasonId: game.seasonId ?? '',
+    homeAway: game.homeAway,
+    notes: game.notes ?? '',
+    goalieIds: game.goalieIds,
+    activeGoalieId: starterOf(game),
+    ...periodValues(game),
   };
 }
+
+export const startingValues = (state, gameId) =>
+  gameId ? savedGameValues(state, selectGame(state, gameId)) : newGameValues(state);
