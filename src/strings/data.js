@@ -162,6 +162,7 @@ export const rules = {
   instant: 'It must be a time with its zone, like 2026-04-11T15:00:00Z.',
   record: 'It must be a record.',
   list: 'It must be a list.',
+  tooMany: (limit) => `It is over the limit of ${grouped(limit)} entries.`,
 };
 
 export const limits = {

@@ -31,4 +31,12 @@ export const instant = z.union([isoInstant, edgeInstant], { error: strings.rules
 export const optionalFlag = z.boolean({ error: strings.rules.flag }).nullish();
 export const flag = optionalFlag.transform((value) => value ?? false);
 export const record = (shape) => z.object(shape, { error: strings.rules.record });
-export const list = (item) => z.array(item, { error: strings.rules.list });
+
+/** A list of at most `limit` items, whatever they are. */
+export const uncheckedList = (limit) =>
+  z
+    .custom(Array.isArray, { error: strings.rules.list, abort: true })
+    .refine((items) => items.length <= limit, strings.rules.tooMany(limit));
+
+/** The length is checked first, because each bad item costs far more memory than its text. */
+export const list = (item, limit = Infinity) => uncheckedList(limit).pipe(z.array(item));
