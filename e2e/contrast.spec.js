@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { EVENT_TYPES } from '../src/lacrosse/eventTypes';
+import { EVENT_TYPES } from '../src/lacrosse/stats/eventTypes';
 import { expect, test } from './support/fixtures';
 
 const IN_SUNLIGHT = [

@@ -1,4 +1,4 @@
-import { EVENT_TYPES } from '../src/lacrosse/eventTypes';
+import { EVENT_TYPES } from '../src/lacrosse/stats/eventTypes';
 import { expect, test } from './support/fixtures';
 
 const PLAYS = Object.values(EVENT_TYPES).map(({ label }) => label);

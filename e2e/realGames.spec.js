@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
-import { EVENT_TYPES } from '../src/lacrosse/eventTypes';
-import { statsFromCounts, sum } from '../src/lacrosse/stats';
+import { EVENT_TYPES } from '../src/lacrosse/stats/eventTypes';
+import { statsFromCounts, sum } from '../src/lacrosse/stats/stats';
 import { madeUpBackup } from '../tests/support/madeUpBackup';
 import { expect, test } from './support/fixtures';
 

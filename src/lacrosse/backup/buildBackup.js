@@ -1,7 +1,7 @@
 import { strings } from '../../strings';
-import { oldestFirst } from '../filters';
-import { isLargerThan, LIMITS, MAX_BACKUP_BYTES, UserError } from '../limits';
-import { eventsOf } from '../timeline';
+import { oldestFirst } from '../reports/filters';
+import { isLargerThan, LIMITS, MAX_BACKUP_BYTES, UserError } from '../input/limits';
+import { eventsOf } from '../game/timeline';
 import { gameRecordOf } from './gameRecords';
 import { BACKUP_FORMAT, BACKUP_VERSION, PREFERENCE_FIELDS } from './schema';
 

@@ -1,15 +1,15 @@
 import { strings } from '../../strings';
-import { EVENT_TYPE_IDS, isShot } from '../eventTypes';
-import { fields, oneOf, wholeNumber } from '../fields';
-import { withEveryGoalie } from '../game';
-import { LIMITS } from '../limits';
-import { fitsHalves, HALVES, isInHalves, OVERTIME } from '../periods';
-import { PLACEMENTS } from '../placement';
+import { EVENT_TYPE_IDS, isShot } from '../stats/eventTypes';
+import { fields, oneOf, wholeNumber } from '../input/fields';
+import { withEveryGoalie } from '../game/game';
+import { LIMITS } from '../input/limits';
+import { fitsHalves, HALVES, isInHalves, OVERTIME } from '../game/periods';
+import { PLACEMENTS } from '../stats/placement';
 import { withoutBlanks } from '../records';
-import { scoreOf } from '../score';
-import { statsOf } from '../stats';
-import { timelineOf } from '../timeline';
-import { upgradedGame } from '../versionOne';
+import { scoreOf } from '../game/score';
+import { statsOf } from '../stats/stats';
+import { timelineOf } from '../game/timeline';
+import { upgradedGame } from '../game/versionOne';
 import { id, instant, list, optionalFlag, record } from './values';
 
 // How a game and its plays stand in a backup, and the way to and from the form that the app stores.

@@ -1,9 +1,9 @@
 import { dequal } from 'dequal/lite';
 import { isLater } from '../dates';
-import { lastChangeOf } from '../game';
+import { lastChangeOf } from '../game/game';
 import { byId, groupBy, idsOf } from '../records';
-import { withOnlyActive } from '../roster';
-import { eventsOf } from '../timeline';
+import { withOnlyActive } from '../roster/roster';
+import { eventsOf } from '../game/timeline';
 import { storedGameOf } from './gameRecords';
 
 /** The file's copy of each game, in the form that the device stores. */

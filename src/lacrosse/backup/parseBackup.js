@@ -1,7 +1,7 @@
 import { strings } from '../../strings';
-import { LIMITS, MAX_BACKUP_BYTES, UserError } from '../limits';
+import { LIMITS, MAX_BACKUP_BYTES, UserError } from '../input/limits';
 import { groupBy, idsOf, withoutBlanks } from '../records';
-import { eventsOf } from '../timeline';
+import { eventsOf } from '../game/timeline';
 import { faultOf } from './gameRecords';
 import { recoverRoster } from './recoverRoster';
 import {

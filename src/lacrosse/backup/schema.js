@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { strings } from '../../strings';
-import { fields, oneOf, wholeNumber, withDatesInOrder } from '../fields';
-import { PLACEMENT_PROMPTS } from '../placement';
+import { fields, oneOf, wholeNumber, withDatesInOrder } from '../input/fields';
+import { PLACEMENT_PROMPTS } from '../stats/placement';
 import { GAME_SCHEMAS } from './gameRecords';
 import { flag, id, instant, optionalFlag, record } from './values';
 

@@ -1,6 +1,6 @@
-import { strings } from '../strings';
+import { strings } from '../../strings';
 import { looksBlank, nameKey } from './names';
-import { groupBy } from './records';
+import { groupBy } from '../records';
 
 export const isOwnTeam = (team) => team.kind === 'own';
 

@@ -1,9 +1,9 @@
-import { strings } from '../strings';
-import { formatDay, isLater, withinDays } from './dates';
-import { nameKey } from './names';
-import { goalieName, seasonLabel, teamName } from './roster';
-import { isFinal } from './status';
-import { playedIn } from './stints';
+import { strings } from '../../strings';
+import { formatDay, isLater, withinDays } from '../dates';
+import { nameKey } from '../roster/names';
+import { goalieName, seasonLabel, teamName } from '../roster/roster';
+import { isFinal } from '../game/status';
+import { playedIn } from '../game/stints';
 
 /** The season filter's value for games in no season. No id can look like it. */
 export const NO_SEASON = '(none)';

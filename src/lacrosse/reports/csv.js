@@ -1,14 +1,14 @@
 import Papa from 'papaparse';
-import { strings } from '../strings';
-import { toDay } from './dates';
-import { EVENT_TYPES } from './eventTypes';
+import { strings } from '../../strings';
+import { toDay } from '../dates';
+import { EVENT_TYPES } from '../stats/eventTypes';
 import { finalGames } from './filters';
-import { minutesOf, toHundredths } from './minutes';
-import { formatPeriods } from './periods';
-import { goalieName, seasonLabel, teamName } from './roster';
-import { outcomeOf, scoreOf } from './score';
-import { goalieStats } from './stats';
-import { periodsInCage } from './stints';
+import { minutesOf, toHundredths } from '../game/minutes';
+import { formatPeriods } from '../game/periods';
+import { goalieName, seasonLabel, teamName } from '../roster/roster';
+import { outcomeOf, scoreOf } from '../game/score';
+import { goalieStats } from '../stats/stats';
+import { periodsInCage } from '../game/stints';
 
 const countOf = (type) => [EVENT_TYPES[type].plural, (stats) => stats.counts[type]];
 

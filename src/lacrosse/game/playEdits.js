@@ -1,7 +1,7 @@
-import { isShot } from './eventTypes';
+import { isShot } from '../stats/eventTypes';
 import { withActiveGoalie } from './goalieEdits';
 import { periodAfter } from './periods';
-import { withoutBlanks } from './records';
+import { withoutBlanks } from '../records';
 import { goalieAtEndOf } from './stints';
 import { indexOfPlay, inserted, isGoalieChange, timelineOf, withTimeline } from './timeline';
 

@@ -1,5 +1,5 @@
-import { isGoaliePlay } from './eventTypes';
-import { withoutBlanks } from './records';
+import { isGoaliePlay } from '../stats/eventTypes';
+import { withoutBlanks } from '../records';
 import { inserted, timelineOf, withTimeline } from './timeline';
 
 /**

@@ -1,4 +1,4 @@
-import { gameStats } from './stats';
+import { gameStats } from '../stats/stats';
 import { isFinal } from './status';
 
 // The score follows the taps. Where the scoreboard differs, `untappedGoals` (ours) and

@@ -1,11 +1,11 @@
 import { finalGames } from './filters';
-import { minutesOf } from './minutes';
-import { periodLabel } from './periods';
+import { minutesOf } from '../game/minutes';
+import { periodLabel } from '../game/periods';
 
-import { groupBy } from './records';
-import { outcomeOf } from './score';
-import { eventsOfGoalie, statsOf } from './stats';
-import { goaliesWhoPlayed } from './stints';
+import { groupBy } from '../records';
+import { outcomeOf } from '../game/score';
+import { eventsOfGoalie, statsOf } from '../stats/stats';
+import { goaliesWhoPlayed } from '../game/stints';
 
 /** Stats for each period that has a play, by its label: "Q1", "H2", "OT". */
 function statsByPeriod(games, eventsOfEach) {

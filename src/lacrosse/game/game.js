@@ -1,7 +1,7 @@
-import { instantAfter, latestOf } from './dates';
+import { instantAfter, latestOf } from '../dates';
 import { withoutChangesOf } from './goalieEdits';
 import { fitsHalves, isInHalves } from './periods';
-import { withoutBlanks } from './records';
+import { withoutBlanks } from '../records';
 
 // The edits that Redux and storage both make to a game.
 

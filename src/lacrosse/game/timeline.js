@@ -1,5 +1,5 @@
 import { PERIODS } from './periods';
-import { groupBy, withoutBlanks } from './records';
+import { groupBy, withoutBlanks } from '../records';
 
 // A game stores its plays in tapped order, which Undo follows, and its goalie changes beside them.
 // The timeline is both in the order that they happened. A change, and a play that was put before

@@ -1,10 +1,10 @@
-import { strings } from '../strings';
-import { formatLongDay } from './dates';
-import { isInHalves, OVERTIME } from './periods';
-import { goalieName, teamName } from './roster';
-import { outcomeOf, scoreOf } from './score';
-import { formatPercent, gameStats, goalieStats } from './stats';
-import { goaliesWhoPlayed, periodsInCage } from './stints';
+import { strings } from '../../strings';
+import { formatLongDay } from '../dates';
+import { isInHalves, OVERTIME } from '../game/periods';
+import { goalieName, teamName } from '../roster/roster';
+import { outcomeOf, scoreOf } from '../game/score';
+import { formatPercent, gameStats, goalieStats } from '../stats/stats';
+import { goaliesWhoPlayed, periodsInCage } from '../game/stints';
 
 // Messages for someone who was not there and knows no abbreviation.
 

@@ -1,7 +1,7 @@
-import { strings } from '../strings';
+import { strings } from '../../strings';
 import { EVENT_TYPES, EVENT_TYPE_IDS, typesOfShot } from './eventTypes';
-import { oncePerRecord } from './records';
-import { eventsOf } from './timeline';
+import { oncePerRecord } from '../records';
+import { eventsOf } from '../game/timeline';
 
 const SAVE_TYPES = typesOfShot('save');
 const GOAL_TYPES = typesOfShot('goal');

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { strings } from '../strings';
+import { strings } from '../../strings';
 import { fields, withDatesInOrder } from './fields';
-import { formatClock } from './minutes';
-import { looksBlank } from './names';
-import { HALVES } from './periods';
+import { formatClock } from '../game/minutes';
+import { looksBlank } from '../roster/names';
+import { HALVES } from '../game/periods';
 
 /** A number typed as text, or nothing. Only plain digits count: "1e1" is not jersey 10. */
 const typedNumber = (rule) =>

@@ -1,5 +1,5 @@
 import { isShot } from './eventTypes';
-import { groupBy } from './records';
+import { groupBy } from '../records';
 import { statsOf } from './stats';
 
 // Sides are as the shooter sees the cage.

@@ -1,6 +1,6 @@
-import { formatNumericDay, formatShortDay, yearOf } from './dates';
+import { formatNumericDay, formatShortDay, yearOf } from '../dates';
 import { finalGames } from './filters';
-import { eventsOfGoalie, formatNumber, formatPercent, goalieStats, statsOf } from './stats';
+import { eventsOfGoalie, formatNumber, formatPercent, goalieStats, statsOf } from '../stats/stats';
 
 export const MIN_TREND_POINTS = 2;
 

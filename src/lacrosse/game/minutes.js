@@ -1,5 +1,5 @@
 import { lastPeriodPlayed, OVERTIME, periodsOf, regulationPeriodsOf } from './periods';
-import { goalieStats, sum } from './stats';
+import { goalieStats, sum } from '../stats/stats';
 import { isFinal } from './status';
 import { playedIn, stintsOf } from './stints';
 import { hasGoalieChanges } from './timeline';

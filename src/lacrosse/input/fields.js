@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { strings } from '../strings';
-import { BENCHMARK_GAMES, BENCHMARK_LEVELS } from './benchmarks';
-import { HANDS } from './placement';
-import { STATUS } from './status';
+import { strings } from '../../strings';
+import { BENCHMARK_GAMES, BENCHMARK_LEVELS } from '../stats/benchmarks';
+import { HANDS } from '../stats/placement';
+import { STATUS } from '../game/status';
 import { LIMITS } from './limits';
 
 // Each field's rules, shared by the forms and the backup reader.

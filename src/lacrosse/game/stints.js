@@ -1,6 +1,6 @@
-import { isGoaliePlay } from './eventTypes';
+import { isGoaliePlay } from '../stats/eventTypes';
 import { lastPeriodPlayed, OVERTIME, periodAfter, periodReached, periodsOf } from './periods';
-import { oncePerRecord } from './records';
+import { oncePerRecord } from '../records';
 import { hasGoalieChanges, isGoalieChange, timelineOf } from './timeline';
 
 // A stint is one goalie's unbroken time in the cage: `{ goalieId, period, isAtBreak, clock }` says
