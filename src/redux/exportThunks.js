@@ -1,9 +1,9 @@
 import { buildBackup, buildCsv, latestOf, toDay, UserError } from '../lacrosse';
 import { strings } from '../strings';
 import { problemShown } from './messagesSlice';
-import { choosePreferences } from './preferences';
+import { choosePreferences } from './preferencesSlice';
 import { selectAllRecords, selectGames, selectNames } from './selectors';
-import { describeValues, selectMissingValues } from './storageStatus';
+import { describeValues, selectMissingValues } from './storageStatusSlice';
 
 const FILE_TYPES = {
   csv: { mimeType: 'text/csv', uti: 'public.comma-separated-values-text' },

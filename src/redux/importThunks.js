@@ -3,7 +3,7 @@ import { patchChange, putChange } from '../storage';
 import { strings } from '../strings';
 import { refuseWhileMissing } from './loading';
 import { noteShown, problemShown } from './messagesSlice';
-import { PREFERENCES_ID } from './preferences';
+import { PREFERENCES_ID } from './preferencesSlice';
 import { storeChanges, whileBusy } from './saving';
 import { selectAllRecords } from './selectors';
 

@@ -9,7 +9,7 @@ export * from './rosterThunks';
 export * from './selectors';
 export { deleteEverything, discardDamaged, reload, storeHeldCopies } from './loading';
 export { noteShown, problemShown, selectMessages } from './messagesSlice';
-export { choosePreferences } from './preferences';
+export { choosePreferences } from './preferencesSlice';
 export { storeWaiting } from './saving';
 export {
   liveGameOpened,
@@ -18,7 +18,7 @@ export {
   selectToast,
   toastCleared,
   toggleCage,
-} from './liveSession';
+} from './liveSessionSlice';
 export {
   describeValues,
   selectHasUnsavedSteps,
@@ -26,5 +26,5 @@ export {
   selectLoadFailure,
   selectMissingValues,
   selectWriteFailure,
-} from './storageStatus';
+} from './storageStatusSlice';
 export { createAppStore } from './store';

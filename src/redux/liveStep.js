@@ -1,7 +1,7 @@
 import { isInProgress } from '../lacrosse';
 import { changesBetween } from '../storage';
 import { gamePatch } from './gameThunks';
-import { FRESH_SESSION, selectSession } from './liveSession';
+import { FRESH_SESSION, selectSession } from './liveSessionSlice';
 import { queueStep } from './saving';
 import { selectGame } from './selectors';
 

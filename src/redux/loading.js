@@ -14,7 +14,7 @@ import {
   selectMissingValues,
   selectWaitingSteps,
   valueNameOfStep,
-} from './storageStatus';
+} from './storageStatusSlice';
 
 /** The action that says what storage holds, or why it could not be read. */
 export const readStorage = ({ load }) =>

@@ -14,7 +14,7 @@ import {
 } from '../lacrosse';
 import { putChange } from '../storage';
 import { strings } from '../strings';
-import { FRESH_SESSION, selectIsAtUndoLimit } from './liveSession';
+import { FRESH_SESSION, selectIsAtUndoLimit } from './liveSessionSlice';
 import { inAnyStatus, liveStep, reversible } from './liveStep';
 import { problemShown } from './messagesSlice';
 import { selectGoalieName, selectPreferences } from './selectors';

@@ -4,7 +4,7 @@ import { strings } from '../strings';
 import { gamePatch } from './gameThunks';
 import { refuseWhileMissing } from './loading';
 import { noteShown } from './messagesSlice';
-import { choosePreferences } from './preferences';
+import { choosePreferences } from './preferencesSlice';
 import { storeChanges, whileBusy } from './saving';
 import {
   selectGames,

@@ -10,7 +10,7 @@ import {
   selectWriteFailure,
   valueNameOfStep,
   writeFailed,
-} from './storageStatus';
+} from './storageStatusSlice';
 
 // There are two ways to store. A step (a tap in Live Game, or a preference) shows at once and waits
 // in Redux until it is written. Anything else is written first and shown after, so a failed form

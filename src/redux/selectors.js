@@ -13,7 +13,7 @@ import {
 } from '../lacrosse';
 import { isGameValue } from '../storage';
 import { goaliesSlice, seasonsSlice, teamsSlice } from './rosterSlices';
-import { selectMissingValues } from './storageStatus';
+import { selectMissingValues } from './storageStatusSlice';
 
 const byName = (records) =>
   [...records].sort((a, b) => compareText(nameKey(a.name), nameKey(b.name)));

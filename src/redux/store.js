@@ -2,14 +2,14 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 
 import { everythingDeleted } from './actions';
-import { gamesReducer } from './gamesReducer';
-import { liveSessionReducer } from './liveSession';
+import { gamesReducer } from './gamesSlice';
+import { liveSessionReducer } from './liveSessionSlice';
 import { readStorage } from './loading';
 import { messagesSlice } from './messagesSlice';
-import { preferencesReducer } from './preferences';
+import { preferencesReducer } from './preferencesSlice';
 import { goaliesSlice, seasonsSlice, teamsSlice } from './rosterSlices';
 
-import { storageStatusReducer } from './storageStatus';
+import { storageStatusReducer } from './storageStatusSlice';
 
 // Those that answer a tap are plain reducers: Immer would walk and freeze every new event.
 const slicesReducer = combineReducers({
