@@ -1,6 +1,7 @@
 import { strings } from '../../strings';
 import { oldestFirst } from '../reports/filters';
-import { isLargerThan, LIMITS, MAX_BACKUP_BYTES, UserError } from '../input/limits';
+import { isLargerThan, LIMITS, MAX_BACKUP_BYTES } from '../input/limits';
+import { UserError } from '../UserError';
 import { eventsOf } from '../game/timeline';
 import { gameRecordOf } from './gameRecords';
 import { BACKUP_FORMAT, BACKUP_VERSION, PREFERENCE_FIELDS } from './schema';

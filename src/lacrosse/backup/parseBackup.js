@@ -1,5 +1,6 @@
 import { strings } from '../../strings';
-import { LIMITS, MAX_BACKUP_BYTES, UserError } from '../input/limits';
+import { LIMITS, MAX_BACKUP_BYTES } from '../input/limits';
+import { UserError } from '../UserError';
 import { groupBy, idsOf, withoutBlanks } from '../records';
 import { eventsOf } from '../game/timeline';
 import { faultOf } from './gameRecords';

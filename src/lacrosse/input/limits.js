@@ -15,9 +15,6 @@ export const LIMITS = {
 
 export const MAX_BACKUP_BYTES = LIMITS.backupMegabytes * 1024 * 1024;
 
-/** An error whose message is written for the user. */
-export class UserError extends Error {}
-
 /** Whether `text` takes more than `bytes` as UTF-8. A character takes 1 to 3, so most skip encoding. */
 export const isLargerThan = (text, bytes) =>
   text.length > bytes || (text.length * 3 > bytes && new TextEncoder().encode(text).length > bytes);

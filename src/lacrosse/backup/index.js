@@ -1,0 +1,4 @@
+export * from './buildBackup';
+export * from './mergeBackup';
+export * from './parseBackup';
+export * from './recoverRoster';

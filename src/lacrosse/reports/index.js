@@ -1,0 +1,5 @@
+export * from './csv';
+export * from './filters';
+export * from './seasonTotals';
+export * from './summary';
+export * from './trends';

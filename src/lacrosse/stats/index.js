@@ -1,0 +1,4 @@
+export * from './benchmarks';
+export * from './eventTypes';
+export * from './placement';
+export * from './stats';
