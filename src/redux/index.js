@@ -1,6 +1,7 @@
 export * from './benchmarkSelectors';
 export * from './exportThunks';
 export * from './filterSelectors';
+export * from './fixThunks';
 export * from './gameThunks';
 export * from './importThunks';
 export * from './playThunks';

@@ -2,43 +2,24 @@ import {
   findPlay,
   isInPastPeriod,
   isShot,
-  LIMITS,
-  periodLabel,
   PLACEMENT_PROMPTS,
   playLabel,
   shotOf,
   withCorrectedPlay,
   withoutPlay,
   withPlayAtEndOf,
-  withPlayBefore,
 } from '../lacrosse';
 import { putChange } from '../storage';
 import { strings } from '../strings';
 import { FRESH_SESSION, selectIsAtUndoLimit } from './liveSessionSlice';
-import { inAnyStatus, liveStep, reversible } from './liveStep';
-import { problemShown } from './messagesSlice';
-import { selectGoalieName, selectPreferences } from './selectors';
+import { inAnyStatus, liveStep } from './liveStep';
+import { newPlay } from './newPlay';
+import { selectPreferences } from './selectors';
+import { reversible } from './waysBack';
 
 // The steps that add, change and remove plays.
 
 const REPEAT_MS = 500;
-
-/** Null, and a message, when the game is full. */
-function newPlay({ game, dispatch, newId }, type) {
-  if (game.events.length >= LIMITS.eventsPerGame) {
-    const body = strings.limits.eventsPerGame(LIMITS.eventsPerGame);
-    dispatch(problemShown({ title: strings.live.gameFull, body }));
-    return null;
-  }
-  return {
-    id: newId(),
-    gameId: game.id,
-    goalieId: game.activeGoalieId,
-    period: game.currentPeriod,
-    createdAt: new Date().toISOString(),
-    type,
-  };
-}
 
 export const recordPlay = liveStep((context, type) => {
   const play = newPlay(context, type);
@@ -62,24 +43,6 @@ export const recordPlay = liveStep((context, type) => {
       ),
     },
   };
-});
-
-/** Who made a play and when, for the toast of a fix. */
-const whoAndWhen = ({ game, state }, play) =>
-  `${selectGoalieName(state, play.goalieId)} · ${periodLabel(play.period, game)}`;
-
-/** `place` is `{ beforeId }`, another play's, or `{ period }` for the end of one. */
-export const addMissedPlay = liveStep((context, { beforeId, period }, type) => {
-  const { game } = context;
-  if (beforeId && !findPlay(game, beforeId)) return null;
-  const play = newPlay(context, type);
-  if (!play) return null;
-  const next = beforeId
-    ? withPlayBefore(game, beforeId, play)
-    : withPlayAtEndOf(game, period, play);
-  const text = strings.live.toast.added(playLabel(type));
-  const toast = { type, text, detail: whoAndWhen(context, findPlay(next, play.id)) };
-  return reversible(context, { next, toast, undosInARow: 0 });
 });
 
 const removal = (context, play, describe, more) =>
@@ -121,20 +84,6 @@ export const stepBack = liveStep(({ session }) => {
     toast: { ...(way.toast.restored ?? takenBack), stays: waysBack.length > 0 },
     session: { ...FRESH_SESSION, undosInARow: way.undosInARow, waysBack },
   };
-});
-
-/** Sets the `fields` of a play that were edited. */
-export const correctPlay = liveStep((context, id, fields) => {
-  const before = findPlay(context.game, id);
-  if (!before || Object.keys(fields).length === 0) return null;
-  const next = withCorrectedPlay(context.game, id, fields);
-  const play = findPlay(next, id);
-  const describe =
-    play.type === before.type ? strings.live.toast.edited : strings.live.toast.corrected;
-  const zone = fields.placement && strings.placement.zones[fields.placement];
-  const detail = [zone, whoAndWhen(context, play)].filter(Boolean).join(' · ');
-  const toast = { type: play.type, text: describe(playLabel(play.type)), detail };
-  return reversible(context, { next, toast });
 });
 
 /** A placement is no play and no fix, so it also works on a final game, and Where? stays. */

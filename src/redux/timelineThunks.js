@@ -17,8 +17,9 @@ import {
   withSwitch,
 } from '../lacrosse';
 import { strings } from '../strings';
-import { inAnyStatus, liveStep, reversible } from './liveStep';
+import { inAnyStatus, liveStep } from './liveStep';
 import { selectGoalieName } from './selectors';
+import { reversible } from './waysBack';
 
 // The steps that change the goalie, the period and the game's status.
 
@@ -115,3 +116,5 @@ export const reopenGame = liveStep(
   ({ game }) => ({ next: { ...game, status: STATUS.inProgress } }),
   isFinal,
 );
+
+export const nextPeriod = (gameId) => movePeriod(gameId, 1);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OVERTIME } from '../../lacrosse';
-import { movePeriod } from '../../redux';
+import { nextPeriod } from '../../redux';
 import { strings } from '../../strings';
 import { TARGET } from '../../theme';
 import { ControlButton } from './ControlButton';
@@ -26,7 +26,7 @@ export function GameControls() {
       <ControlButton
         label={strings.live.nextPeriod}
         disabled={isOvertime}
-        onPress={() => act(movePeriod, 1)}
+        onPress={() => act(nextPeriod)}
         style={styles.wide}
       />
       <ControlButton

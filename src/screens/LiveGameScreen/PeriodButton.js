@@ -1,38 +1,13 @@
 import { useState } from 'react';
-import { ActionButton, Body, Icon, Sheet } from '../../components';
-import { periodAfter, periodLabel } from '../../lacrosse';
-import { movePeriod } from '../../redux';
+import { Icon } from '../../components';
+import { periodLabel } from '../../lacrosse';
 import { strings } from '../../strings';
 import { TARGET, useColors } from '../../theme';
-import { useLiveAction, useLiveGame } from './liveGame';
+import { PeriodSheet } from './fixing/PeriodSheet';
+import { useLiveGame } from './liveGame';
 import { liveStyles } from './liveStyles';
 import { font, LiveText } from './LiveText';
 import { LiveButton } from './touch/LiveButton';
-
-function PeriodSheet({ label, onClose }) {
-  const act = useLiveAction();
-  const earlier = useLiveGame((game) => {
-    const period = periodAfter(game, game.currentPeriod, -1);
-    return period && periodLabel(period, game);
-  });
-  const goBack = () => {
-    onClose();
-    act(movePeriod, -1);
-  };
-  return (
-    <Sheet title={strings.live.periodTitle(label)} onClose={onClose}>
-      <Body>{earlier ? strings.live.periodHelp : strings.live.firstPeriod}</Body>
-      {earlier && (
-        <ActionButton
-          testID="confirm"
-          mode="contained"
-          label={strings.live.goBackTo(earlier)}
-          onPress={goBack}
-        />
-      )}
-    </Sheet>
-  );
-}
 
 export function PeriodButton() {
   const styles = useStyles();
@@ -51,7 +26,7 @@ export function PeriodButton() {
         </LiveText>
         <Icon name="menu-down" size={20} color={ink} />
       </LiveButton>
-      {isOpen && <PeriodSheet label={label} onClose={() => setOpen(false)} />}
+      {isOpen && <PeriodSheet onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { ConfirmDialog } from '../../components';
 import { splitName } from '../../lacrosse';
-import { endGame, selectTeamName } from '../../redux';
+import { selectTeamName } from '../../redux';
 import { strings } from '../../strings';
 import { TARGET, themedStyles } from '../../theme';
 import { scoreText } from './figures';
-import { useLiveAction, useLiveGame } from './liveGame';
+import { EndGameSheet } from './fixing/EndGameSheet';
+import { useLiveGame } from './liveGame';
 import { SELF_CONTAINED } from './liveStyles';
 import { font, LiveText, Value } from './LiveText';
 import { LiveButton } from './touch/LiveButton';
@@ -28,24 +28,6 @@ function TeamName({ field, style }) {
         </LiveText>
       ))}
     </View>
-  );
-}
-
-function EndGameDialog({ onClose }) {
-  const act = useLiveAction();
-  return (
-    <ConfirmDialog
-      title={strings.live.endTitle}
-      body={strings.live.endBody(
-        useTeamName('teamId'),
-        useLiveGame(scoreText),
-        useTeamName('opponentId'),
-      )}
-      confirmLabel={strings.live.endGame}
-      cancelLabel={strings.live.keepRecording}
-      onConfirm={() => act(endGame)}
-      onClose={onClose}
-    />
   );
 }
 
@@ -72,7 +54,7 @@ export function Scoreboard({ onLeave }) {
       </View>
       <TeamName field="opponentId" />
       <CornerButton label={strings.live.endGame} onPress={() => setEnding(true)} />
-      {isEnding && <EndGameDialog onClose={() => setEnding(false)} />}
+      {isEnding && <EndGameSheet onClose={() => setEnding(false)} />}
     </View>
   );
 }
