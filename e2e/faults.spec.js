@@ -1,3 +1,4 @@
+import { eventsOf } from '../src/lacrosse';
 import { expect, test } from './support/fixtures';
 import { userOf } from './support/user';
 
@@ -5,7 +6,9 @@ const storedGames = async (user) =>
   Object.entries(await user.stored()).filter(([key]) => key.includes('/game/'));
 
 const storedPlays = async (user) =>
-  (await storedGames(user)).flatMap(([, text]) => JSON.parse(text).events.map(({ type }) => type));
+  (await storedGames(user)).flatMap(([, text]) =>
+    eventsOf(JSON.parse(text)).map(({ type }) => type),
+  );
 
 test('a tap that cannot be stored is reported, and Retry stores it', async ({ user, page }) => {
   await user.setUp();

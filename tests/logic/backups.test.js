@@ -3,6 +3,7 @@ import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
 import { Settings } from 'luxon';
 import {
+  eventsOf,
   formatScore,
   goalieStats,
   oldestFirst,
@@ -36,7 +37,7 @@ describe('sample backups', () => {
     const app = await appWith(fixture(name));
     const [april, second] = oldestFirst(app.records().games);
     expect(formatScore(april)).toBe('2–4');
-    expect(statsOf(april.events)).toMatchObject({ savePct: 71.4, ggs: 6 });
+    expect(statsOf(eventsOf(april))).toMatchObject({ savePct: 71.4, ggs: 6 });
     expect(formatScore(second)).toBe('5–1');
     expect(toDay(second.startedAt)).toBe('2026-05-31');
     expect(second.goalieIds.map((id) => goalieStats(second, id))).toMatchObject([
@@ -86,7 +87,11 @@ describe('any backup', () => {
       const app = await appWith(JSON.stringify(backup));
       const before = app.records();
       const exported = await app.exportText(exportBackup());
-      expect(JSON.parse(exported)).toMatchObject({ ...backup, exportedAt: expect.any(String) });
+      expect(JSON.parse(exported)).toMatchObject({
+        ...backup,
+        version: 3,
+        exportedAt: expect.any(String),
+      });
       await app.run(deleteEverything());
       expect((await startApp(app.keyValues)).records()).toEqual((await startApp()).records());
       await app.importText(exported);
@@ -110,16 +115,15 @@ describe('any backup', () => {
       const rows = await readCsv(await appWith(JSON.stringify({ ...backup, teams })));
       const expected = backup.games.flatMap((game) =>
         game.goalieIds.map((goalieId) => {
-          const played = game.goalieChanges.some((change) => change.goalieId === goalieId);
-          const saves = backup.events.filter(
-            (play) =>
-              play.gameId === game.id && play.goalieId === goalieId && play.type.endsWith('save'),
+          const plays = backup.events.filter(
+            (play) => play.gameId === game.id && play.goalieId === goalieId,
           );
+          const saves = plays.filter((play) => play.type.endsWith('save'));
           return {
             Team: name,
             Opponent: name,
             Location: game.location,
-            Saves: played ? `${saves.length}` : '',
+            Saves: plays.length > 0 ? `${saves.length}` : '',
           };
         }),
       );

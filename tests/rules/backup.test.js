@@ -55,7 +55,7 @@ test('every field survives a round trip, and only the preferences that travel', 
   const file = fileOf({ preferences: { ...DEVICE.preferences, lastFilters: { status: 'final' } } });
   expect(file).toMatchObject({
     format: 'goalie-tracker-backup',
-    version: 2,
+    version: 3,
     exportedAt: AT,
     games: [{ teamGoals: 3 }],
   });
@@ -127,11 +127,11 @@ test.each([
 test.each([
   ['cut off', JSON.stringify(FILE).slice(0, 99), backup.notJson],
   ['of another format', 'null', backup.otherFormat],
-  ['of a newer version', JSON.stringify({ ...FILE, version: 3 }), backup.newerVersion],
+  ['of a newer version', JSON.stringify({ ...FILE, version: 4 }), backup.newerVersion],
   [
     'with a version in words',
     JSON.stringify({ ...FILE, version: '3' }),
-    `The file: version is "3". ${rules.wholeNumber(0, 2)}`,
+    `The file: version is "3". ${rules.wholeNumber(0, 3)}`,
   ],
   ['with no games', JSON.stringify({ ...FILE, games: undefined }), 'The file: games is missing.'],
   ['over 64 MB', ' '.repeat(64 * 1024 * 1024 + 1), limits.backupToRead(64)],

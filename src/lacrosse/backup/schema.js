@@ -6,7 +6,7 @@ import { GAME_SCHEMAS } from './gameRecords';
 import { flag, id, instant, optionalFlag, record } from './values';
 
 export const BACKUP_FORMAT = 'goalie-tracker-backup';
-export const BACKUP_VERSION = 2;
+export const BACKUP_VERSION = 3;
 export const BACKUP_KINDS = ['teams', 'goalies', 'seasons', 'games', 'events'];
 
 const benchmarkChoice = {
