@@ -163,8 +163,8 @@ export const summary = {
   copied: 'Copied',
   result({ outcome, teamName, opponentName, team, opponent, day, location }) {
     const verb = { won: 'beat', lost: 'lost to', tied: 'tied' }[outcome];
-    const place = location ? ` at ${location}` : '';
-    return `${teamName} ${verb} ${opponentName} ${team}–${opponent} on ${day}${place}.`;
+    const meeting = verb ? `${verb} ${opponentName} ${team}–${opponent}` : `played ${opponentName}`;
+    return `${teamName} ${meeting} on ${day}${location ? ` at ${location}` : ''}.`;
   },
   shots: (saves, shots, savePct) =>
     shots === 0

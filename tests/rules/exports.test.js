@@ -40,9 +40,22 @@ describe('the CSV', () => {
   test("with a goalie filter has only that goalie's rows, and with no rows is nothing", () => {
     expect(rowsOf([GAME], { goalieId: 'B' }).map((row) => row.Goalie)).toEqual(['Bo']);
     expect(csvOf([GAME], { status: 'in_progress' })).toBeNull();
-    expect(
-      rowsOf([gameOf('clear', { goalieIds: ['D'], activeGoalieId: 'D', goalieChanges: [] })]),
-    ).toMatchObject([{ Goalie: 'Unknown goalie', Jersey: '', 'Save %': '', Season: '' }]);
+  });
+
+  test('leaves blank what is not known', () =>
+    expect(rowsOf([gameOf('D clear', { goalieIds: ['A', 'D'] })], { goalieId: 'D' })).toMatchObject(
+      [{ Goalie: 'Unknown goalie', Jersey: '', 'Save %': '', Season: '' }],
+    ));
+
+  test.each([
+    [{}, ['', '', '']],
+    [{ untappedGoalsAgainst: 1 }, ['', '', '']],
+    [{ isScoreConfirmed: true }, ['0', '2', 'Lost']],
+    [{ untappedGoals: 4, untappedGoalsAgainst: 1 }, ['4', '3', 'Won']],
+  ])('of a game with no Team Goal and %j gives the score and result %j', (fields, cells) => {
+    const [row] = rowsOf([gameOf('save goal goal', fields)]);
+    expect([row['Team Score'], row['Opponent Score'], row.Result]).toEqual(cells);
+    expect(row['Goals Against']).toBe('2');
   });
 
   const locationIn = (location) => rowsOf([{ ...GAME, location }])[0].Location;
@@ -153,6 +166,16 @@ describe('the summary', () => {
       ['Cy was in goal in overtime, and faced no shots on goal.'],
     ]);
   });
+
+  test.each([
+    [{}, 'played Lakeshore'],
+    [{ isScoreConfirmed: true }, 'lost to Lakeshore 0–2'],
+    [{ untappedGoals: 3, untappedGoalsAgainst: 1 }, 'tied Lakeshore 3–3'],
+  ])('of a game with no Team Goal and %j says "%s"', (fields, words) =>
+    expect(lines(gameOf('save goal goal', fields))[0]).toBe(
+      `Riverside ${words} on Saturday, April 11, 2026.`,
+    ),
+  );
 
   test('of a game with one goalie names no periods', () =>
     expect(lines(gameOf('ours save'))).toEqual([

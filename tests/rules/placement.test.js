@@ -1,10 +1,10 @@
 import {
+  eventsOf,
+  gameStats,
   PLACEMENT_PROMPTS,
   PLACEMENTS,
   shotMapOf,
   sideFor,
-  statsOf,
-  timelineOf,
   unplacedShots,
 } from '../../src/lacrosse';
 import { strings } from '../../src/strings';
@@ -13,11 +13,13 @@ import { gameOf } from '../support/scriptedGame';
 /** `{ 'goal/low_left': 2 }` is two such plays. */
 const mapOf = (plays) =>
   shotMapOf(
-    gameOf(
-      Object.entries(plays)
-        .map(([word, times]) => `${word} `.repeat(times))
-        .join(''),
-    ).events,
+    eventsOf(
+      gameOf(
+        Object.entries(plays)
+          .map(([word, times]) => `${word} `.repeat(times))
+          .join(''),
+      ),
+    ),
   );
 
 test('each of the nine zones has a name, and the cage opens by itself for the chosen shots', () => {
@@ -35,8 +37,8 @@ test.each([
 
 test('a placement changes no stat, and only shots are left to place', () => {
   const game = gameOf('save/high_left clear goal ours soft/low_left');
-  expect(statsOf(game.events)).toEqual(statsOf(gameOf('save clear goal ours soft').events));
-  expect(unplacedShots(timelineOf(game)).map(({ id }) => id)).toEqual(['p3']);
+  expect(gameStats(game)).toEqual(gameStats(gameOf('save clear goal ours soft')));
+  expect(unplacedShots(eventsOf(game)).map(({ id }) => id)).toEqual(['p3']);
 });
 
 test('there is a map only where something was placed', () => {

@@ -6,7 +6,7 @@ import { finalGames } from './filters';
 import { minutesOf, toHundredths } from '../game/minutes';
 import { formatPeriods } from '../game/periods';
 import { goalieName, seasonLabel, teamName } from '../roster/roster';
-import { outcomeOf, scoreOf } from '../game/score';
+import { isScoreKept, outcomeOf, scoreOf } from '../game/score';
 import { goalieStats } from '../stats/stats';
 import { periodsInCage } from '../game/stints';
 
@@ -65,7 +65,7 @@ function rowsOf(game, goalieIds, names, goalies) {
     teamName(names, game.opponentId),
     game.location,
   ];
-  const { team, opponent } = scoreOf(game);
+  const { team, opponent } = isScoreKept(game) ? scoreOf(game) : {};
   const result = strings.common.results[outcomeOf(game)];
   return goalieIds.map((goalieId) => {
     const periods = formatPeriods(periodsInCage(game, goalieId), game);

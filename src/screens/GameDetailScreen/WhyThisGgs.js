@@ -1,5 +1,6 @@
 import { Fragment, useState } from 'react';
-import { ActionButton, Body, GgsBreakdown, Sheet, Strong } from '../../components';
+import { ActionButton, Body, Sheet, Strong } from '../../components';
+import { GgsBreakdown } from '../../components/GgsBreakdown';
 import { strings } from '../../strings';
 
 /** Opens each goalie's GGS line by line. */
