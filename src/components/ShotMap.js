@@ -9,15 +9,14 @@ import { Row } from './layout';
 import { Panel } from './surfaces';
 import { Body, Caption, Heading, Strong } from './Typography';
 
-function zoneInWords(placement, hand) {
-  const [height, side] = placement.split('_');
-  return strings.placement.zoneInWords(height, sideFor(side, hand));
-}
+const areaInWords = ({ height, side }, hand) =>
+  strings.placement.areaInWords(height, side && sideFor(side, hand));
 
 function Zone({ zone: { placement, goalsAgainst, saves, savePct }, mostGoals, hand }) {
   const styles = useStyles();
   const shades = useColors().shotShades;
   const { fill, ink } = shades[Math.ceil(((shades.length - 1) * goalsAgainst) / mostGoals)];
+  const [height, side] = placement.split('_');
   const lines = [
     strings.stats.goals(goalsAgainst),
     strings.stats.savesCounted(saves),
@@ -27,7 +26,7 @@ function Zone({ zone: { placement, goalsAgainst, saves, savePct }, mostGoals, ha
     <View
       accessible
       role="img"
-      aria-label={`${zoneInWords(placement, hand)}: ${lines.join(', ')}`}
+      aria-label={`${areaInWords({ height, side }, hand)}: ${lines.join(', ')}`}
       style={[styles.zone, { backgroundColor: fill }]}
     >
       <Strong style={{ color: ink }}>{lines[0]}</Strong>
@@ -57,7 +56,7 @@ export function ShotMap({ goalieId, events }) {
           {strings.placement.finding(
             finding.goals,
             finding.placedGoals,
-            zoneInWords(finding.placement, hand),
+            areaInWords(finding, hand),
           )}
         </Body>
       )}

@@ -10,6 +10,17 @@ const SIDE_WORDS = {
   offStick: 'off-stick',
 };
 
+const ROW_OR_SIDE_WORDS = {
+  high: 'high',
+  mid: 'in at mid height',
+  low: 'low',
+  left: "to the shooter's left",
+  center: 'down the middle',
+  right: "to the shooter's right",
+  stick: 'to the stick side',
+  offStick: 'to the off-stick side',
+};
+
 export const stats = {
   saves: 'Saves',
   goalsAgainst: 'GA',
@@ -77,10 +88,13 @@ export const placement = {
     stick: 'Stick side',
     offStick: 'Off-stick',
   },
-  zoneInWords: (height, side) =>
-    /stick/i.test(side) ? `${SIDE_WORDS[side]} ${height}` : `${height} ${SIDE_WORDS[side]}`,
+  // A zone has both a height and a side. A whole row or a whole side has only one of them.
+  areaInWords(height, side) {
+    if (!height || !side) return ROW_OR_SIDE_WORDS[height ?? side];
+    return /stick/i.test(side) ? `${SIDE_WORDS[side]} ${height}` : `${height} ${SIDE_WORDS[side]}`;
+  },
   mapTitle: (name) => `Shots on ${name}`,
-  finding: (goals, placed, zone) => `${goals} of ${placed} placed goals went ${zone}.`,
+  finding: (goals, placed, area) => `${goals} of ${placed} placed goals went ${area}.`,
   placedCount: (placed, shots) =>
     `${grouped(placed)} of ${count(shots, 'shot')} placed, as the shooter sees the cage. Darker means more goals.`,
   placeShots: (shots) => `Place ${count(shots, 'shot')}`,
