@@ -1,13 +1,12 @@
 import {
+  eventsOf,
   findPlay,
-  isInPastPeriod,
   isShot,
   PLACEMENT_PROMPTS,
   playLabel,
   shotOf,
   withCorrectedPlay,
   withoutPlay,
-  withPlayAtEndOf,
 } from '../lacrosse';
 import { putChange } from '../storage';
 import { strings } from '../strings';
@@ -29,10 +28,7 @@ export const recordPlay = liveStep((context, type) => {
   const isRepeat = session.lastTap?.type === type && at - session.lastTap.at <= REPEAT_MS;
   const repeats = isRepeat ? session.lastTap.repeats + 1 : 1;
   return {
-    // A play simply goes last, which takes no timeline, unless the scorer has gone back a period.
-    ...(isInPastPeriod(game)
-      ? { next: withPlayAtEndOf(game, game.currentPeriod, play) }
-      : { changes: [putChange('events', play)] }),
+    changes: [putChange('events', play)],
     toast: { type, text: strings.live.toast.recorded(playLabel(type), repeats) },
     session: {
       ...FRESH_SESSION,
@@ -62,7 +58,7 @@ export const undoPlay = liveStep((context) => {
   const { game, session, state } = context;
   if (selectIsAtUndoLimit(state, game.id)) return null;
   const undosInARow = session.undosInARow + 1;
-  return removal(context, game.events.at(-1), strings.live.toast.undone, { undosInARow });
+  return removal(context, eventsOf(game).at(-1), strings.live.toast.undone, { undosInARow });
 });
 
 export const deletePlay = liveStep((context, id) =>

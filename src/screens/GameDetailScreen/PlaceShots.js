@@ -9,14 +9,14 @@ import {
   Sheet,
   SheetButtons,
 } from '../../components';
-import { findPlay, formatTime, periodLabel, timelineOf, unplacedShots } from '../../lacrosse';
+import { eventsOf, findPlay, formatTime, periodLabel, unplacedShots } from '../../lacrosse';
 import { placeShot, selectGoalieName } from '../../redux';
 import { strings } from '../../strings';
 
 /** The title changes with each shot, so a double tap does not place the next one too. */
 function PlaceShotsSheet({ game, onClose }) {
   const dispatch = useDispatch();
-  const [ids] = useState(() => unplacedShots(timelineOf(game)).map(({ id }) => id));
+  const [ids] = useState(() => unplacedShots(eventsOf(game)).map(({ id }) => id));
   const [index, setIndex] = useState(0);
   const shot = findPlay(game, ids[index]);
   const goalie = useSelector((state) => selectGoalieName(state, shot?.goalieId));
@@ -55,7 +55,7 @@ function PlaceShotsSheet({ game, onClose }) {
 /** Steps through a game's unplaced shots, one tap each, without reopening it. */
 export function PlaceShots({ game }) {
   const [isOpen, setOpen] = useState(false);
-  const unplaced = unplacedShots(game.events).length;
+  const unplaced = unplacedShots(eventsOf(game)).length;
   return (
     <>
       {unplaced > 0 && (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OVERTIME } from '../../lacrosse';
+import { currentPeriodOf, OVERTIME } from '../../lacrosse';
 import { nextPeriod } from '../../redux';
 import { strings } from '../../strings';
 import { TARGET } from '../../theme';
@@ -15,7 +15,7 @@ export function GameControls() {
   const navigation = useNavigation();
   const gameId = useContext(GameId);
   const [isSwitching, setSwitching] = useState(false);
-  const isOvertime = useLiveGame((game) => game.currentPeriod === OVERTIME);
+  const isOvertime = useLiveGame((game) => currentPeriodOf(game) === OVERTIME);
   return (
     <View style={styles.row}>
       <ControlButton

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { LongName } from '../../components';
-import { formatPercent, savePctBand } from '../../lacrosse';
+import { activeGoalieOf, formatPercent, savePctBand } from '../../lacrosse';
 import { selectBenchmark, selectGoalieName, selectIsBenchmarkChosen } from '../../redux';
 import { strings } from '../../strings';
 import { activeStats, sharedSavePct } from './figures';
@@ -23,7 +23,7 @@ function verdict(game, state) {
 
 function GoalieName() {
   const styles = useStyles();
-  const name = useLiveGame((game, state) => selectGoalieName(state, game.activeGoalieId));
+  const name = useLiveGame((game, state) => selectGoalieName(state, activeGoalieOf(game)));
   return (
     <View accessible testID="live-goalie" style={styles.goalie}>
       <LongName as={LiveText} isLarge name={name} style={styles.name} />

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { EVENT_TYPE_IDS, EVENT_TYPES } from '../../lacrosse';
+import { EVENT_TYPE_IDS, EVENT_TYPES, eventsOf } from '../../lacrosse';
 import { strings } from '../../strings';
 import { themedStyles } from '../../theme';
 import { iconCharacter, iconFont } from './iconText';
@@ -20,7 +20,7 @@ const PlayIcon = memo(function PlayIcon({ type, style }) {
 });
 
 function Icons({ styles }) {
-  const plays = useLiveGame((game) => game.events.slice(-PLAYS_SHOWN), shallowEqual);
+  const plays = useLiveGame((game) => eventsOf(game).slice(-PLAYS_SHOWN), shallowEqual);
   if (plays.length === 0) return <LiveText style={styles.none}>{strings.live.noPlays}</LiveText>;
   return plays.map(({ id, type }) => <PlayIcon key={id} type={type} style={styles[type]} />);
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Icon } from '../../components';
-import { periodLabel } from '../../lacrosse';
+import { currentPeriodOf, periodLabel } from '../../lacrosse';
 import { strings } from '../../strings';
 import { TARGET, useColors } from '../../theme';
 import { PeriodSheet } from './fixing/PeriodSheet';
@@ -13,7 +13,7 @@ export function PeriodButton() {
   const styles = useStyles();
   const { ink } = useColors().header;
   const [isOpen, setOpen] = useState(false);
-  const label = useLiveGame((game) => periodLabel(game.currentPeriod, game));
+  const label = useLiveGame((game) => periodLabel(currentPeriodOf(game), game));
   return (
     <>
       <LiveButton

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { OptionsSheet, pickable } from '../../components';
-import { formatStatLine, goalieStats, nameWithJersey } from '../../lacrosse';
+import { activeGoalieOf, formatStatLine, goalieStats, nameWithJersey } from '../../lacrosse';
 import { selectGoalies, switchGoalie } from '../../redux';
 import { strings } from '../../strings';
 import { useLiveAction, useLiveGame } from './liveGame';
@@ -20,7 +20,7 @@ export function SwitchGoalieSheet({ onClose }) {
     icon: isOnGame(goalie) ? 'account' : 'account-plus-outline',
     label: nameWithJersey(goalie),
     note: isOnGame(goalie) ? formatStatLine(goalieStats(game, goalie.id)) : strings.live.fromRoster,
-    isChosen: goalie.id === game.activeGoalieId,
+    isChosen: goalie.id === activeGoalieOf(game),
     onPress: () => act(switchGoalie, goalie.id),
   }));
   const newGoalie = {

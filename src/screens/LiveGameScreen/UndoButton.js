@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { isGoaliePlay, LIMITS, playLabel } from '../../lacrosse';
+import { activeGoalieOf, eventsOf, isGoaliePlay, LIMITS, playLabel } from '../../lacrosse';
 import { selectGoalieName, selectIsAtUndoLimit, undoPlay } from '../../redux';
 import { strings } from '../../strings';
 import { controlStyles } from './ControlButton';
@@ -10,7 +10,7 @@ import { font, LiveText, Value } from './LiveText';
 import { LiveButton } from './touch/LiveButton';
 
 function whyNoUndo(game, state) {
-  if (game.events.length === 0) return strings.live.nothingToUndo;
+  if (eventsOf(game).length === 0) return strings.live.nothingToUndo;
   return selectIsAtUndoLimit(state, game.id) ? strings.live.undoLimit(LIMITS.undosInARow) : null;
 }
 
@@ -18,8 +18,8 @@ function whyNoUndo(game, state) {
 function nextUndo(game, state) {
   const reason = whyNoUndo(game, state);
   if (reason) return reason;
-  const play = game.events.at(-1);
-  const isAnothers = isGoaliePlay(play) && play.goalieId !== game.activeGoalieId;
+  const play = eventsOf(game).at(-1);
+  const isAnothers = isGoaliePlay(play) && play.goalieId !== activeGoalieOf(game);
   return strings.live.undoWhat(
     playLabel(play.type),
     isAnothers && selectGoalieName(state, play.goalieId),

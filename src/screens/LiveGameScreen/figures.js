@@ -1,8 +1,15 @@
-import { formatPercent, formatScore, gameStats, goalieStats, oncePerRecord } from '../../lacrosse';
+import {
+  activeGoalieOf,
+  formatPercent,
+  formatScore,
+  gameStats,
+  goalieStats,
+  oncePerRecord,
+} from '../../lacrosse';
 
 // Many parts of the screen read these on every change of the store, so each is worked out once.
 
-export const activeStats = oncePerRecord((game) => goalieStats(game, game.activeGoalieId));
+export const activeStats = oncePerRecord((game) => goalieStats(game, activeGoalieOf(game)));
 
 export const scoreText = oncePerRecord(formatScore);
 
