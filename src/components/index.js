@@ -5,7 +5,6 @@ export * from './EmptyState';
 export * from './ExportBackupButton';
 export * from './FaultScreen';
 export * from './GameRow';
-export * from './GgsBreakdown';
 export * from './GoalieChangeEditor';
 export * from './GuideButton';
 export * from './Icon';

@@ -2,7 +2,8 @@
  * The 11 plays. The grid, totals, GGS, CSV and Guide all read this table.
  * `shot` says which side of Save % a play lands on, `ggs` is what it adds to the Goalie Game
  * Score, and `tone` names its color in the theme. `grid` is its button's row and column in Live
- * Game, counted from the top left.
+ * Game, counted from the top left. `csvColumn` is the number of the play's own column in the CSV,
+ * counted from 1, if it has one.
  */
 export const EVENT_TYPES = {
   save: {
@@ -22,6 +23,7 @@ export const EVENT_TYPES = {
     icon: 'shield-star',
     tone: 'softSave',
     grid: [1, 0],
+    csvColumn: 11,
   },
   goal_against: {
     label: 'Goal Against',
@@ -40,6 +42,7 @@ export const EVENT_TYPES = {
     icon: 'alert-octagon',
     tone: 'softGoal',
     grid: [1, 1],
+    csvColumn: 10,
   },
   man_down_goal_against: {
     label: 'Man-Down Goal Against',
@@ -49,6 +52,7 @@ export const EVENT_TYPES = {
     icon: 'account-minus',
     tone: 'softGoal',
     grid: [1, 2],
+    csvColumn: 12,
   },
   clear: {
     label: 'Clear',
@@ -57,6 +61,7 @@ export const EVENT_TYPES = {
     icon: 'arrow-up-bold',
     tone: 'won',
     grid: [2, 0],
+    csvColumn: 13,
   },
   failed_clear: {
     label: 'Failed Clear',
@@ -65,6 +70,7 @@ export const EVENT_TYPES = {
     icon: 'arrow-u-left-bottom-bold',
     tone: 'lost',
     grid: [0, 3],
+    csvColumn: 14,
   },
   ground_ball: {
     label: 'Ground Ball',
@@ -73,6 +79,7 @@ export const EVENT_TYPES = {
     icon: 'circle-double',
     tone: 'won',
     grid: [0, 0],
+    csvColumn: 16,
   },
   caused_turnover: {
     label: 'Caused Turnover',
@@ -81,6 +88,7 @@ export const EVENT_TYPES = {
     icon: 'hand-back-right',
     tone: 'won',
     grid: [0, 1],
+    csvColumn: 18,
   },
   turnover: {
     label: 'Turnover',
@@ -89,6 +97,7 @@ export const EVENT_TYPES = {
     icon: 'swap-horizontal-bold',
     tone: 'lost',
     grid: [0, 2],
+    csvColumn: 17,
   },
   team_goal: {
     label: 'Team Goal',
