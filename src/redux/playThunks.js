@@ -23,7 +23,7 @@ const REPEAT_MS = 500;
 export const recordPlay = liveStep((context, type) => {
   const play = newPlay(context, type);
   if (!play) return null;
-  const { game, session, state } = context;
+  const { session, state } = context;
   const at = performance.now();
   const isRepeat = session.lastTap?.type === type && at - session.lastTap.at <= REPEAT_MS;
   const repeats = isRepeat ? session.lastTap.repeats + 1 : 1;

@@ -9,7 +9,7 @@ import { useDoubleTapGuard } from '../DoubleTapGuard';
 const AT_ONCE = { animation: { scale: 0 } };
 
 /** Three dots that open a menu of `options`, each `{ icon, label, onPress }`. */
-export function OverflowMenu({ label, options }) {
+export function OverflowMenu({ label, options, iconColor }) {
   const styles = useStyles();
   const guardDoubleTap = useDoubleTapGuard();
   const [isOpen, setOpen] = useState(false);
@@ -19,7 +19,12 @@ export function OverflowMenu({ label, options }) {
   };
   return (
     <View>
-      <IconAction icon="dots-vertical" label={label} onPress={() => show(true)} />
+      <IconAction
+        icon="dots-vertical"
+        iconColor={iconColor}
+        label={label}
+        onPress={() => show(true)}
+      />
       {/* The button is not the anchor, because a closed menu focuses its anchor as it mounts. */}
       <Menu
         visible={isOpen}
