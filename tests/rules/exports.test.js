@@ -6,6 +6,7 @@ import {
   EVENT_TYPE_IDS,
   EVENT_TYPES,
   seasonTotals,
+  splitName,
   sum,
   trendOf,
 } from '../../src/lacrosse';
@@ -175,6 +176,17 @@ describe('the summary', () => {
     expect(lines(gameOf('save goal goal', fields))[0]).toBe(
       `Riverside ${words} on Saturday, April 11, 2026.`,
     ),
+  );
+
+  test.each(['מכבי חיפה', 'الأهلي 2028', 'Hawks \u202Eabc'])(
+    'fences in the name %j, so that it cannot turn the score around',
+    (them) => {
+      const names = { ...NAMES, teams: { ...NAMES.teams, them } };
+      expect(buildSummary(gameOf('ours ours ours goal'), names)).toContain(
+        `Riverside beat \u200E\u2068${them}\u2069\u200E 3–1 on`,
+      );
+      expect(splitName(them)).toEqual([them, '']);
+    },
   );
 
   test('of a game with one goalie names no periods', () =>

@@ -1,6 +1,7 @@
 import { strings } from '../../strings';
 import { formatLongDay } from '../dates';
 import { isInHalves, OVERTIME } from '../game/periods';
+import { isolated } from '../roster/names';
 import { goalieName, teamName } from '../roster/roster';
 import { outcomeOf, scoreOf } from '../game/score';
 import { formatPercent, gameStats, goalieStats } from '../stats/stats';
@@ -24,14 +25,14 @@ export function buildSummary(game, names, goalieId) {
   const result = strings.summary.result({
     ...scoreOf(game),
     outcome: outcomeOf(game),
-    teamName: teamName(names, game.teamId),
-    opponentName: teamName(names, game.opponentId),
+    teamName: isolated(teamName(names, game.teamId)),
+    opponentName: isolated(teamName(names, game.opponentId)),
     day: formatLongDay(game.startedAt),
-    location: game.location,
+    location: isolated(game.location ?? ''),
   });
   const lines = (goalieId ? [goalieId] : played).map((id) =>
     strings.summary.goalie(
-      goalieName(names, id),
+      isolated(goalieName(names, id)),
       isShared && periodsInWords(game, id),
       shotsInWords(goalieStats(game, id)),
     ),
