@@ -8,29 +8,32 @@ import {
   formatScore,
   goalieName,
   goalieStats,
+  goaliesWhoPlayed,
   isInProgress,
+  isolated,
   outcomeOf,
   gameStats,
   teamName,
 } from '../lacrosse';
-import { selectNames } from '../redux';
+import { selectHasSeveralTeams, selectNames } from '../redux';
 import { strings } from '../strings';
 import { useColors } from '../theme';
 import { LongName } from './LongName';
 import { ListRow } from './surfaces';
 import { Caption, Figure, Strong } from './Typography';
 
-/** A list row that says which game it is: the opponent, the own team, the day and the time. */
+/** A list row that says which game it is. The own team is named only where there are several. */
 export function GameListRow({ game, heading, note, ...row }) {
   const names = useSelector(selectNames);
-  const versus = strings.common.versus(game.homeAway, teamName(names, game.opponentId));
+  const hasSeveralTeams = useSelector(selectHasSeveralTeams);
+  const versus = strings.common.versus(game.homeAway, isolated(teamName(names, game.opponentId)));
   const title = () => (
     <>
       {heading && <Strong>{heading}</Strong>}
       <LongName as={Strong} name={versus} />
-      <LongName as={Caption} name={teamName(names, game.teamId)} />
+      {hasSeveralTeams && <LongName as={Caption} name={teamName(names, game.teamId)} />}
+      {note ? <Caption>{note}</Caption> : null}
       <Caption>{formatDayAndTime(game.startedAt)}</Caption>
-      {note && <Caption>{note}</Caption>}
     </>
   );
   return <ListRow title={title} isRunning={isInProgress(game)} {...row} />;
@@ -47,14 +50,15 @@ export function Outcome({ game }) {
   );
 }
 
-/** A game and its result. With `goalieId`, a shared game also shows that goalie's own save %. */
+/** A game, its goalies and its result. Where `goalieId` shared it, her own save % follows her name. */
 export const GameRow = memo(function GameRow({ game, goalieId, testID }) {
   const navigation = useNavigation();
   const names = useSelector(selectNames);
-  const ownLine =
-    goalieId &&
-    game.goalieIds.length > 1 &&
-    `${goalieName(names, goalieId)}: ${formatPercent(goalieStats(game, goalieId).savePct)}`;
+  const goalies = goaliesWhoPlayed(game).map((id, _, played) => {
+    const name = isolated(goalieName(names, id));
+    const hasOwnFigure = id === goalieId && played.length > 1;
+    return hasOwnFigure ? `${name}: ${formatPercent(goalieStats(game, id).savePct)}` : name;
+  });
   const result = (
     <View style={styles.figures}>
       <Figure>{formatScore(game)}</Figure>
@@ -66,7 +70,7 @@ export const GameRow = memo(function GameRow({ game, goalieId, testID }) {
     <GameListRow
       testID={testID}
       game={game}
-      note={ownLine}
+      note={goalies.join(', ')}
       right={result}
       onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}
     />

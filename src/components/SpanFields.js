@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { selectSeasons } from '../redux';
+import { selectHasSeveralTeams, selectOwnTeams, selectSeasons } from '../redux';
 import { strings } from '../strings';
 import { DateRangeFields } from './forms/DateRangeFields';
 import { recordOptions, withBlank } from './forms/options';
@@ -9,30 +9,38 @@ import { Grow, Row } from './layout';
 
 const DATE_RANGE = '(dates)';
 
+/** A season or team that has been deleted since it was chosen gives way to all of them. */
+const stillOffered = (options, choice) =>
+  options.some(({ value }) => value === choice) ? choice : '';
+
 /**
- * The season or dates that a screen covers. `chosen` can start another screen on the same ones,
- * and `filters` is for `filterGames`.
+ * The games that a screen covers: a season or dates, and a team. `filters` is for `filterGames`.
+ * `chosen` holds only what the user has picked, and can be another screen's `initial` value.
  */
-export function useSpan(initial = { choice: '' }) {
+export function useSpan(initial = {}) {
   const seasons = useSelector(selectSeasons);
+  const teams = useSelector(selectOwnTeams);
+  const hasSeveralTeams = useSelector(selectHasSeveralTeams);
   const [chosen, setChosen] = useState(initial);
-  const options = withBlank(strings.trends.allGames, [
+  const spanOptions = [
     ...recordOptions(seasons),
     { value: DATE_RANGE, label: strings.trends.dateRange },
-  ]);
-  // A season that has been deleted gives way to all games.
-  const choice = options.some(({ value }) => value === chosen.choice) ? chosen.choice : '';
+  ];
+  const teamOptions = hasSeveralTeams ? recordOptions(teams) : [];
+  const choice = stillOffered(spanOptions, chosen.choice);
+  const teamId = stillOffered(teamOptions, chosen.teamId);
   const { from, to } = chosen;
   const filters = useMemo(
-    () => (choice === DATE_RANGE ? { from, to } : { seasonId: choice }),
-    [choice, from, to],
+    () => (choice === DATE_RANGE ? { teamId, from, to } : { teamId, seasonId: choice }),
+    [teamId, choice, from, to],
   );
   const change = (fields) => setChosen({ ...chosen, ...fields });
-  return { chosen, choice, options, filters, change };
+  return { chosen, choice, spanOptions, teamOptions, filters, change };
 }
 
-/** The fields of a `useSpan`. `children` go beside its picker. */
-export function SpanFields({ span: { choice, options, filters, change }, children }) {
+/** The fields of a `useSpan`. `children` go beside the first one. */
+export function SpanFields({ span, children }) {
+  const { choice, spanOptions, teamOptions, filters, change } = span;
   return (
     <>
       <Row>
@@ -40,13 +48,23 @@ export function SpanFields({ span: { choice, options, filters, change }, childre
         <Grow>
           <PickerField
             label={strings.trends.span}
-            options={options}
+            options={withBlank(strings.trends.allGames, spanOptions)}
             value={choice}
             onChange={(value) => change({ choice: value })}
           />
         </Grow>
       </Row>
-      {choice === DATE_RANGE && <DateRangeFields {...filters} onChange={change} />}
+      {choice === DATE_RANGE && (
+        <DateRangeFields from={filters.from} to={filters.to} onChange={change} />
+      )}
+      {teamOptions.length > 0 && (
+        <PickerField
+          label={strings.common.team}
+          options={withBlank(strings.trends.allTeams, teamOptions)}
+          value={filters.teamId}
+          onChange={(teamId) => change({ teamId })}
+        />
+      )}
     </>
   );
 }

@@ -1,16 +1,20 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { filterGames, NO_SEASON, withoutBlanks } from '../lacrosse';
-import { selectGames, selectNames } from './selectors';
+import { selectGames, selectNames, selectOwnTeams } from './selectors';
 
-/** The remembered History filters, less any whose record is gone. */
+/** With only one own team, no screen offers a choice of team or repeats its name. */
+export const selectHasSeveralTeams = (state) => selectOwnTeams(state).length > 1;
+
+/** The remembered History filters, without any that the filter sheet could no longer show. */
 export const selectFilters = createSelector(
-  [(state) => state.preferences.lastFilters, selectNames],
-  ({ goalieId, opponentId, seasonId, ...others }, { teams, goalies, seasons }) =>
+  [(state) => state.preferences.lastFilters, selectNames, selectHasSeveralTeams],
+  ({ teamId, goalieId, opponentId, seasonId, ...others }, names, hasSeveralTeams) =>
     withoutBlanks({
       ...others,
-      goalieId: goalies[goalieId] && goalieId,
-      opponentId: teams[opponentId] && opponentId,
-      seasonId: seasonId === NO_SEASON || seasons[seasonId] ? seasonId : undefined,
+      teamId: hasSeveralTeams && names.teams[teamId] ? teamId : undefined,
+      goalieId: names.goalies[goalieId] && goalieId,
+      opponentId: names.teams[opponentId] && opponentId,
+      seasonId: seasonId === NO_SEASON || names.seasons[seasonId] ? seasonId : undefined,
     }),
 );
 

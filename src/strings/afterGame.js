@@ -155,10 +155,12 @@ export const trends = {
   metrics: { savePct: 'Save %', ggs: 'GGS', goalsAgainst: 'Goals Against', saves: 'Saves' },
   span: 'Season or dates',
   allGames: 'All games',
+  allTeams: 'All teams',
   dateRange: 'Date range',
   tooFew: 'Play two finished games to see a trend.',
   noGames: 'No finished games in this season or these dates',
-  tryAnother: 'Choose another season or other dates.',
+  tryAnother: (hasTeam) =>
+    `Choose another ${hasTeam ? 'team, another ' : ''}season or other dates.`,
   withoutPoint: (games) =>
     `${count(games, 'game')} with no shots on goal ${games === 1 ? 'has' : 'have'} no Save % point.`,
   pooled: (savePct, saves, shots, games) =>
@@ -166,6 +168,8 @@ export const trends = {
   chart: (metric, points) => `${metric} line chart with ${points} points, listed below`,
   chartFailed: 'The chart could not be drawn. Its values are listed below.',
   dashedLine: (value, whose) => `Dashed line: ${value}, the mark for ${whose}`,
+  benchmarkTeam: (team) =>
+    `That is the benchmark of ${team}, which has the most games here. Choose a team to see its games alone.`,
   benchmark: (whose) => `Benchmark: ${whose}`,
   benchmarkTitle: 'Benchmark',
 };

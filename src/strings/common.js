@@ -11,6 +11,7 @@ export const common = {
   none: 'None',
   any: 'Any',
   guide: 'Guide',
+  team: 'Team',
   goalie: 'Goalie',
   opponent: 'Opponent',
   season: 'Season',

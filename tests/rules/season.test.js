@@ -23,7 +23,11 @@ const GAMES = [
     location: 'Field 2',
   }),
   on('04-11', 'opener', 'save save save soft clear', { seasonId: 'spring', location: ' field  2' }),
-  on('04-25', 'quiet', 'failed_clear + ', { opponentId: 'others', periodFormat: 'halves' }),
+  on('04-25', 'quiet', 'failed_clear + ', {
+    teamId: 'club',
+    opponentId: 'others',
+    periodFormat: 'halves',
+  }),
   on('05-02', 'open', 'goal', { status: 'in_progress', location: 'Annex' }),
 ];
 const idsOf = (games) => games.map(({ id }) => id).join(' ');
@@ -33,6 +37,7 @@ test.each([
   [{ goalieId: 'B' }, 'shared'],
   [{ goalieId: 'C' }, ''],
   [{ opponentId: 'others' }, 'quiet'],
+  [{ teamId: 'us' }, 'shared opener open'],
   [{ seasonId: 'spring' }, 'shared opener'],
   [{ seasonId: NO_SEASON }, 'quiet open'],
   [{ status: 'in_progress' }, 'open'],
@@ -47,8 +52,8 @@ test.each([
 test.each([
   [{ goalieId: '' }, []],
   [
-    { goalieId: 'B', opponentId: 'them', seasonId: 'spring' },
-    ['Bo', 'Against Lakeshore', 'Spring 2026'],
+    { teamId: 'us', goalieId: 'B', opponentId: 'them', seasonId: 'spring' },
+    ['Riverside', 'Bo', 'Against Lakeshore', 'Spring 2026'],
   ],
   [{ seasonId: NO_SEASON, location: 'Annex', status: 'final' }, ['No season', 'Annex', 'Final']],
   [{ from: '2026-04-01', to: '2026-04-30' }, ['Apr 1, 2026 to Apr 30, 2026']],
@@ -89,6 +94,15 @@ test.each([
     points.map(({ game, value }) => `${game.id} ${METRICS[metric].format(value)}`).join(', '),
   ).toBe(expected);
 });
+
+test.each([
+  [{}, 'us'],
+  [{ from: '2026-04-18' }, 'club'],
+  [{ teamId: 'club' }, 'club'],
+  [{ to: '2026-01-01' }, undefined],
+])('a trend over %j has the benchmark of the team %s', (filters, teamId) =>
+  expect(trendOf(GAMES, { goalieId: 'A', ...filters }, 'ggs').teamId).toBe(teamId),
+);
 
 test('a trend pools its shots, and only two metrics have a benchmark', () => {
   const { pooled, games } = trendOf(GAMES, { goalieId: 'A', seasonId: 'spring' }, 'savePct');

@@ -1,6 +1,7 @@
 import { strings } from '../../strings';
 import { formatDay, isLater, withinDays } from '../dates';
-import { nameKey } from '../roster/names';
+import { groupBy } from '../records';
+import { isolated, nameKey } from '../roster/names';
 import { goalieName, seasonLabel, teamName } from '../roster/roster';
 import { isFinal } from '../game/status';
 import { playedIn } from '../game/stints';
@@ -8,12 +9,17 @@ import { playedIn } from '../game/stints';
 /** The season filter's value for games in no season. No id can look like it. */
 export const NO_SEASON = '(none)';
 
-/** Filters combine; a blank one lets every game through. A goalie's are the games she played in. */
-export function filterGames(games, { goalieId, opponentId, seasonId, from, to, location, status }) {
+/**
+ * The games that pass every filter. A blank filter lets all games through, and the goalie filter
+ * passes the games that she played in.
+ */
+export function filterGames(games, filters) {
+  const { teamId, goalieId, opponentId, seasonId, from, to, location, status } = filters;
   const inRange = withinDays(from, to);
   const locationKey = location && nameKey(location);
   return games.filter(
     (game) =>
+      (!teamId || game.teamId === teamId) &&
       (!opponentId || game.opponentId === opponentId) &&
       (!seasonId || (game.seasonId ?? NO_SEASON) === seasonId) &&
       (!status || game.status === status) &&
@@ -29,17 +35,20 @@ export const finalGames = (games, filters = {}) =>
 
 /** Filters in words, such as ["Sam", "Spring 2026", "From May 1, 2026"]. */
 export const describeFilters = (
-  { goalieId, opponentId, seasonId, from, to, location, status },
+  { teamId, goalieId, opponentId, seasonId, from, to, location, status },
   names,
 ) =>
   [
+    teamId && teamName(names, teamId),
     goalieId && goalieName(names, goalieId),
     opponentId && strings.common.against(teamName(names, opponentId)),
     seasonId === NO_SEASON ? strings.common.noSeason : seasonLabel(names, seasonId),
     (from || to) && strings.common.days(from && formatDay(from), to && formatDay(to)),
     location,
     strings.common.statuses[status],
-  ].filter(Boolean);
+  ]
+    .filter(Boolean)
+    .map(isolated);
 
 export const countFilters = ({ from, to, ...others }) =>
   [from || to, ...Object.values(others)].filter(Boolean).length;
@@ -51,6 +60,15 @@ const compareStarts = ({ startedAt: a }, { startedAt: b }) =>
 
 export const oldestFirst = (games) =>
   [...games].sort((a, b) => compareStarts(a, b) || compareText(a.id, b.id));
+
+/**
+ * The team whose benchmark stands for these games: the one that played the most of them, so that a
+ * guest game does not change it. Of equals it is the one that played last, given games oldest first.
+ */
+export function mainTeamOf(games) {
+  const byTeam = [...groupBy([...games].reverse(), (game) => game.teamId)];
+  return byTeam.sort(([, a], [, b]) => b.length - a.length)[0]?.[0];
+}
 
 export function distinctLocations(games) {
   const locations = games.map((game) => game.location).filter(Boolean);

@@ -1,4 +1,4 @@
-import { finalGames } from './filters';
+import { finalGames, mainTeamOf } from './filters';
 import { minutesOf } from '../game/minutes';
 import { periodLabel } from '../game/periods';
 
@@ -29,7 +29,7 @@ function goalieTotals(games, goalieId) {
   const times = (outcome) => outcomes.filter((other) => other === outcome).length;
   return {
     goalieId,
-    teamId: games.at(-1).teamId,
+    teamId: mainTeamOf(games),
     gameCount: games.length,
     record: { won: times('won'), lost: times('lost'), tied: times('tied') },
     stats,

@@ -1,5 +1,5 @@
 import { formatNumericDay, formatShortDay, yearOf } from '../dates';
-import { finalGames } from './filters';
+import { finalGames, mainTeamOf } from './filters';
 import { eventsOfGoalie, formatNumber, formatPercent, goalieStats, statsOf } from '../stats/stats';
 
 export const MIN_TREND_POINTS = 2;
@@ -18,6 +18,7 @@ export function trendOf(allGames, filters, metric) {
   const games = goalieId ? finalGames(allGames, filters) : [];
   return {
     games,
+    teamId: mainTeamOf(games),
     pooled: statsOf(games.flatMap((game) => eventsOfGoalie(game, goalieId))),
     points: games
       .map((game) => ({ game, value: goalieStats(game, goalieId)[metric] }))

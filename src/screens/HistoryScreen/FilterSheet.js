@@ -10,16 +10,28 @@ import {
   withBlank,
 } from '../../components';
 import { distinctLocations, NO_SEASON } from '../../lacrosse';
-import { selectGames, selectGoalies, selectOpponents, selectSeasons } from '../../redux';
+import {
+  selectGames,
+  selectGoalies,
+  selectHasSeveralTeams,
+  selectOpponents,
+  selectOwnTeams,
+  selectSeasons,
+} from '../../redux';
 import { strings } from '../../strings';
 
 /** Each choice applies at once, so closing the sheet any way keeps it. */
 export function FilterSheet({ filters, matches, onChange, onClose }) {
   const goalies = useSelector(selectGoalies);
-  const opponents = useSelector(selectOpponents);
+  const teams = useSelector(selectOwnTeams);
+  const hasSeveralTeams = useSelector(selectHasSeveralTeams);
   const seasons = useSelector(selectSeasons);
-  // The chosen location stays on offer after its last game is gone, so that it can be seen.
-  const locations = distinctLocations([...useSelector(selectGames), filters]);
+  // Only the opponents and locations of games are offered. A chosen one stays on offer after its
+  // last game is gone, so that the user can see why the list is empty.
+  const inUse = [...useSelector(selectGames), filters];
+  const locations = distinctLocations(inUse);
+  const opponentIds = new Set(inUse.map(({ opponentId }) => opponentId));
+  const opponents = useSelector(selectOpponents).filter(({ id }) => opponentIds.has(id));
 
   const field = (name, label, options) => ({
     label,
@@ -43,6 +55,9 @@ export function FilterSheet({ filters, matches, onChange, onClose }) {
       <ChipsField
         {...field('status', strings.history.status, labelOptions(strings.common.statuses))}
       />
+      {hasSeveralTeams && (
+        <PickerField {...field('teamId', strings.common.team, recordOptions(teams))} />
+      )}
       <PickerField {...field('goalieId', strings.common.goalie, recordOptions(goalies))} />
       <PickerField {...field('opponentId', strings.common.opponent, recordOptions(opponents))} />
       <PickerField

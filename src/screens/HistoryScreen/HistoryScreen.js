@@ -40,7 +40,7 @@ export function HistoryScreen() {
         )}
       </Row>
       <FlatList
-        // A new list starts at the top.
+        // A new key makes a new list, so that a change of filters scrolls back to the top.
         key={JSON.stringify(filters)}
         data={games}
         renderItem={({ item }) => (

@@ -45,7 +45,11 @@ export function SeasonTotalsScreen({ navigation, route: { params = {} } }) {
     <Column style={styles.header}>
       <SpanFields span={span} />
       {columns.length === 0 ? (
-        <EmptyState icon="table" title={strings.trends.noGames} body={strings.trends.tryAnother} />
+        <EmptyState
+          icon="table"
+          title={strings.trends.noGames}
+          body={strings.trends.tryAnother(span.filters.teamId)}
+        />
       ) : (
         <>
           <StatTable

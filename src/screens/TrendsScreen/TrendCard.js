@@ -3,16 +3,22 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Caption, Panel, Strong } from '../../components';
-import { formatPercent, METRICS } from '../../lacrosse';
-import { selectBenchmark } from '../../redux';
+import { formatPercent, isolated, METRICS } from '../../lacrosse';
+import { selectBenchmark, selectTeamName } from '../../redux';
 import { strings } from '../../strings';
 import { themedStyles } from '../../theme';
 import { LazyChart } from './LazyChart';
 import { PointRow } from './PointRow';
 
-export function TrendCard({ trend: { points, pooled, games }, metric, teamId }) {
+export function TrendCard({ trend: { points, pooled, games, teamId }, metric }) {
   const styles = useStyles();
   const benchmark = useSelector((state) => selectBenchmark(state, teamId));
+  const team = useSelector((state) => selectTeamName(state, teamId));
+  const hasOtherBenchmark = useSelector((state) =>
+    games.some(
+      (game) => game.teamId !== teamId && selectBenchmark(state, game.teamId) !== benchmark,
+    ),
+  );
   const [tappedGameId, setTappedGameId] = useState();
   const { benchmark: benchmarkField, unit } = METRICS[metric];
   const benchmarkValue = benchmark[benchmarkField];
@@ -53,6 +59,9 @@ export function TrendCard({ trend: { points, pooled, games }, metric, teamId }) 
       )}
       {benchmarkValue !== undefined && (
         <Caption>{strings.trends.dashedLine(`${benchmarkValue}${unit}`, benchmark.whose)}</Caption>
+      )}
+      {benchmarkValue !== undefined && hasOtherBenchmark && (
+        <Caption>{strings.trends.benchmarkTeam(isolated(team))}</Caption>
       )}
       {withoutPoint > 0 && <Caption>{strings.trends.withoutPoint(withoutPoint)}</Caption>}
     </Panel>

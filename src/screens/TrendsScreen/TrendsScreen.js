@@ -23,11 +23,11 @@ import { TrendBenchmark } from './TrendBenchmark';
 import { TrendCard } from './TrendCard';
 import { useTrendGoalie } from './useTrendGoalie';
 
-function NoTrend({ trend: { games, points }, isNarrowed }) {
+function NoTrend({ trend: { games, points }, filters }) {
   const withoutPoint = games.length - points.length;
   const words =
-    isNarrowed && games.length === 0
-      ? { title: strings.trends.noGames, body: strings.trends.tryAnother }
+    countFilters(filters) > 0 && games.length === 0
+      ? { title: strings.trends.noGames, body: strings.trends.tryAnother(filters.teamId) }
       : {
           title: strings.trends.tooFew,
           body: withoutPoint > 0 ? strings.trends.withoutPoint(withoutPoint) : undefined,
@@ -47,8 +47,7 @@ export function TrendsScreen({ navigation }) {
     [games, goalieId, span.filters, metric],
   );
   const hasTrend = trend.points.length >= MIN_TREND_POINTS;
-  // A goalie who has moved up is measured by the team of her latest game.
-  const teamId = trend.games.at(-1)?.teamId;
+  const { teamId } = trend;
 
   const controls = (
     <Column style={styles.controls}>
@@ -72,9 +71,9 @@ export function TrendsScreen({ navigation }) {
         onChange={setMetric}
       />
       {hasTrend ? (
-        <TrendCard {...{ trend, metric, teamId }} />
+        <TrendCard {...{ trend, metric }} />
       ) : (
-        <NoTrend trend={trend} isNarrowed={countFilters(span.filters) > 0} />
+        <NoTrend trend={trend} filters={span.filters} />
       )}
       <ActionButton
         icon="table"
