@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { eventsOf, formatDayAndTime, formatScore, lastChangeOf, teamName } from '../lacrosse';
+import { describeConflict } from '../lacrosse';
 import { importBackup } from '../redux';
 import { strings } from '../strings';
 import { GUTTER, useColors } from '../theme';
-
 import { Icon } from './Icon';
 import { Column } from './layout';
 import { Sheet } from './overlays/Sheet';
@@ -13,71 +12,64 @@ import { SheetButtons } from './overlays/SheetButtons';
 import { ListRow } from './surfaces';
 import { Body, Caption, Strong } from './Typography';
 
-function Copy({ whose, game, isChosen, onPress }) {
+function Copy({ copy: { heading, lines }, isChosen, onPress }) {
   const { link } = useColors();
-  const title = `${whose}: ${formatScore(game)}, ${strings.common.statuses[game.status]}`;
-  const changed = formatDayAndTime(lastChangeOf(game));
-  const description = strings.backup.copyDetails(eventsOf(game).length, changed);
   return (
     <ListRow
       role="radio"
       aria-checked={isChosen}
-      aria-label={`${title}. ${description}`}
-      {...{ title, description, onPress }}
+      aria-label={[heading, ...lines].join('. ')}
+      title={heading}
+      description={lines.join('\n')}
+      descriptionNumberOfLines={0}
       left={<Icon name={isChosen ? 'radiobox-marked' : 'radiobox-blank'} color={link} />}
       isRunning={isChosen}
+      onPress={onPress}
     />
   );
 }
 
-function Conflict({ conflict: { fromFile, onDevice }, names, takesFile, onChoose }) {
-  const versus = strings.common.versus(onDevice.homeAway, teamName(names, onDevice.opponentId));
-  const title = `${versus}, ${formatDayAndTime(onDevice.startedAt)}`;
+function Conflict({ conflict, names, takesFile, onChoose }) {
+  const { title, note, file, device } = describeConflict(conflict, names);
   return (
     <Column role="radiogroup" aria-label={title} style={styles.conflict}>
       <Strong>{title}</Strong>
-      <Copy
-        whose={strings.backup.fileCopy}
-        game={fromFile}
-        isChosen={takesFile}
-        onPress={() => onChoose(true)}
-      />
-      <Copy
-        whose={strings.backup.deviceCopy}
-        game={onDevice}
-        isChosen={!takesFile}
-        onPress={() => onChoose(false)}
-      />
+      {note && <Caption>{note}</Caption>}
+      <Copy copy={file} isChosen={takesFile} onPress={() => onChoose(true)} />
+      <Copy copy={device} isChosen={!takesFile} onPress={() => onChoose(false)} />
     </Column>
   );
 }
 
-/** A backup's counts, and a choice for each game whose two copies differ. */
-export function ImportSheet({ records, names, counts, conflicts, onClose }) {
+/** A backup's counts, and a choice for each record whose two copies differ. */
+export function ImportSheet({ records, names, counts, conflicts, merges, onClose }) {
   const dispatch = useDispatch();
   const [choices, setChoices] = useState({});
   const confirm = () => {
     onClose();
     dispatch(importBackup(records, choices));
   };
+  const mergeLines = merges.map(({ kind, fromId, intoId }) =>
+    strings.backup.merge(kind, names[kind][fromId], names[kind][intoId]),
+  );
   const summary = (
     <Column>
       <Body>{counts.map(strings.backup.countLine).join('\n')}</Body>
       <Caption>{strings.backup.confirmNote}</Caption>
       {records.eventsLeftOut > 0 && <Body>{strings.backup.leftOut(records.eventsLeftOut)}</Body>}
+      {merges.length > 0 && <Body>{[strings.backup.merges, ...mergeLines].join('\n')}</Body>}
       {conflicts.length > 0 && <Body>{strings.backup.conflicts(conflicts.length)}</Body>}
     </Column>
   );
   const list = (
     <FlatList
       data={conflicts}
-      keyExtractor={({ fromFile }) => fromFile.id}
       renderItem={({ item }) => (
         <Conflict
           conflict={item}
           names={names}
-          takesFile={choices[item.fromFile.id] ?? item.takesFile}
-          onChoose={(takesFile) => setChoices({ ...choices, [item.fromFile.id]: takesFile })}
+          takesFile={choices[item.key] ?? item.takesFile}
+          onChoose={(takesFile) => setChoices({ ...choices, [item.key]: takesFile })}
         />
       )}
       ListHeaderComponent={summary}

@@ -1,13 +1,12 @@
-import { mergeBackup, parseBackup, previewImport, rosterNames, UserError } from '../lacrosse';
+import { mergeBackup, parseBackup, previewImport, ROSTER_KINDS, UserError } from '../lacrosse';
 import { patchChange, putChange } from '../storage';
 import { strings } from '../strings';
 import { refuseWhileMissing } from './loading';
 import { noteShown, problemShown } from './messagesSlice';
 import { PREFERENCES_ID } from './preferencesSlice';
+import { rosterHandover } from './rosterChanges';
 import { storeChanges, whileBusy } from './saving';
 import { selectAllRecords } from './selectors';
-
-const ROSTER_KINDS = ['teams', 'goalies', 'seasons'];
 
 /** With a list unreadable, every record in it would look unknown and be dropped or made up. */
 function deviceRecords(state) {
@@ -22,11 +21,10 @@ const readBackup = (text) => (dispatch, getState) => {
     dispatch(problemShown({ title: strings.backup.invalid, body: cause }));
     return null;
   }
-  const names = rosterNames({ ...device, teams: [...records.teams, ...device.teams] });
-  return { records, names, ...previewImport(records, device) };
+  return { records, ...previewImport(records, device) };
 };
 
-/** Resolves to `{ records, names, counts, conflicts }` for the user to confirm, or null. */
+/** Resolves to a picked file's `records` and their preview, for the user to confirm, or null. */
 export const pickBackup =
   () =>
   async (dispatch, getState, { files }) => {
@@ -42,20 +40,24 @@ export const pickBackup =
     }
   };
 
-function importChanges(state, records, takesFile) {
-  const { preferences, ...merged } = mergeBackup(records, deviceRecords(state), takesFile);
-  const changes = Object.entries(merged).flatMap(([kind, incoming]) =>
-    incoming.map((record) => putChange(kind, record)),
-  );
+function importChanges(state, records, choices) {
+  const merged = mergeBackup(records, deviceRecords(state), choices);
+  const { preferences, merges, seasonMoves, ...lists } = merged;
+  const changes = [
+    ...merges.flatMap((merge) => rosterHandover(state, merge)),
+    ...seasonMoves.map(({ id, seasonId }) => patchChange('games', id, { seasonId })),
+    // Whole records go last, so that a copy taken from the file is stored as it is.
+    ...Object.entries(lists).flatMap(([kind, list]) => list.map((one) => putChange(kind, one))),
+  ];
   if (Object.keys(preferences).length === 0) return changes;
   return [...changes, patchChange('preferences', PREFERENCES_ID, preferences)];
 }
 
-/** `takesFile` holds, by game id, the user's choice between two copies that differ. */
-export const importBackup = (records, takesFile) =>
+/** `choices` holds, by a conflict's key, whether the user took the file's copy. */
+export const importBackup = (records, choices) =>
   whileBusy(strings.backup.importing, async (dispatch) => {
     const imported = await dispatch(
-      storeChanges((state) => importChanges(state, records, takesFile), strings.backup.notImported),
+      storeChanges((state) => importChanges(state, records, choices), strings.backup.notImported),
     );
     if (imported) dispatch(noteShown(strings.backup.imported));
     return imported;

@@ -1,51 +1,62 @@
-import { UserError, usesRecord, withoutBlanks } from '../lacrosse';
-import { mergeChange, patchChange, putChange, removeChange } from '../storage';
+import { gamesJoining, survivorOfMerge, UserError } from '../lacrosse';
+import { patchChange, putChange } from '../storage';
 import { strings } from '../strings';
-import { gamePatch } from './gameThunks';
-import { refuseWhileMissing } from './loading';
 import { noteShown } from './messagesSlice';
 import { choosePreferences } from './preferencesSlice';
+import { rosterAddition, rosterEdits, rosterHandover, rosterRemoval } from './rosterChanges';
 import { storeChanges, whileBusy } from './saving';
 import {
+  selectGameCount,
   selectGames,
-  selectGoalies,
   selectMayBeInAGame,
   selectRecord,
   selectSeasons,
 } from './selectors';
 
-function startingFields(state, kind) {
-  if (kind === 'seasons') return { active: !selectSeasons(state).some((season) => season.active) };
-  return { archived: false, createdAt: new Date().toISOString() };
-}
-
-/** Another browser tab may have deleted it. */
+/** Another browser tab may have deleted the record. */
 function existingRecord(state, kind, id) {
   const record = selectRecord(state, kind, id);
   if (!record) throw new UserError(strings.storage.recordMissing);
   return record;
 }
 
+const editsTo = (state, kind, id, fields) =>
+  rosterEdits(kind, existingRecord(state, kind, id), fields);
+
+/** A new season is active if no other is, and takes in the games in its dates that have none. */
+function additionOf(state, kind, fields) {
+  if (kind !== 'seasons') return [rosterAddition(kind, { archived: false, ...fields })];
+  const active = !selectSeasons(state).some((season) => season.active);
+  return [
+    rosterAddition(kind, { active, ...fields }),
+    ...gamesJoining(fields, selectGames(state)).map((game) =>
+      patchChange('games', game.id, { seasonId: fields.id }),
+    ),
+  ];
+}
+
+const addRecord =
+  (kind, fields) =>
+  async (dispatch, getState, { newId }) => {
+    const id = newId();
+    const added = await dispatch(
+      storeChanges((state) => additionOf(state, kind, { id, ...fields })),
+    );
+    if (added && kind === 'seasons') {
+      dispatch(noteShown(strings.seasonForm.added(selectGameCount(getState(), kind, id))));
+    }
+    return added ? id : null;
+  };
+
 /**
  * Adds a team, goalie or season, or sets the given fields of record `id`. Resolves to its id, or
  * null on failure.
  */
-export const saveRecord =
-  (kind, fields, id) =>
-  async (dispatch, getState, { newId }) => {
-    const recordId = id ?? newId();
-    const saved = await dispatch(
-      storeChanges((state) => [
-        id
-          ? patchChange(kind, existingRecord(state, kind, id).id, fields)
-          : putChange(
-              kind,
-              withoutBlanks({ id: recordId, ...startingFields(state, kind), ...fields }),
-            ),
-      ]),
-    );
-    return saved ? recordId : null;
-  };
+export const saveRecord = (kind, fields, id) => async (dispatch) => {
+  if (!id) return dispatch(addRecord(kind, fields));
+  const saved = await dispatch(storeChanges((state) => editsTo(state, kind, id, fields)));
+  return saved ? id : null;
+};
 
 /** For the team `teamId`, or with none for every team that states no benchmark of its own. */
 export const chooseBenchmark = (teamId, choice) =>
@@ -53,43 +64,25 @@ export const chooseBenchmark = (teamId, choice) =>
     ? saveRecord('teams', choice, teamId)
     : choosePreferences({ ...choice, benchmarkChosen: true });
 
-/** The changes that move a team's goalies to `teamId`, or to no team. */
-const moveGoalies = (state, kind, fromId, teamId) =>
-  selectGoalies(state)
-    .filter((goalie) => kind === 'teams' && goalie.teamId === fromId)
-    .map((goalie) => patchChange('goalies', goalie.id, { teamId }));
-
 /** Deletes a team or goalie, or archives one that a game may use. */
 export const retireRecord = (kind, id) =>
   storeChanges(
     (state) =>
       selectMayBeInAGame(state, kind, id)
-        ? [patchChange(kind, id, { archived: true })]
-        : [removeChange(kind, { id }), ...moveGoalies(state, kind, id, undefined)],
+        ? editsTo(state, kind, id, { archived: true })
+        : rosterRemoval(state, { kind, fromId: id }),
     strings.storage.notDeleted,
   );
-
-/** Every game that uses a record. An unreadable one would be left pointing at nothing. */
-function gamesUsing(state, kind, id) {
-  refuseWhileMissing(state, (name) => name !== 'preferences');
-  return selectGames(state).filter((game) => usesRecord(game, kind, id));
-}
 
 function mergeChanges(state, kind, fromId, intoId) {
   const [from, into] = [fromId, intoId].map((id) => existingRecord(state, kind, id));
   return [
-    ...gamesUsing(state, kind, fromId).flatMap((game) => [
-      mergeChange(game.id, { kind, fromId, intoId }),
-      gamePatch(game),
-    ]),
-    ...moveGoalies(state, kind, fromId, intoId),
-    // Details that only the merged record had are kept.
-    putChange(kind, { ...from, ...into, archived: from.archived && into.archived }),
-    removeChange(kind, from),
+    ...rosterHandover(state, { kind, fromId, intoId }),
+    putChange(kind, survivorOfMerge(from, into)),
   ];
 }
 
-/** Gives every game of one team or goalie to another, and deletes the first. All or nothing. */
+/** Gives every game of one team, goalie or season to another, and deletes the first. */
 export const mergeRecords = (kind, fromId, intoId) =>
   whileBusy(strings.roster.merging, async (dispatch) => {
     const merged = await dispatch(
@@ -103,15 +96,12 @@ export const deleteSeason = (id) =>
   whileBusy(
     strings.settings.deleting,
     storeChanges(
-      (state) => [
-        ...gamesUsing(state, 'seasons', id).map((game) => gamePatch(game, { seasonId: undefined })),
-        removeChange('seasons', { id }),
-      ],
+      (state) => rosterHandover(state, { kind: 'seasons', fromId: id }),
       strings.storage.notDeleted,
     ),
   );
 
-/** A blank id leaves no season active. */
+/** A blank id leaves no season active. Each device has its own, so this is no edit of a season. */
 export const setActiveSeason = (id) =>
   storeChanges((state) =>
     selectSeasons(state).map((season) =>

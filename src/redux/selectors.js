@@ -48,6 +48,9 @@ export const selectGames = createSelector([(state) => state.games], (games) =>
 const selectIsInAGame = (state, kind, id) =>
   selectGames(state).some((game) => usesRecord(game, kind, id));
 
+export const selectGameCount = (state, kind, id) =>
+  selectGames(state).filter((game) => usesRecord(game, kind, id)).length;
+
 /** A game that can't be read may use any record. */
 export const selectMayBeInAGame = (state, kind, id) =>
   selectMissingValues(state).some(isGameValue) || selectIsInAGame(state, kind, id);

@@ -54,6 +54,7 @@ export const seasonForm = {
   startDate: 'Start date',
   endDate: 'End date',
   save: 'Save season',
+  added: (games) => `Season added.${games > 0 ? ` ${count(games, 'game')} joined it.` : ''}`,
 };
 
 export const settings = {
@@ -111,13 +112,36 @@ export const backup = {
   confirmTitle: 'Import this backup?',
   countLine: ({ kind, added, changed, same }) =>
     `${KIND_NAMES[kind]}s: ${grouped(added)} new, ${grouped(changed)} changed, ${grouped(same)} the same`,
-  conflicts: (games) =>
-    `The file and this device have different copies of ${count(games, 'game')}. Choose which to keep; the later one is marked.`,
+  conflicts: (records) =>
+    `The file and this device have different copies of ${count(records, 'record')}. Choose which to keep. The file's is marked unless this device's was changed later.`,
+  merges: 'Merged in the file, and so merged here too:',
+  merge: (kind, from, into) => `${KIND_NAMES[kind]}: ${from} into ${into}`,
+  record: (kind, name) => `${KIND_NAMES[kind]}: ${name}`,
   fileCopy: 'In the file',
   deviceCopy: 'On this device',
-  copyDetails: (plays, changed) => `${count(plays, 'play')}. Last changed\n${changed}`,
+  plays: (plays) => count(plays, 'play'),
+  lastChanged: (time) => `Last changed ${time}`,
+  facts: {
+    name: 'Name',
+    kind: 'Kind',
+    archived: 'Archived',
+    jersey: 'Jersey',
+    team: 'Team',
+    gradYear: 'Graduation year',
+    hand: 'Top hand',
+    goalies: 'Goalies',
+    startedAt: 'Date',
+    homeAway: 'Home or away',
+    halves: 'In halves',
+    periodMinutes: 'Minutes in a period',
+    notes: 'Notes',
+  },
+  yesOrNo: (isSo) => (isSo ? 'Yes' : 'No'),
+  namesakesDiffer: 'They use different records that have the same name.',
+  timelinesDiffer:
+    "They differ in a detail, such as who was in goal, a time, or a play's place or placement.",
   leftOut: (plays) => `Left out: ${count(plays, 'play')} whose game is not in the file.`,
-  confirmNote: 'Anything that is only on this device stays.',
+  confirmNote: 'Records that the file does not mention stay.',
   confirm: 'Import',
   imported: 'Backup imported.',
   notImported: 'Nothing was imported',

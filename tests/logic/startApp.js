@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { parseBackup } from '../../src/lacrosse';
+import { parseBackup, previewImport } from '../../src/lacrosse';
 import { createAppStore, importBackup, selectAllRecords } from '../../src/redux';
 import { createDatabase } from '../../src/storage';
 import { createMemoryStore } from '../support/memoryStore';
@@ -18,16 +18,19 @@ export async function startApp(keyValues = createMemoryStore(), newId = randomUU
   }
   const records = () => selectAllRecords(store.getState());
 
+  function read(text) {
+    const parsed = parseBackup(text, records());
+    if (!parsed.ok) throw new Error(parsed.cause);
+    return parsed.records;
+  }
+
   return {
     ...store,
     keyValues,
     run,
     records,
-    async importText(text, takesFile) {
-      const parsed = parseBackup(text, records());
-      if (!parsed.ok) throw new Error(parsed.cause);
-      return run(importBackup(parsed.records, takesFile));
-    },
+    preview: (text) => previewImport(read(text), records()),
+    importText: async (text, takesFile) => run(importBackup(read(text), takesFile)),
     async exportText(thunk) {
       await run(thunk);
       return shared.pop().text;

@@ -67,7 +67,7 @@ describe('two copies of a game', () => {
   });
 });
 
-test("another phone's backup sets the season and benchmark only where there is no game", async () => {
+test("another phone's backup sets the season and benchmark only where there is none", async () => {
   const withSettings = (seed, benchmarkLevel) => ({
     ...madeUpBackup(1, seed),
     preferences: { benchmarkGame: 'girls', benchmarkLevel },

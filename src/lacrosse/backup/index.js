@@ -1,4 +1,6 @@
 export * from './buildBackup';
+export * from './describeConflict';
 export * from './mergeBackup';
 export * from './parseBackup';
+export * from './previewImport';
 export * from './recoverRoster';

@@ -3,6 +3,7 @@ import { LIMITS, MAX_BACKUP_BYTES } from '../input/limits';
 import { UserError } from '../UserError';
 import { groupBy, idsOf, withoutBlanks } from '../records';
 import { eventsOf } from '../game/timeline';
+import { idsMeaning } from '../roster';
 import { faultOf } from './gameRecords';
 import { recoverRoster } from './recoverRoster';
 import {
@@ -66,8 +67,10 @@ function readRecords(kind, entries) {
   return (entries ?? []).map((entry, index) => {
     const place = () => strings.backup.place(kind, index + 1);
     const record = withoutBlanks(checked(RECORD_SCHEMAS[kind], entry, place));
-    if (seenIds.has(record.id)) throw new UserError(strings.backup.repeatedId(place(), record.id));
-    seenIds.add(record.id);
+    for (const id of idsMeaning(record)) {
+      if (seenIds.has(id)) throw new UserError(strings.backup.repeatedId(place(), id));
+      seenIds.add(id);
+    }
     return record;
   });
 }
@@ -116,9 +119,15 @@ function readBackup(text, device) {
   const events = allEvents.filter((event) => gameIds.has(event.gameId));
   refuseImpossibleGames(games, events);
   refuseBorrowedIds(events, device.games);
+  // A merged record's id means its survivor, so that record is not recreated either.
+  const known = (...lists) =>
+    lists
+      .flat()
+      .flatMap(idsMeaning)
+      .map((id) => ({ id }));
   const recovered = recoverRoster({
-    teams: [...teams, ...device.teams],
-    goalies: [...goalies, ...device.goalies],
+    teams: known(teams, device.teams),
+    goalies: known(goalies, device.goalies),
     games,
     events,
   });

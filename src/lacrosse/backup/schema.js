@@ -1,9 +1,8 @@
-import { z } from 'zod';
-import { strings } from '../../strings';
 import { fields, oneOf, wholeNumber, withDatesInOrder } from '../input/fields';
+import { LIMITS } from '../input/limits';
 import { PLACEMENT_PROMPTS } from '../stats/placement';
 import { GAME_SCHEMAS } from './gameRecords';
-import { flag, id, instant, optionalFlag, record } from './values';
+import { flag, id, instant, list, optionalFlag, record, uncheckedList } from './values';
 
 export const BACKUP_FORMAT = 'goalie-tracker-backup';
 export const BACKUP_VERSION = 3;
@@ -21,6 +20,12 @@ export const PREFERENCE_FIELDS = {
   placementPrompt: oneOf(Object.keys(PLACEMENT_PROMPTS)).nullish(),
 };
 
+const rosterHistory = {
+  updatedAt: instant.nullish(),
+  mergedAt: instant.nullish(),
+  mergedIds: list(id, LIMITS.rosterRecords).nullish(),
+};
+
 export const RECORD_SCHEMAS = {
   teams: record({
     id,
@@ -29,6 +34,7 @@ export const RECORD_SCHEMAS = {
     ...benchmarkChoice,
     archived: flag,
     createdAt: instant,
+    ...rosterHistory,
   }),
   goalies: record({
     id,
@@ -39,6 +45,7 @@ export const RECORD_SCHEMAS = {
     hand: fields.hand.nullish(),
     archived: flag,
     createdAt: instant,
+    ...rosterHistory,
   }),
   seasons: withDatesInOrder(
     record({
@@ -47,21 +54,23 @@ export const RECORD_SCHEMAS = {
       startDate: fields.day,
       endDate: fields.day,
       active: flag,
+      createdAt: instant.nullish(),
+      ...rosterHistory,
     }),
   ),
   ...GAME_SCHEMAS,
 };
 
 // Records are checked one by one, so a large bad file is refused at its first fault.
-const unchecked = z.custom(Array.isArray, strings.rules.list);
+const rosterList = uncheckedList(LIMITS.rosterRecords).nullish();
 
 export const envelopeSchema = record({
   version: wholeNumber(0, BACKUP_VERSION),
   exportedAt: instant.nullish(),
-  teams: unchecked.nullish(),
-  goalies: unchecked.nullish(),
-  seasons: unchecked.nullish(),
-  games: unchecked,
-  events: unchecked,
+  teams: rosterList,
+  goalies: rosterList,
+  seasons: rosterList,
+  games: uncheckedList(LIMITS.backupGames),
+  events: uncheckedList(LIMITS.backupRecords),
   preferences: record(PREFERENCE_FIELDS).nullish(),
 });

@@ -8,6 +8,9 @@ export const LIMITS = {
   periodMinutes: 60,
   overtimeMinutes: 99,
   backupMegabytes: 64,
+  backupGames: 100_000,
+  // For teams, goalies and seasons each. It is more than the device can store in one list.
+  rosterRecords: 50_000,
   // About twice what a real backup of that size holds.
   backupRecords: 1_000_000,
   backupValues: 7_000_000,

@@ -1,2 +1,4 @@
+export * from './changeTimes';
+export * from './merging';
 export * from './names';
 export * from './roster';

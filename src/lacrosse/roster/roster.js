@@ -1,6 +1,9 @@
 import { strings } from '../../strings';
-import { looksBlank, nameKey } from './names';
+import { withinDays } from '../dates';
 import { groupBy } from '../records';
+import { looksBlank, nameKey } from './names';
+
+export const ROSTER_KINDS = ['teams', 'goalies', 'seasons'];
 
 export const isOwnTeam = (team) => team.kind === 'own';
 
@@ -35,13 +38,23 @@ export function usesRecord(game, kind, id) {
   return kind === 'teams' ? game.teamId === id || game.opponentId === id : game.seasonId === id;
 }
 
+const keyOfName = (record) => nameKey(record.name ?? record.label);
+
 /** The record that a typed name stands for, preferring one that is not archived. */
 export function recordNamed(records, name) {
   const key = nameKey(name);
-  const matches = records.filter((record) => nameKey(record.name ?? record.label) === key);
+  const matches = records.filter((record) => keyOfName(record) === key);
   return matches.find((record) => !record.archived) ?? matches[0];
 }
 
-/** The seasons to store so that `activeId`, or none, is the only active one. */
-export const withOnlyActive = (seasons, activeId) =>
-  seasons.map((season) => ({ ...season, active: season.id === activeId }));
+/** The records of one list that share a name, in groups. An opponent is no own team's namesake. */
+export const namesakeGroups = (records) =>
+  [...groupBy(records, (record) => `${record.kind}/${keyOfName(record)}`).values()].filter(
+    (group) => group.length > 1,
+  );
+
+/** The games that a new season takes in: those in its dates that have no season. */
+export function gamesJoining({ startDate, endDate }, games) {
+  const isInDates = withinDays(startDate, endDate);
+  return games.filter((game) => !game.seasonId && isInDates(game.startedAt));
+}

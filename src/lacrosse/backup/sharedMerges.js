@@ -1,0 +1,109 @@
+import { mergeInGame } from '../game';
+import { byId, groupBy, idsOf, withoutBlanks } from '../records';
+import { compareText } from '../reports/filters';
+import {
+  compareChanges,
+  compareTimes,
+  lastEditOrMerge,
+  latestAmong,
+  ROSTER_KINDS,
+  withDetailsOf,
+} from '../roster';
+
+// Before a file is compared with the device, each merge that either of them knows of is made on
+// both. The two sides then call every team, goalie and season by the same id.
+
+const latestFirst = (records) =>
+  [...records].sort((a, b) => compareChanges(b, a) || compareText(a.id, b.id));
+
+/**
+ * The id that survives each merged id, given both sides' records of one kind. Two phones may have
+ * merged one record into different ones, or two into each other. Both settle that the same way.
+ */
+function survivorIds(records) {
+  const mergedInto = new Map();
+  for (const record of latestFirst(records).reverse()) {
+    for (const id of record.mergedIds ?? []) mergedInto.set(id, record);
+  }
+  const survivorOf = (id) => {
+    const path = [mergedInto.get(id)];
+    while (mergedInto.has(path.at(-1).id)) {
+      const next = mergedInto.get(path.at(-1).id);
+      if (path.includes(next)) return latestFirst(path.slice(path.indexOf(next)))[0].id;
+      path.push(next);
+    }
+    return path.at(-1).id;
+  };
+  const pairs = [...mergedInto.keys()].map((id) => [id, survivorOf(id)]);
+  return new Map(pairs.filter(([id, survivorId]) => id !== survivorId));
+}
+
+/** What a record passes on is as recent as its own last change, so an old backup's counts as old. */
+const inherit = (into, from) => ({
+  ...withDetailsOf(into, from),
+  mergedAt: latestAmong([into.mergedAt, lastEditOrMerge(from)]),
+});
+
+/** One side's records after the merges. A survivor that it lacks is taken from the `others`. */
+function mergedList(records, others, survivors) {
+  const othersById = byId(others);
+  const mergedIdsOf = groupBy([...survivors.keys()].sort(), (id) => survivors.get(id));
+  const groups = groupBy(records, ({ id }) => survivors.get(id) ?? id);
+  return [...groups].map(([id, group]) => {
+    const own = group.find((record) => record.id === id);
+    const into = own ?? othersById[id];
+    // The other side's survivor already has all but what was changed since.
+    const hasNews = (from) =>
+      own ? from !== own : compareTimes(lastEditOrMerge(from), lastEditOrMerge(into)) > 0;
+    const merged = latestFirst(group.filter(hasNews)).reduce(inherit, into);
+    return withoutBlanks({ ...merged, mergedIds: mergedIdsOf.get(id) });
+  });
+}
+
+/**
+ * Gives `{ file, device, merges }`: both sides after every merge, and the `{ kind, fromId, intoId }`
+ * of those that the device has yet to store. A link to a team or season that neither has is dropped.
+ */
+export function withSharedMerges(file, device) {
+  const forEachKind = (compute) =>
+    Object.fromEntries(
+      ROSTER_KINDS.map((kind) => [kind, compute([...file[kind], ...device[kind]])]),
+    );
+  const survivors = forEachKind(survivorIds);
+  const knownIds = forEachKind(idsOf);
+
+  const mergesOf = (kind, ids) =>
+    ids
+      .filter((id) => survivors[kind].has(id))
+      .map((fromId) => ({ kind, fromId, intoId: survivors[kind].get(fromId) }));
+
+  function relinked(record, field, kind) {
+    const id = survivors[kind].get(record[field]) ?? record[field];
+    const linkedId = knownIds[kind].has(id) ? id : undefined;
+    return linkedId === record[field] ? record : withoutBlanks({ ...record, [field]: linkedId });
+  }
+
+  const mergedGame = (game) =>
+    [
+      ...mergesOf('teams', [game.teamId, game.opponentId]),
+      ...mergesOf('goalies', game.goalieIds),
+    ].reduce(mergeInGame, relinked(game, 'seasonId', 'seasons'));
+
+  function mergedSide(side, other) {
+    const [teams, goalies, seasons] = ROSTER_KINDS.map((kind) =>
+      mergedList(side[kind], other[kind], survivors[kind]),
+    );
+    return {
+      teams,
+      goalies: goalies.map((goalie) => relinked(goalie, 'teamId', 'teams')),
+      seasons,
+      games: side.games.map(mergedGame),
+    };
+  }
+
+  return {
+    file: mergedSide(file, device),
+    device: mergedSide(device, file),
+    merges: ROSTER_KINDS.flatMap((kind) => mergesOf(kind, [...idsOf(device[kind])])),
+  };
+}

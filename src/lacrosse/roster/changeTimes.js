@@ -1,0 +1,25 @@
+import { instantAfter, isLater, latestOf } from '../dates';
+
+// A team, goalie or season has `updatedAt`, when the user last changed it, and `mergedAt`, when
+// another record was last merged into it. Either may be missing, which counts as the earliest time.
+
+/** Positive where `a` is the later time, negative where `b` is, and otherwise 0. */
+export function compareTimes(a, b) {
+  if (a === b) return 0;
+  return a && (!b || isLater(a, b)) ? 1 : -1;
+}
+
+/** Positive where record `a` was changed later. A merge decides only where no edit does. */
+export const compareChanges = (a, b) =>
+  compareTimes(a.updatedAt, b.updatedAt) || compareTimes(a.mergedAt, b.mergedAt);
+
+export const latestAmong = (times) => times.filter(Boolean).sort(compareTimes).at(-1);
+
+export const lastEditOrMerge = ({ updatedAt, mergedAt }) => latestAmong([updatedAt, mergedAt]);
+
+/** The time of a change made now to these records. It moves on even if the clock has gone back. */
+export function timeOfChangeTo(...records) {
+  const now = new Date().toISOString();
+  const last = latestAmong(records.map(lastEditOrMerge));
+  return last ? latestOf(now, instantAfter(last)) : now;
+}
