@@ -19,6 +19,7 @@ import {
   toInstant,
   toJsDate,
   toLocalMinute,
+  typedClock,
   usesRecord,
 } from '../../src/lacrosse';
 import { strings } from '../../src/strings';
@@ -103,7 +104,6 @@ describe('forms', () => {
         activeGoalieId: 'A',
         periodFormat: '',
         periodMinutes: '',
-        overtimeSeconds: clockAsTyped(),
         notes: '',
       },
     ],
@@ -125,18 +125,8 @@ describe('forms', () => {
     ],
     ['goalie', { jersey: ' ', hand: 'right' }, { jersey: undefined }],
     ['season', {}, { endDate: '2026-09-01' }],
-    [
-      'game',
-      { homeAway: 'away', goalieIds: ['A', 'B'] },
-      { overtimeSeconds: undefined, periodMinutes: undefined },
-    ],
-    [
-      'game',
-      { periodFormat: 'halves', periodMinutes: '25', overtimeSeconds: clockAsTyped(725) },
-      { periodMinutes: 25, overtimeSeconds: 725 },
-    ],
-    ['game', { overtimeSeconds: { minutes: ' 4 ', seconds: '' } }, { overtimeSeconds: 240 }],
-    ['game', { overtimeSeconds: { minutes: '', seconds: ' 7 ' } }, { overtimeSeconds: 7 }],
+    ['game', { homeAway: 'away', goalieIds: ['A', 'B'] }, { periodMinutes: undefined }],
+    ['game', { periodFormat: 'halves', periodMinutes: '25' }, { periodMinutes: 25 }],
   ])('the %s form takes %j', (form, fields, values) =>
     expect(submit(form, fields).data).toMatchObject(values),
   );
@@ -156,10 +146,26 @@ describe('forms', () => {
     ['game', { startedAt: '12026-04-11T15:00' }, 'startedAt', rules.dayAndTime],
     ['game', { startedAt: '2026-04-11T15:00Z' }, 'startedAt', rules.dayAndTime],
     ['game', { periodMinutes: '0' }, 'periodMinutes', rules.wholeNumber(1, 60)],
-    ['game', { overtimeSeconds: { minutes: '100', seconds: '' } }, 'overtimeSeconds', rules.clock],
-    ['game', { overtimeSeconds: { minutes: '1', seconds: '60' } }, 'overtimeSeconds', rules.clock],
   ])('the %s form refuses %j', (form, fields, field, message) =>
     expect(submit(form, fields).error.issues).toMatchObject([{ path: [field], message }]),
+  );
+});
+
+describe('a clock time typed as minutes and seconds', () => {
+  test.each([
+    [clockAsTyped(), undefined],
+    [clockAsTyped(725), 725],
+    [{ minutes: ' 4 ', seconds: '' }, 240],
+    [{ minutes: '', seconds: ' 7 ' }, 7],
+  ])('%j is %s seconds', (typed, seconds) => expect(typedClock.parse(typed)).toBe(seconds));
+
+  test.each([
+    { minutes: '100', seconds: '' },
+    { minutes: '1', seconds: '60' },
+  ])('%j is refused', (typed) =>
+    expect(typedClock.safeParse(typed).error.issues).toMatchObject([
+      { message: strings.rules.clock },
+    ]),
   );
 });
 
