@@ -1,7 +1,7 @@
 import { mergeBackup, parseBackup, previewImport, ROSTER_KINDS, UserError } from '../lacrosse';
 import { patchChange, putChange } from '../storage';
 import { strings } from '../strings';
-import { refuseWhileMissing } from './loading';
+import { refuseWhileMissing } from './loadThunks';
 import { noteShown, problemShown } from './messagesSlice';
 import { PREFERENCES_ID } from './preferencesSlice';
 import { rosterHandover } from './rosterChanges';

@@ -12,7 +12,7 @@ const DEFAULTS = {
   placementPrompt: 'never',
 };
 
-function withChanges(preferences, changes = []) {
+function applyPreferenceChanges(preferences, changes = []) {
   const own = changes.filter((change) => change.kind === 'preferences');
   return own.length > 0 ? changeList([preferences], own)[0] : preferences;
 }
@@ -20,10 +20,13 @@ function withChanges(preferences, changes = []) {
 export function preferencesReducer(preferences = DEFAULTS, { type, payload }) {
   switch (type) {
     case recordsLoaded.type:
-      return withChanges({ ...DEFAULTS, ...payload.preferences[0] }, payload.waitingChanges);
+      return applyPreferenceChanges(
+        { ...DEFAULTS, ...payload.preferences[0] },
+        payload.waitingChanges,
+      );
     case stepQueued.type:
     case changesStored.type:
-      return withChanges(preferences, payload.changes);
+      return applyPreferenceChanges(preferences, payload.changes);
     default:
       return preferences;
   }

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { timeOfChangeTo, usesRecord, withoutBlanks } from '../lacrosse';
 import { mergeChange, patchChange, putChange, removeChange } from '../storage';
-import { refuseWhileMissing } from './loading';
+import { refuseWhileMissing } from './loadThunks';
 import { selectGames, selectGoalies } from './selectors';
 
 // The storage changes that add, edit and remove teams, goalies and seasons. Only adding and editing
