@@ -1,8 +1,9 @@
 import { groupBy, UserError } from '../lacrosse';
-import { DamagedError, explainFailure, isStoreFull, valueNameOf } from '../storage';
+import { DamagedError, explainFailure, isStoreFull, LateWriteError, valueNameOf } from '../storage';
 import { strings } from '../strings';
 import { changesStored, stepQueued, stepsStored } from './actions';
-import { busyShown, problemShown } from './messagesSlice';
+import { reload } from './loadThunks';
+import { busyShown, noteShown, problemShown, selectMessages } from './messagesSlice';
 import {
   damageFound,
   selectHasUnsavedSteps,
@@ -79,6 +80,24 @@ export const queueStep = (step) => (dispatch) => {
   return dispatch(storeWaiting());
 };
 
+/** Says that a write's result is not known yet, and shows what is stored once it answers. */
+const followLateWrite =
+  ({ answer, accept }) =>
+  async (dispatch, getState, { database }) => {
+    const { notKnown, answered } = strings.storage;
+    dispatch(problemShown(notKnown));
+    const hasLanded = await answer.then(
+      () => true,
+      () => false,
+    );
+    // These two turns are next to each other, so no write is based on what Redux showed before.
+    if (hasLanded) database.inTurn(accept);
+    await dispatch(reload());
+    // A dialog that the user has closed stays closed, since a game may be under way by now.
+    const isStillOpen = selectMessages(getState()).problem === notKnown;
+    dispatch(isStillOpen ? problemShown(answered) : noteShown(answered.body));
+  };
+
 /** Runs `work(operations)` after every earlier write. Resolves to whether it worked, and shows why not. */
 export const attempt =
   (failureTitle, work) =>
@@ -88,7 +107,8 @@ export const attempt =
       return true;
     } catch (error) {
       noteDamage(dispatch, error);
-      dispatch(problemShown({ title: failureTitle, body: explainFailure(error) }));
+      if (error instanceof LateWriteError) dispatch(followLateWrite(error));
+      else dispatch(problemShown({ title: failureTitle, body: explainFailure(error) }));
       return false;
     }
   };

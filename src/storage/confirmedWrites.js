@@ -1,3 +1,19 @@
+import { TimeoutError } from './timeLimit';
+
+/**
+ * A write that was given up on, and may still land. If its `answer` says that it did, `accept()`
+ * makes later reads show it. Without that call a `replace` reads as never tried, as its retry needs.
+ */
+export class LateWriteError extends TimeoutError {
+  constructor(answer, accept) {
+    super(answer);
+    this.accept = accept;
+  }
+}
+
+const asWriteFailure = (error, accept = () => {}) =>
+  error instanceof TimeoutError ? new LateWriteError(error.answer, accept) : error;
+
 /**
  * `keyValues`, where a failed `replace` reads as if it had never been tried. Reading back proves
  * nothing: a write can land and still report an error, and iOS caches a value that it failed to write.
@@ -18,7 +34,9 @@ export function withConfirmedWrites(keyValues) {
   }
 
   async function multiRemove(keys) {
-    await keyValues.multiRemove(keys);
+    await keyValues.multiRemove(keys).catch((error) => {
+      throw asWriteFailure(error);
+    });
     keys.forEach((key) => doubts.delete(key));
   }
 
@@ -51,8 +69,10 @@ export function withConfirmedWrites(keyValues) {
         await keyValues.setItem(key, text);
         doubts.delete(key);
       } catch (error) {
-        doubts.set(key, { confirmed, failed: (doubts.get(key)?.failed ?? new Set()).add(text) });
-        throw error;
+        const doubt = { confirmed, failed: (doubts.get(key)?.failed ?? new Set()).add(text) };
+        doubts.set(key, doubt);
+        // Once a later write to the key has been tried, it is too late to accept this one.
+        throw asWriteFailure(error, () => doubts.get(key) === doubt && doubts.delete(key));
       }
     },
   };

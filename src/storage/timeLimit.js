@@ -1,15 +1,28 @@
 import { UserError } from '../lacrosse';
 import { strings } from '../strings';
 
-const LIMIT_MS = 10_000;
+const LIMIT_SECONDS = 10;
 const CALLS = ['getItem', 'getAllKeys', 'setItem', 'multiSet', 'multiRemove'];
 
-export class TimeoutError extends UserError {}
+/** A call that was given up on. `answer` is its own promise, which may still settle. */
+export class TimeoutError extends UserError {
+  constructor(answer) {
+    super(strings.storage.slow);
+    this.answer = answer;
+  }
+}
 
 const limited = (answer) =>
   new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new TimeoutError(strings.storage.slow)), LIMIT_MS);
-    answer.then(resolve, reject).then(() => clearTimeout(timer));
+    // Seconds are counted one by one, so that any time spent suspended counts as one at most.
+    let seconds = 0;
+    const timer = setInterval(() => {
+      seconds += 1;
+      if (seconds < LIMIT_SECONDS) return;
+      clearInterval(timer);
+      reject(new TimeoutError(answer));
+    }, 1000);
+    answer.then(resolve, reject).then(() => clearInterval(timer));
   });
 
 /**

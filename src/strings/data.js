@@ -102,6 +102,7 @@ export const exports = {
     `It leaves out what couldn't be read: ${values}. Keep your earlier backups, and see the notice on Home.`,
   noRows: 'There are no finished games to export yet.',
   noMatchingRows: 'No finished games match the current filters.',
+  wasItSaved: 'Did you save or send the backup?',
   shareFailed: (detail) => `It could not be shared (${detail}).`,
 };
 
@@ -183,6 +184,14 @@ export const storage = {
   notDeleted: 'Nothing was deleted',
   playsFirst: (cause) => `Some taps are still waiting to be saved. ${cause}`,
   slow: "The device's storage is not answering.",
+  notKnown: {
+    title: 'The result is not known yet',
+    body: "The device's storage is not answering, so this may still go through. The app will show what is stored once it answers.",
+  },
+  answered: {
+    title: 'Storage has answered',
+    body: 'The app now shows what is stored. Check whether your last change is there.',
+  },
   values: (games, lists) => [...(games ? [count(games, 'game')] : []), ...lists].join(', '),
   needsMissing: (values) =>
     `This needs stored data that couldn't be read: ${values}. See the notice on Home.`,
