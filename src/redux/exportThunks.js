@@ -1,8 +1,8 @@
-import { buildBackup, buildCsv, latestOf, toDay, UserError } from '../lacrosse';
+import { buildBackup, buildCsv, lastBackupAfterExport, toDay, UserError } from '../lacrosse';
 import { strings } from '../strings';
 import { problemShown } from './messagesSlice';
 import { choosePreferences } from './preferencesSlice';
-import { selectAllRecords, selectGames, selectNames } from './selectors';
+import { selectAllRecords, selectGames, selectGamesNotBackedUp, selectNames } from './selectors';
 import { describeValues, selectMissingValues } from './storageStatusSlice';
 
 const FILE_TYPES = {
@@ -10,13 +10,15 @@ const FILE_TYPES = {
   json: { mimeType: 'application/json', uti: 'public.json' },
 };
 
-/** Runs `work(files)`. Resolves to whether it worked, and shows why not. */
+/**
+ * Runs `work(files)`, which gives null if the device dropped the call. Resolves to whether it
+ * worked, and shows the cause of a failure.
+ */
 const sharing =
   (work) =>
   async (dispatch, getState, { files }) => {
     try {
-      await work(files);
-      return true;
+      return (await work(files)) !== null;
     } catch (error) {
       const body =
         error instanceof UserError ? error.message : strings.exports.shareFailed(error.message);
@@ -37,7 +39,7 @@ const shareExport = (title, extension, build) => (dispatch, getState) =>
         dispatch(problemShown({ title: strings.exports.incomplete, body }));
       }
       const name = `${title}-${toDay(now)}.${extension}`;
-      await files.shareFile({ name, text, ...FILE_TYPES[extension] });
+      return files.shareFile({ name, text, ...FILE_TYPES[extension] });
     }),
   );
 
@@ -48,19 +50,25 @@ export const exportCsv = (filters) =>
     throw new UserError(filters ? strings.exports.noMatchingRows : strings.exports.noRows);
   });
 
-// Built from Redux, so it includes plays that are still waiting to be stored.
-export const exportBackup = () => async (dispatch, getState) => {
-  // A game's own time counts too, since it may come from a clock that runs ahead.
-  const lastBackupAt = selectGames(getState())
-    .map((game) => game.updatedAt)
-    .reduce(latestOf, new Date().toISOString());
-  const isShared = await dispatch(
-    shareExport('goalie-stats-backup', 'json', (state, now) =>
-      buildBackup(selectAllRecords(state), now),
-    ),
-  );
-  if (isShared) await dispatch(choosePreferences({ lastBackupAt }));
-};
+/**
+ * The backup is built from Redux, so it includes plays that are still waiting to be stored.
+ * Resolves to `{ lastBackupAt }` where that must wait for the user's word that the file was saved,
+ * and otherwise to null.
+ */
+export const exportBackup =
+  () =>
+  async (dispatch, getState, { files }) => {
+    const made = { lastBackupAt: lastBackupAfterExport(selectGames(getState())) };
+    const isShared = await dispatch(
+      shareExport('goalie-stats-backup', 'json', (state, now) =>
+        buildBackup(selectAllRecords(state), now),
+      ),
+    );
+    if (!isShared || selectGamesNotBackedUp(getState()).length === 0) return null;
+    if (files.hidesCancel) return made;
+    await dispatch(choosePreferences(made));
+    return null;
+  };
 
 /** To the share sheet as message text, or in a browser to the clipboard. */
 export const shareMessage = (text) => sharing((files) => files.shareText(text));

@@ -3,9 +3,8 @@ import {
   rosterNames,
   usesRecord,
   compareText,
+  gamesNotBackedUp,
   goalieName,
-  isFinal,
-  isLater,
   isOwnTeam,
   nameKey,
   oldestFirst,
@@ -57,13 +56,9 @@ export const selectMayBeInAGame = (state, kind, id) =>
 
 export const selectPreferences = (state) => state.preferences;
 
-/** The finished games that no backup made on this device holds as they are now. */
 export const selectGamesNotBackedUp = createSelector(
   [selectGames, (state) => state.preferences.lastBackupAt],
-  (games, lastBackupAt) =>
-    games.filter(
-      (game) => isFinal(game) && (!lastBackupAt || isLater(game.updatedAt, lastBackupAt)),
-    ),
+  gamesNotBackedUp,
 );
 
 /** Everything a backup holds, in stored order. */

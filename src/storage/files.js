@@ -4,7 +4,9 @@ import { Share } from 'react-native';
 
 const exportsFolder = () => new Directory(Paths.cache, 'exports');
 
-/** Opens the share sheet. It resolves alike for a share and a cancel, so never say "saved". */
+/** The share sheet answers alike for a share and a cancel, so only the user knows which it was. */
+export const hidesCancel = true;
+
 export async function shareFile({ name, text, mimeType, uti }) {
   const file = new File(exportsFolder(), name);
   file.create({ intermediates: true, overwrite: true });

@@ -1,5 +1,8 @@
 const DOWNLOAD_GRACE_MS = 60_000;
 
+/** A download starts without a sheet that could be canceled. */
+export const hidesCancel = false;
+
 export async function shareFile({ name, text, mimeType }) {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([text], { type: `${mimeType};charset=utf-8` }));

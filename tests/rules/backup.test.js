@@ -41,6 +41,7 @@ const DEVICE = {
     benchmarkLevel: 'college',
     benchmarkChosen: true,
     placementPrompt: 'goals',
+    lastBackupAt: '2026-04-11T17:00:00.000Z',
   },
 };
 const fileOf = (records) => JSON.parse(buildBackup({ ...DEVICE, ...records }, AT));

@@ -1,7 +1,8 @@
 import { dequal } from 'dequal/lite';
-import { byId, withoutBlanks } from '../records';
+import { byId, idsOf, withoutBlanks } from '../records';
 import { ROSTER_KINDS } from '../roster';
 import { isBenchmarkChosen } from '../stats/benchmarks';
+import { lastBackupAfterImport } from './lastBackup';
 import { pairCopies } from './pairCopies';
 
 /** The file's preferences, less those that the user has chosen on this device. */
@@ -12,6 +13,14 @@ function preferencesToTake({ placementPrompt, ...benchmark }, { preferences, gam
     ...(!isBenchmarkChosen(undefined, preferences) && benchmark),
     ...(!isPromptChosen && { placementPrompt }),
   });
+}
+
+/** The preference that counts the games `taken` from the file as backed up, if it has to change. */
+function backupTimeToSet(taken, { preferences, games }) {
+  const takenIds = idsOf(taken);
+  const others = games.filter(({ id }) => !takenIds.has(id));
+  const lastBackupAt = lastBackupAfterImport(preferences.lastBackupAt, taken, others);
+  return lastBackupAt === preferences.lastBackupAt ? {} : { lastBackupAt };
 }
 
 /**
@@ -39,7 +48,10 @@ export function mergeBackup(backup, stored, choices = {}) {
   return {
     ...Object.fromEntries(roster),
     games: notStored('games', taken('games')),
-    preferences: preferencesToTake(backup.preferences, stored),
+    preferences: {
+      ...preferencesToTake(backup.preferences, stored),
+      ...backupTimeToSet(taken('games'), stored),
+    },
     merges,
     seasonMoves: device.games
       .filter((game, index) => game.seasonId !== stored.games[index].seasonId)
