@@ -111,6 +111,11 @@ export const EVENT_TYPES = {
 
 export const EVENT_TYPE_IDS = Object.keys(EVENT_TYPES);
 
+/** The types of the plays in each row of Live Game's buttons, from the top left. */
+export const GRID_ROWS = [];
+for (const [type, { grid }] of Object.entries(EVENT_TYPES))
+  (GRID_ROWS[grid[0]] ??= [])[grid[1]] = type;
+
 export const playLabel = (type) => EVENT_TYPES[type].label;
 
 /** 'save', 'goal' or undefined, for any entry of a timeline. */
