@@ -1,53 +1,52 @@
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { SectionList, View } from 'react-native';
-import { List } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import {
-  formatClock,
+  describeMoment,
   formatStatLine,
-  formatTime,
-  isGoalieChange,
+  goalieName,
+  goaliesWhoPlayed,
+  groupBy,
   isGoaliePlay,
-  isInProgress,
-  OVERTIME,
+  isPeriodLine,
+  isPlay,
   periodLabel,
-  periodReached,
-  periodsOf,
   playLabel,
+  runningScores,
+  shownTimelineOf,
   statsOf,
-  timelineOf,
+  stintFrom,
 } from '../lacrosse';
-import { selectGoalieName } from '../redux';
+import { selectNames } from '../redux';
 import { strings } from '../strings';
 import { GUTTER, RADIUS, TARGET, themedStyles, useColors } from '../theme';
 import { IconAction } from './buttons';
 import { Icon } from './Icon';
 import { Grow, Row } from './layout';
 import { PlayBadge } from './PlayBadge';
-import { Caption, Strong } from './Typography';
+import { Body, Caption, Strong } from './Typography';
 
 function PeriodHeading({ label, entries, onAdd }) {
   return (
     <Row testID="timeline-period" style={useStyles().period}>
       <Strong>{label}</Strong>
       <Grow />
-      <Caption>
-        {formatStatLine(statsOf(entries.filter((entry) => !isGoalieChange(entry))))}
-      </Caption>
+      <Caption>{formatStatLine(statsOf(entries.filter(isPlay)))}</Caption>
       {onAdd && <IconAction icon="plus" label={strings.timeline.addTo(label)} onPress={onAdd} />}
     </Row>
   );
 }
 
-/** Tall enough for a thumb where it can be tapped, and otherwise one short line. */
-function Line({ badge, title, note, onPress, style, testID }) {
+/** It is tall enough for a thumb where it can be tapped, and otherwise one short line. */
+function Line({ badge, title, note, score, onPress, style, testID }) {
   const styles = useStyles();
   const colors = useColors();
   if (!onPress) {
     return (
       <Row testID={testID} style={styles.line}>
         {badge}
-        <Caption style={styles.title}>{title}</Caption>
+        <Caption style={styles.title}>{score ? `${title} · ${score}` : title}</Caption>
         <Caption numberOfLines={1} style={styles.note}>
           {note}
         </Caption>
@@ -55,24 +54,29 @@ function Line({ badge, title, note, onPress, style, testID }) {
     );
   }
   return (
-    <List.Item
+    <TouchableRipple
       role="button"
-      {...{ testID, title, onPress }}
-      description={note}
-      left={() => badge}
-      right={() => <Icon name="pencil" size={20} color={colors.caption} />}
-      containerStyle={styles.itemRow}
-      style={[styles.item, style]}
-    />
+      aria-label={[title, note, score].filter(Boolean).join(', ')}
+      {...{ testID, onPress, style }}
+    >
+      <Row style={styles.item}>
+        {badge}
+        <Grow>
+          <Body numberOfLines={1}>{title}</Body>
+          {note ? <Caption numberOfLines={1}>{note}</Caption> : null}
+        </Grow>
+        {score && <Strong>{score}</Strong>}
+        <Icon name="chevron-right" size={22} color={colors.caption} />
+      </Row>
+    </TouchableRipple>
   );
 }
 
-const PlayLine = memo(function PlayLine({ play, onPress }) {
-  const goalie = useSelector((state) => selectGoalieName(state, play.goalieId));
+function PlayLine({ game, entry: play, score, names, onPress }) {
+  const namesGoalie = isGoaliePlay(play) && goaliesWhoPlayed(game).length > 1;
   const facts = [
     strings.placement.zones[play.placement],
-    isGoaliePlay(play) && goalie,
-    formatTime(play.createdAt),
+    namesGoalie && goalieName(names, play.goalieId),
   ];
   return (
     <Line
@@ -80,26 +84,34 @@ const PlayLine = memo(function PlayLine({ play, onPress }) {
       badge={<PlayBadge type={play.type} isSmall={!onPress} />}
       title={playLabel(play.type)}
       note={facts.filter(Boolean).join(' · ')}
-      onPress={onPress && (() => onPress(play))}
+      {...{ score, onPress }}
     />
   );
-});
+}
 
-function ChangeLine({ change: { goalieId, clock, period }, isStart, onPress }) {
+/** A goalie line's `title`, and as its `note` when she went in, unless she started. */
+export function describeGoalieLine(game, line, names) {
+  const name = goalieName(names, line.goalieId);
+  return line.id === game.timeline[0].id
+    ? { title: strings.timeline.started(name) }
+    : {
+        title: strings.timeline.wentIn(name),
+        note: describeMoment(game, stintFrom(game, line.id).start),
+      };
+}
+
+function GoalieLine({ game, entry, names, onPress }) {
   const styles = useStyles();
   const colors = useColors();
-  const goalie = useSelector((state) => selectGoalieName(state, goalieId));
-  const describeClock = period === OVERTIME ? strings.timeline.played : strings.timeline.left;
   return (
     <Line
       testID="timeline-change"
       badge={
         <View style={onPress && styles.badge}>
-          <Icon name="account-switch" color={colors.link} />
+          <Icon name="swap-horizontal" color={colors.link} />
         </View>
       }
-      title={strings.timeline.change(goalie, isStart)}
-      note={clock === undefined ? undefined : describeClock(formatClock(clock))}
+      {...describeGoalieLine(game, entry, names)}
       onPress={onPress}
       style={styles.change}
     />
@@ -107,31 +119,39 @@ function ChangeLine({ change: { goalieId, clock, period }, isStart, onPress }) {
 }
 
 /**
- * A game's plays and goalie changes under their periods. `onPressChange` gets a change's number.
- * Other props go to the SectionList.
+ * A game's plays and goalie lines under their periods. With `onPress`, which gets an entry's id, it
+ * is for fixing, and has the newest entry first. Other props go to the SectionList.
  */
-export function Timeline({ game, newestFirst, onPressPlay, onPressChange, onAddTo, ...list }) {
+export function Timeline({ game, onPress, onAddTo, ...list }) {
   const styles = useStyles();
+  const names = useSelector(selectNames);
+  const isForFixing = Boolean(onPress);
+  const scores = useMemo(() => runningScores(game), [game]);
   const sections = useMemo(() => {
-    const inOrder = (items) => (newestFirst ? [...items].reverse() : items);
-    const entries = inOrder(timelineOf(game));
-    return inOrder(periodsOf(game))
-      .map((period) => ({ period, data: entries.filter((entry) => entry.period === period) }))
-      .filter(({ period, data }) => (onAddTo ? period <= periodReached(game) : data.length > 0))
-      .map((section) => ({ ...section, key: String(section.period) }));
-  }, [game, newestFirst, onAddTo]);
+    const entries = isForFixing ? shownTimelineOf(game).reverse() : shownTimelineOf(game);
+    return [...groupBy(entries, ({ period }) => period)]
+      .map(([period, all]) => ({
+        period,
+        key: String(period),
+        data: all.filter((entry) => !isPeriodLine(entry)),
+      }))
+      .filter(({ data }) => isForFixing || data.length > 0);
+  }, [game, isForFixing]);
 
-  const renderEntry = ({ item }) => {
-    if (!isGoalieChange(item)) return <PlayLine play={item} onPress={onPressPlay} />;
-    const number = game.goalieChanges.indexOf(item);
-    // Once the game is over, the starter's line has nothing to edit.
-    const onPress = number > 0 || isInProgress(game) ? () => onPressChange(number) : undefined;
-    return <ChangeLine change={item} isStart={number === 0} onPress={onPress} />;
+  const renderEntry = ({ item: entry }) => {
+    const EntryLine = isPlay(entry) ? PlayLine : GoalieLine;
+    return (
+      <EntryLine
+        {...{ game, entry, names }}
+        score={scores.get(entry.id)}
+        onPress={onPress && (() => onPress(entry.id))}
+      />
+    );
   };
   return (
     <SectionList
       sections={sections}
-      keyExtractor={(entry) => entry.id ?? `/${game.goalieChanges.indexOf(entry)}`}
+      keyExtractor={(entry) => (isPlay(entry) ? entry.id : `/${entry.id}`)}
       renderSectionHeader={({ section: { period, data } }) => (
         <PeriodHeading
           label={periodLabel(period, game)}
@@ -142,7 +162,6 @@ export function Timeline({ game, newestFirst, onPressPlay, onPressChange, onAddT
       renderItem={renderEntry}
       stickySectionHeadersEnabled={false}
       initialNumToRender={16}
-      ListEmptyComponent={<Caption>{strings.live.noPlays}</Caption>}
       contentContainerStyle={styles.list}
       {...list}
     />
@@ -158,10 +177,9 @@ const useStyles = themedStyles((colors) => ({
     borderBottomColor: colors.divider,
   },
   line: { minHeight: 28 },
-  title: { color: colors.text },
+  title: { flexShrink: 1, color: colors.text },
   note: { flex: 1, textAlign: 'right' },
-  item: { minHeight: TARGET, justifyContent: 'center', paddingVertical: 4, paddingRight: 14 },
-  itemRow: { alignItems: 'center', marginVertical: 0 },
+  item: { minHeight: TARGET, paddingVertical: 2, paddingLeft: 4, paddingRight: 13, gap: 12 },
   badge: { width: 34, alignItems: 'center' },
   change: { marginVertical: 2, borderRadius: RADIUS, backgroundColor: colors.hint.fill },
 }));

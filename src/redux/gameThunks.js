@@ -9,31 +9,37 @@ import {
 import { goaliesChange, patchChange, putChange } from '../storage';
 import { strings } from '../strings';
 import { gameDeleted } from './actions';
+import { rosterAddition, rosterEdits } from './rosterChanges';
 import { attempt, storeChanges, storeWaiting } from './saving';
 import { selectGame, selectOpponents, selectRecord } from './selectors';
 
 /** The change that sets some fields of a game, and counts as its latest change. */
 export const gamePatch = (game, fields) =>
-  patchChange('games', game.id, { ...fields, updatedAt: nextChangeTime(game) });
+  patchChange('games', game.id, {
+    ...fields,
+    updatedAt: nextChangeTime(game),
+    isOnlyReopened: undefined,
+  });
 
 /** The opponent that the form stands for, and the changes that add, restore or respell it. */
 function resolveOpponent(state, { opponentId, opponentName: name }, newId, game) {
   const saved =
     selectRecord(state, 'teams', opponentId) ?? recordNamed(selectOpponents(state), name);
   if (!saved) {
-    const createdAt = new Date().toISOString();
-    const team = { id: newId(), name, kind: 'opponent', archived: false, createdAt };
-    return { id: team.id, changes: [putChange('teams', team)] };
+    const id = newId();
+    return {
+      id,
+      changes: [rosterAddition('teams', { id, name, kind: 'opponent', archived: false })],
+    };
   }
   // Retyping a game's own opponent can only be meant to correct how it is written.
   const fields = saved.id === game?.opponentId ? { name } : { archived: false };
-  const differs = Object.entries(fields).some(([field, value]) => saved[field] !== value);
-  return { id: saved.id, changes: differs ? [patchChange('teams', saved.id, fields)] : [] };
+  return { id: saved.id, changes: rosterEdits('teams', saved, fields) };
 }
 
 /** Starts a game from the game form. Resolves to its id, or null on failure. */
 export const startGame =
-  ({ opponentName, ...details }) =>
+  ({ opponentName, activeGoalieId, ...details }) =>
   async (dispatch, getState, { newId }) => {
     const id = newId();
     const saved = await dispatch(
@@ -44,8 +50,7 @@ export const startGame =
           ...details,
           opponentId: opponent.id,
           status: STATUS.inProgress,
-          currentPeriod: 1,
-          goalieChanges: startingWith(details.activeGoalieId),
+          ...startingWith(activeGoalieId),
           updatedAt: new Date().toISOString(),
         });
         return [...opponent.changes, putChange('games', game)];

@@ -2,9 +2,9 @@ import { LIMITS } from '../lacrosse';
 import { strings } from '../strings';
 import { problemShown } from './messagesSlice';
 
-/** Null, and a message, when the game is full. */
+/** A play that is not in the timeline yet. When the game is full, this says so and gives null. */
 export function newPlay({ game, dispatch, newId }, type) {
-  if (game.events.length >= LIMITS.eventsPerGame) {
+  if (game.tapOrder.length >= LIMITS.eventsPerGame) {
     const body = strings.limits.eventsPerGame(LIMITS.eventsPerGame);
     dispatch(problemShown({ title: strings.live.gameFull, body }));
     return null;
@@ -12,8 +12,6 @@ export function newPlay({ game, dispatch, newId }, type) {
   return {
     id: newId(),
     gameId: game.id,
-    goalieId: game.activeGoalieId,
-    period: game.currentPeriod,
     createdAt: new Date().toISOString(),
     type,
   };

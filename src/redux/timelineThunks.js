@@ -1,120 +1,89 @@
+import { dequal } from 'dequal/lite';
 import {
-  findPlay,
-  formatClock,
+  activeGoalieOf,
+  currentPeriodOf,
+  eventsOf,
+  fieldsForScore,
   formatStatLine,
-  inPeriod,
   isFinal,
-  isInPastPeriod,
-  periodAfter,
+  OVERTIME,
   periodLabel,
-  playedIn,
+  relieverFor,
   statsOf,
   STATUS,
-  withChangeBefore,
-  withCorrectedChange,
-  withoutChange,
-  withPeriodBefore,
+  withNextPeriod,
+  withoutBlanks,
   withSwitch,
 } from '../lacrosse';
 import { strings } from '../strings';
+import { GOALIE_ICON, PERIOD_ICON, timeOfLine } from './lineToasts';
 import { inAnyStatus, liveStep } from './liveStep';
 import { selectGoalieName } from './selectors';
 import { reversible } from './waysBack';
 
-// The steps that change the goalie, the period and the game's status.
+// The steps that move a game on: a goalie goes in, a period begins, and the game ends.
 
-const GOALIE_ICON = 'account-switch';
-const PERIOD_ICON = 'timer-outline';
-
-/** How many plays have another `field` in `next`. */
-const movedPlays = (game, next, field) =>
-  strings.live.toast.moved(
-    game.events.filter((event, index) => event[field] !== next.events[index][field]).length,
-  );
-
-const goalieFix = (context, next, text) =>
-  reversible(context, {
-    next,
-    toast: { icon: GOALIE_ICON, text, detail: movedPlays(context.game, next, 'goalieId') },
-  });
-
-function putIn(context, goalieId, atBreak) {
+function putIn(context, goalieId) {
   const { game, state } = context;
-  if (!goalieId || goalieId === game.activeGoalieId) return null;
-  const text = strings.live.toast.switched(selectGoalieName(state, goalieId));
-  const next = withSwitch(game, goalieId, atBreak);
-  return reversible(context, { next, toast: { icon: GOALIE_ICON, text } });
+  if (!goalieId || goalieId === activeGoalieOf(game)) return null;
+  const next = withSwitch(game, goalieId);
+  const { when, untimedId } = timeOfLine(next, next.timeline.at(-1).id);
+  const text = strings.fixes.nowInGoal(selectGoalieName(state, goalieId));
+  return reversible(context, {
+    next,
+    toast: { icon: GOALIE_ICON, text, detail: when },
+    backLabel: strings.fixes.backTo(selectGoalieName(state, activeGoalieOf(game))),
+    untimedId,
+  });
 }
 
-export const switchGoalie = liveStep((context, goalieId) => putIn(context, goalieId));
+export const switchGoalie = liveStep(putIn);
 
 /** Takes up the swap that a break offers. */
-export const swapAtBreak = liveStep((context) => putIn(context, context.session.swapId, true));
+export const swapAtBreak = liveStep((context) => putIn(context, context.session.swapId));
 
-/** The first goalie who has not played yet, or else any other. */
-function relieverFor(game) {
-  const others = game.goalieIds.filter((id) => id !== game.activeGoalieId);
-  return others.find((id) => !playedIn(game, id)) ?? others[0] ?? null;
-}
-
-/** `by` is 1 or -1. */
-export const movePeriod = liveStep((context, by) => {
-  const { game, state } = context;
-  const period = periodAfter(game, game.currentPeriod, by);
-  if (!period) return null;
-  const next = inPeriod(game, period);
-  const toast = { icon: PERIOD_ICON, text: strings.live.toast.period(periodLabel(period, game)) };
-  if (next.activeGoalieId !== game.activeGoalieId) {
-    toast.detail = strings.live.toast.inGoal(selectGoalieName(state, next.activeGoalieId));
-  }
-  if (by < 0 || isInPastPeriod(game)) return reversible(context, { next, toast });
-
-  const ended = statsOf(game.events.filter((event) => event.period === game.currentPeriod));
-  toast.detail = `${periodLabel(game.currentPeriod, game)}: ${formatStatLine(ended)}`;
-  return reversible(context, { next, toast, swapId: relieverFor(next) });
-});
-
-export const putGoalieInBefore = liveStep((context, playId, goalieId) => {
-  const { game, state } = context;
-  const text = strings.live.toast.wentIn(selectGoalieName(state, goalieId));
-  return (
-    findPlay(game, playId) && goalieFix(context, withChangeBefore(game, playId, goalieId), text)
-  );
-});
-
-export const beginPeriodBefore = liveStep((context, playId, period) => {
+export const nextPeriod = liveStep((context) => {
   const { game } = context;
-  if (!findPlay(game, playId)) return null;
-  const next = withPeriodBefore(game, playId, period);
-  const text = strings.live.toast.periodMoved(periodLabel(period, game));
-  const toast = { icon: PERIOD_ICON, text, detail: movedPlays(game, next, 'period') };
-  return reversible(context, { next, toast });
+  const ended = currentPeriodOf(game);
+  if (ended === OVERTIME) return null;
+  const next = withNextPeriod(game);
+  const stats = statsOf(eventsOf(game).filter(({ period }) => period === ended));
+  return reversible(context, {
+    next,
+    toast: {
+      icon: PERIOD_ICON,
+      text: strings.fixes.nowIn(periodLabel(currentPeriodOf(next), game)),
+      detail: `${periodLabel(ended, game)}: ${formatStatLine(stats)}`,
+    },
+    backLabel: strings.fixes.backTo(periodLabel(ended, game)),
+    swapId: relieverFor(next),
+  });
 });
 
-/** `number` counts the game's changes from 0, the starter. The clock can be entered after the game. */
-export const correctGoalieChange = liveStep((context, number, { goalieId, clock }) => {
-  const { game, state } = context;
-  const before = game.goalieChanges?.[number];
-  if (!before || (goalieId === before.goalieId && clock === before.clock)) return null;
-  const next = withCorrectedChange(game, number, { goalieId, clock });
-  const text = strings.timeline.change(selectGoalieName(state, goalieId), number === 0);
-  if (goalieId !== before.goalieId) return goalieFix(context, next, text);
-  const detail = clock === undefined ? strings.live.toast.noClock : formatClock(clock);
-  return reversible(context, { next, toast: { icon: GOALIE_ICON, text, detail } });
+/** `score` is `{ team, opponent, isConfirmed }`, as the scorer read it off the scoreboard. */
+const withScore = (game, score) =>
+  withoutBlanks({ ...game, ...(score && fieldsForScore(game, score)) });
+
+export const setScore = liveStep(({ game }, score) => {
+  const next = withScore(game, score);
+  return dequal(next, game) ? null : { next };
 }, inAnyStatus);
 
-export const removeGoalieChange = liveStep(
-  (context, number) =>
-    number > 0 &&
-    context.game.goalieChanges?.[number] &&
-    goalieFix(context, withoutChange(context.game, number), strings.live.toast.changeRemoved),
-);
-
-export const endGame = liveStep(({ game }) => ({ next: { ...game, status: STATUS.final } }));
+// Looking into a finished game and ending it again must not make this copy beat a corrected one in
+// an import. So reopening only marks the game, and any real change removes that mark.
 
 export const reopenGame = liveStep(
-  ({ game }) => ({ next: { ...game, status: STATUS.inProgress } }),
+  ({ game }) => ({
+    next: { ...game, status: STATUS.inProgress, isOnlyReopened: true },
+    keepsLastChange: true,
+  }),
   isFinal,
 );
 
-export const nextPeriod = (gameId) => movePeriod(gameId, 1);
+export const endGame = liveStep(({ game }, score) => {
+  const scored = withScore(game, score);
+  return {
+    next: { ...scored, status: STATUS.final, isOnlyReopened: undefined },
+    keepsLastChange: game.isOnlyReopened && dequal(scored, game),
+  };
+});

@@ -3,7 +3,7 @@ import { strings } from '../strings';
 import { withConfirmedWrites } from './confirmedWrites';
 import { withTimeLimit } from './timeLimit';
 
-const STORE_VERSION = 2;
+const STORE_VERSION = 3;
 
 const HEAD_KEY = 'goalie-tracker/head';
 const VALUE_KEY = /^goalie-tracker\/(.+)@(\d+)$/;

@@ -1,46 +1,50 @@
 import { dequal } from 'dequal/lite';
 import {
-  changeGoalies,
-  idsOf,
+  indexOfEntry,
   mergeInGame,
   patchGame,
-  withGoalies,
+  playOf,
+  withGoalieList,
   withoutBlanks,
+  withoutPlay,
+  withPlayAt,
+  withTimeline,
 } from '../lacrosse';
+import { spliceBetween, withSplice } from './splices';
 import { gameValueName } from './storedValues';
 
 // A change is plain data. The same change is applied to Redux and to storage, and can wait in
 // memory after a failed write. It names only what it alters, so it never carries a stale copy.
 
-/** Adds a record or replaces the one with its id. A new event goes last unless given a position. */
-export const putChange = (kind, record, position) => ({ op: 'put', kind, record, position });
+/** Adds a record or replaces the one with its id. A new event goes at the end of its game's timeline. */
+export const putChange = (kind, record) => ({ op: 'put', kind, record });
 
 export const removeChange = (kind, record) => ({ op: 'remove', kind, record });
 
 /** Sets some fields of a record; a blank one is removed. */
 export const patchChange = (kind, id, fields) => ({ op: 'patch', kind, record: { ...fields, id } });
 
+const gameChange = (op) => (id, edit) => ({ op, kind: 'games', record: { id }, edit });
+
 /** Puts goalies on a game and takes others off: `{ added, removed }`. */
-export const goaliesChange = (id, edit) => ({ op: 'goalies', kind: 'games', record: { id }, edit });
+export const goaliesChange = gameChange('goalies');
 
 /** Joins two teams or goalies within a game: `{ kind, fromId, intoId }`. */
-export const mergeChange = (id, edit) => ({ op: 'merge', kind: 'games', record: { id }, edit });
+export const mergeChange = gameChange('merge');
+
+/** Replaces a run of entries in each of a game's two lists: `{ timeline, tapOrder }`. */
+const timelineChange = gameChange('timeline');
 
 /** The changes that turn one state of a game into another. */
 export function changesBetween(game, next) {
-  // Every undo comes through here, and a Map of ids is quicker to build than an object.
-  const before = new Map(game.events.map((event) => [event.id, event]));
-  const kept = idsOf(next.events);
-  const { events, goalieIds, updatedAt, ...fields } = { ...game, ...next };
+  const { timeline, tapOrder, goalieIds, updatedAt, ...fields } = { ...game, ...next };
   const changed = Object.keys(fields).filter((field) => !dequal(game[field], next[field]));
-  const removed = game.goalieIds.filter((id) => !next.goalieIds.includes(id));
-  // A play that goes last is given no position, so that it follows another tab's plays too.
-  const positionOf = (index) => (index < next.events.length - 1 ? index : undefined);
+  const removed = game.goalieIds.filter((id) => !goalieIds.includes(id));
   return [
-    ...game.events.filter(({ id }) => !kept.has(id)).map((event) => removeChange('events', event)),
-    ...next.events.flatMap((event, index) =>
-      dequal(event, before.get(event.id)) ? [] : [putChange('events', event, positionOf(index))],
-    ),
+    timelineChange(game.id, {
+      timeline: spliceBetween(game.timeline, timeline),
+      tapOrder: spliceBetween(game.tapOrder, tapOrder),
+    }),
     ...changed.map((field) => patchChange('games', game.id, { [field]: next[field] })),
     ...(removed.length > 0 ? [goaliesChange(game.id, { added: [], removed })] : []),
   ];
@@ -58,27 +62,30 @@ export function valueNameOf(change) {
   return gameId ? gameValueName(gameId) : change.kind;
 }
 
-function changeEvents(game, { op, record, position = game.events.length }) {
-  const events = [...game.events];
-  const index = events.findIndex((event) => event.id === record.id);
-  if (op === 'remove') return { ...game, events: events.filter((_, other) => other !== index) };
-  if (index >= 0) events[index] = record;
-  else events.splice(position, 0, record);
-  return withGoalies({ ...game, events }, [record.goalieId]);
+function changeEvents(game, { op, record }) {
+  if (op === 'remove') return withoutPlay(game, record.id);
+  if (indexOfEntry(game, record.id) < 0) return withPlayAt(game, game.timeline.length, record);
+  return {
+    ...game,
+    timeline: game.timeline.map((entry) => (entry.id === record.id ? playOf(record) : entry)),
+  };
 }
 
 const GAME_CHANGES = {
   patch: (game, { record }) => patchGame(game, record),
-  goalies: (game, { edit }) => changeGoalies(game, edit),
+  goalies: (game, { edit }) => withGoalieList(game, edit),
+  timeline: (game, { edit }) =>
+    withTimeline(
+      { ...game, tapOrder: withSplice(game.tapOrder, edit.tapOrder) },
+      withSplice(game.timeline, edit.timeline),
+    ),
   merge: (game, { edit }) => mergeInGame(game, edit),
 };
 
-/** A game, which holds its events, after a change. Null when there is no such game any more. */
+/** A game, which holds its plays, after a change. Null when there is no such game any more. */
 export function changeGame(game, change) {
   const { op, kind, record } = change;
-  if (kind === 'games' && op === 'put') {
-    return { ...record, events: record.events ?? game?.events ?? [] };
-  }
+  if (kind === 'games' && op === 'put') return record;
   if (!game) return null;
   return kind === 'events' ? changeEvents(game, change) : GAME_CHANGES[op](game, change);
 }

@@ -1,3 +1,4 @@
+import { eventsOf } from '../lacrosse';
 import { putChange, removeChange } from './changes';
 import { createOperations } from './operations';
 import { createQueue } from './queue';
@@ -23,8 +24,7 @@ export function createDatabase(keyValues, exclusively = (task) => task()) {
     const inGames = kind === 'games' || kind === 'events';
     const damaged = all.damaged.find((name) => (inGames ? isGameValue(name) : name === kind));
     if (damaged) throw new DamagedError(damaged);
-    if (kind === 'events') return all.games.flatMap((game) => game.events);
-    return kind === 'games' ? all.games.map(({ events, ...game }) => game) : all[kind];
+    return kind === 'events' ? all.games.flatMap(eventsOf) : all[kind];
   }
 
   async function remove(kind, id) {

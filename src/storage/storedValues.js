@@ -1,4 +1,12 @@
-import { EVENT_TYPES, PERIODS, upgradedGame, UserError } from '../lacrosse';
+import {
+  EVENT_TYPES,
+  isGoalieLine,
+  isPeriodLine,
+  isPlay,
+  periodsOf,
+  upgradedGame,
+  UserError,
+} from '../lacrosse';
 import { strings } from '../strings';
 
 // The named values in the store: one JSON array for each of these kinds, and one object per game.
@@ -18,30 +26,25 @@ const TEXT_FIELDS = {
   goalies: ['id', 'name'],
   seasons: ['id', 'label', 'startDate', 'endDate'],
   preferences: ['id'],
-  games: ['id', 'teamId', 'opponentId', 'startedAt', 'status', 'activeGoalieId'],
+  games: ['id', 'teamId', 'opponentId', 'startedAt', 'status'],
 };
 
-const isSoundGame = (game, name) =>
-  hasTexts(game, TEXT_FIELDS.games) &&
-  gameValueName(game.id) === name &&
-  PERIODS.includes(game.currentPeriod) &&
-  game.goalieIds.includes(game.activeGoalieId) &&
-  (game.goalieChanges ?? game.switches ?? []).every(({ period }) => PERIODS.includes(period)) &&
-  game.events.every(
-    (event) =>
-      typeof event.id === 'string' &&
-      event.gameId === game.id &&
-      EVENT_TYPES[event.type] !== undefined &&
-      PERIODS.includes(event.period),
+function isSoundGame(game, name) {
+  const { timeline, tapOrder, goalieIds } = game;
+  const plays = timeline.filter(isPlay);
+  const isTapped = ({ id }, index) => id === tapOrder[index] || tapOrder.includes(id);
+  return (
+    hasTexts(game, TEXT_FIELDS.games) &&
+    gameValueName(game.id) === name &&
+    isGoalieLine(timeline[0]) &&
+    timeline
+      .filter(isGoalieLine)
+      .every(({ goalieId }) => goalieId && goalieIds.includes(goalieId)) &&
+    timeline.filter(isPeriodLine).length < periodsOf(game).length &&
+    plays.every(({ id, type }) => typeof id === 'string' && EVENT_TYPES[type] !== undefined) &&
+    plays.length === tapOrder.length &&
+    plays.every(isTapped)
   );
-
-/** Parsing gives each play its own copy of two ids. Sharing them cuts the memory and so the start-up. */
-function withSharedIds(game) {
-  for (const event of game.events) {
-    event.gameId = game.id;
-    event.goalieId = game.goalieIds.find((id) => id === event.goalieId) ?? event.goalieId;
-  }
-  return game;
 }
 
 /** A stored value that can't be read. Nothing is written over it unless the user says so. */
@@ -56,8 +59,10 @@ export class DamagedError extends UserError {
 export function parseValue(name, text) {
   try {
     const value = JSON.parse(text);
-    if (isGameValue(name))
-      return isSoundGame(value, name) ? upgradedGame(withSharedIds(value)) : null;
+    if (isGameValue(name)) {
+      const game = upgradedGame(value);
+      return isSoundGame(game, name) ? game : null;
+    }
     return value.every((record) => hasTexts(record, TEXT_FIELDS[name])) ? value : null;
   } catch {
     return null;

@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
-import { isGoalieChange, periodsInCage, timelineOf } from '../../src/lacrosse';
+import { activeGoalieOf, isPlay, periodsInCage, timelineOf } from '../../src/lacrosse';
 import {
   addMissedPlay,
   deletePlay,
-  movePeriod,
-  putGoalieInBefore,
+  nextPeriod,
+  putGoalieInFrom,
   recordPlay,
+  removeLastPeriod,
   selectGame,
   stepBack,
   switchGoalie,
@@ -25,14 +26,7 @@ const anyStint = fc.record({
   plays: fc.array(fc.constantFrom('save', 'goal_against', 'clear'), { minLength: 1, maxLength: 3 }),
   // How the scorer got it in.
   switchIs: fc.constantFrom('on time', 'before Period +', 'missed', 'a play late'),
-  slip: fc.constantFrom(
-    'none',
-    'missed play',
-    'false play',
-    'Team Goal first',
-    'false switch',
-    'false Period +',
-  ),
+  slip: fc.constantFrom('none', 'missed play', 'false play', 'false switch', 'false Period +'),
 });
 const anyGame = fc.array(fc.array(anyStint, { minLength: 1, maxLength: 2 }), {
   minLength: 4,
@@ -53,12 +47,11 @@ test('whatever the scorer misses and then fixes, each goalie has her own plays a
       for (const [index, stints] of periods.entries()) {
         if (index > 0 && stints[0].switchIs === 'before Period +')
           act(switchGoalie, stints[0].goalieId);
-        if (index > 0) act(movePeriod, 1);
+        if (index > 0) act(nextPeriod);
         for (const { goalieId, plays, switchIs, slip } of stints) {
-          if (slip === 'Team Goal first') tap('team_goal');
           if (switchIs !== 'missed' && switchIs !== 'a play late') act(switchGoalie, goalieId);
           const firstId = tap(plays[0]);
-          const wasWrong = shown().activeGoalieId !== goalieId;
+          const wasWrong = activeGoalieOf(shown()) !== goalieId;
           if (switchIs === 'a play late') act(switchGoalie, goalieId);
           const [missed, ...rest] = plays.slice(1);
           if (missed && !(slip === 'missed play' && rest.length > 0)) tap(missed);
@@ -70,10 +63,10 @@ test('whatever the scorer misses and then fixes, each goalie has her own plays a
           if (wasWrong) {
             // Every fix can be taken back, and then made again.
             const before = shown();
-            act(putGoalieInBefore, firstId, goalieId);
+            act(putGoalieInFrom, firstId, goalieId);
             act(stepBack);
             expect(shown()).toEqual({ ...before, updatedAt: expect.any(String) });
-            act(putGoalieInBefore, firstId, goalieId);
+            act(putGoalieInFrom, firstId, goalieId);
           }
           if (slip === 'false switch') {
             act(
@@ -82,8 +75,8 @@ test('whatever the scorer misses and then fixes, each goalie has her own plays a
             );
             act(switchGoalie, goalieId);
           }
-          if (slip === 'false Period +') act(movePeriod, 1) && act(movePeriod, -1);
-          expect(shown().activeGoalieId).toBe(goalieId);
+          if (slip === 'false Period +') act(nextPeriod) && act(removeLastPeriod);
+          expect(activeGoalieOf(shown())).toBe(goalieId);
         }
       }
       laterFixes.forEach((fix) => fix());
@@ -91,9 +84,7 @@ test('whatever the scorer misses and then fixes, each goalie has her own plays a
       await jest.runAllTimersAsync();
       const game = selectGame((await startApp(app.keyValues.restart())).getState(), start.id);
       expect(game).toEqual(shown());
-      const plays = timelineOf(game).filter(
-        (entry) => !isGoalieChange(entry) && entry.type !== 'team_goal',
-      );
+      const plays = timelineOf(game).filter((entry) => isPlay(entry) && entry.type !== 'team_goal');
       expect(plays.map(({ period, goalieId, type }) => [period, goalieId, type])).toEqual(
         periods.flatMap((stints, index) =>
           stints.flatMap((stint) => stint.plays.map((type) => [index + 1, stint.goalieId, type])),

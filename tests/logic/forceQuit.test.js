@@ -9,7 +9,7 @@ jest.useFakeTimers();
 
 const sample = madeUpBackup(2);
 const games = sample.games.map((game) => ({ ...game, status: 'in_progress' }));
-const playsOf = (app, gameId) => selectGame(app.getState(), gameId).events.map(({ id }) => id);
+const playsOf = (app, gameId) => selectGame(app.getState(), gameId).tapOrder;
 
 const gameId = fc.constantFrom(...games.map(({ id }) => id));
 const anyStep = fc.oneof(

@@ -1,14 +1,14 @@
 import {
   formatPeriods,
-  inPeriod,
-  isGoalieChange,
-  periodAfter,
+  isGoalieLine,
+  isPeriodLine,
   periodLabel,
   periodsInCage,
   startingWith,
   timelineOf,
-  withCorrectedChange,
-  withPlayAtEndOf,
+  withEntryFields,
+  withNextPeriod,
+  withPlayAt,
   withSwitch,
 } from '../../src/lacrosse';
 
@@ -16,23 +16,20 @@ const TYPES = { goal: 'goal_against', soft: 'should_save_goal', ours: 'team_goal
 const WORDS = Object.fromEntries(Object.entries(TYPES).map(([word, type]) => [type, word]));
 
 const STEPS = [
-  [/^\+$/, (game) => inPeriod(game, periodAfter(game, game.currentPeriod))],
-  [/^-$/, (game) => inPeriod(game, periodAfter(game, game.currentPeriod, -1))],
-  [/^([A-D])(!)?$/, (game, [, goalieId, atBreak]) => withSwitch(game, goalieId, atBreak && true)],
+  [/^\+$/, withNextPeriod],
   [
-    /^([A-D])@(\d+):(\d\d)$/,
+    /^([A-E])(?:@(\d+):(\d\d))?$/,
     (game, [, goalieId, minutes, seconds]) => {
       const next = withSwitch(game, goalieId);
-      const clock = 60 * minutes + Number(seconds);
-      return withCorrectedChange(next, next.goalieChanges.length - 1, { goalieId, clock });
+      const clock = minutes && 60 * minutes + Number(seconds);
+      return withEntryFields(next, next.timeline.at(-1).id, { clock });
     },
   ],
   [
     /^([a-z_]+)(?:\/(\w+))?$/,
     (game, [, word, placement]) =>
-      withPlayAtEndOf(game, game.currentPeriod, {
-        id: `p${game.events.length + 1}`,
-        gameId: game.id,
+      withPlayAt(game, game.timeline.length, {
+        id: `p${game.tapOrder.length + 1}`,
         createdAt: game.startedAt,
         type: TYPES[word] ?? word,
         ...(placement && { placement }),
@@ -41,9 +38,9 @@ const STEPS = [
 ];
 
 /**
- * Plays on from `game`. In a script, "+" and "-" move the period, "B" switches to that goalie ("B!"
- * by the offer at a break, "B@5:30" with a clock), and a word is a play: its type, or "goal", "soft"
- * or "ours", with an optional "/placement". Plays get the ids p1, p2 and so on.
+ * Plays on from `game`. In a script, "+" is Period +, "B" switches to that goalie ("B@5:30" with a
+ * clock), and a word is a play: its type, or "goal", "soft" or "ours", with an optional
+ * "/placement". Plays get the ids p1, p2 and so on.
  */
 export const playOn = (game, script) =>
   script
@@ -65,20 +62,12 @@ export const gameOf = (script, fields) =>
       updatedAt: '2026-04-11T17:00:00.000Z',
       homeAway: 'home',
       status: 'final',
-      currentPeriod: 1,
-      activeGoalieId: 'A',
       goalieIds: ['A', 'B', 'C'],
-      goalieChanges: startingWith('A'),
-      events: [],
+      ...startingWith('A'),
       ...fields,
     },
     script,
   );
-
-/** The game as an import with no goalie changes has it. */
-export function withoutChanges({ goalieChanges, ...game }) {
-  return game;
-}
 
 /** "A Q1–Q2; B Q3–Q4". */
 export const cageOf = (game) =>
@@ -88,15 +77,14 @@ export const cageOf = (game) =>
     .map((words) => words.join(' '))
     .join('; ');
 
-/** The timeline: "Q1 >A A:save Q2 >B@300 B:goal". */
+/** The timeline, repeating lines included: ">A A:save Q2 >B@300 B:goal". */
 export const linesOf = (game) =>
   timelineOf(game)
-    .flatMap((entry, index, entries) => [
-      ...(entry.period === entries[index - 1]?.period ? [] : [periodLabel(entry.period, game)]),
-      isGoalieChange(entry)
-        ? `>${entry.goalieId}${entry.clock === undefined ? '' : `@${entry.clock}`}${entry.atBreak ? '!' : ''}`
-        : `${entry.goalieId}:${WORDS[entry.type] ?? entry.type}`,
-    ])
+    .map((entry) => {
+      if (isPeriodLine(entry)) return periodLabel(entry.period, game);
+      if (!isGoalieLine(entry)) return `${entry.goalieId}:${WORDS[entry.type] ?? entry.type}`;
+      return `>${entry.goalieId}${entry.clock === undefined ? '' : `@${entry.clock}`}`;
+    })
     .join(' ');
 
 export const NAMES = {

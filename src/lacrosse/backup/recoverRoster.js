@@ -1,5 +1,5 @@
 import { strings } from '../../strings';
-import { goaliesPutIn } from './gameRecords';
+import { goalieLinesIn } from '../game/olderGames';
 
 /** The teams and goalies that games and events refer to, in order of first appearance. */
 function mentionsIn(games, events) {
@@ -15,8 +15,10 @@ function mentionsIn(games, events) {
     mention(teams, game.teamId, game.teamName, { kind: 'own', createdAt });
     mention(teams, game.opponentId, game.opponentName, { kind: 'opponent', createdAt });
     for (const id of game.goalieIds) mention(goalies, id, undefined, { createdAt });
-    mention(goalies, game.activeGoalieId, game.goalieName, { createdAt });
-    for (const id of goaliesPutIn(game)) mention(goalies, id, undefined, { createdAt });
+    // A stored game, unlike a backup's, names its active goalie only in its timeline.
+    if (game.activeGoalieId) mention(goalies, game.activeGoalieId, game.goalieName, { createdAt });
+    for (const { goalieId } of goalieLinesIn(game))
+      mention(goalies, goalieId, undefined, { createdAt });
   }
   for (const { goalieId, goalieName, createdAt } of events) {
     mention(goalies, goalieId, goalieName, { createdAt });

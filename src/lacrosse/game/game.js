@@ -1,59 +1,47 @@
 import { instantAfter, latestOf } from '../dates';
-import { withoutChangesOf } from './goalieEdits';
-import { fitsHalves, isInHalves } from './periods';
 import { withoutBlanks } from '../records';
+import { withGoaliesReplaced, withoutLinesOf } from './goalieEdits';
+import { activeGoalieOf, eventsOf, isPeriodLine } from './timeline';
 
 // The edits that Redux and storage both make to a game.
 
 /** A version 1 game kept the time of a tap only on its play. */
 export const lastChangeOf = (game) =>
-  game.events.reduce((latest, event) => latestOf(latest, event.createdAt), game.updatedAt);
+  game.timeline.reduce(
+    (latest, { createdAt }) => latestOf(latest, createdAt ?? latest),
+    game.updatedAt,
+  );
 
 /** The `updatedAt` of a change made now. It moves on even if the clock has gone back. */
 export const nextChangeTime = (game) =>
   latestOf(new Date().toISOString(), instantAfter(lastChangeOf(game)));
 
-/** Goalie totals add up to the game's only if everyone who played is attached to it. */
-export const withGoalies = (game, ids) =>
-  ids.every((id) => game.goalieIds.includes(id))
-    ? game
-    : { ...game, goalieIds: [...new Set([...game.goalieIds, ...ids])] };
-
-export const withEveryGoalie = (game) =>
-  withGoalies(game, [
-    game.activeGoalieId,
-    ...[...(game.goalieChanges ?? []), ...game.events].map((entry) => entry.goalieId),
-  ]);
+/** Quarters and halves agree only on two periods. Past those, the other format would move plays. */
+export const canChangeFormat = (game) => game.timeline.filter(isPeriodLine).length < 2;
+export const fitsHalves = canChangeFormat;
 
 export function patchGame(game, fields) {
   const updatedAt = latestOf(game.updatedAt, fields.updatedAt ?? game.updatedAt);
-  const patched = withoutBlanks({ ...game, ...fields, updatedAt });
-  // The game may have reached its third quarter while a form that chose halves was being stored.
-  if (isInHalves(patched) && !fitsHalves(patched)) delete patched.periodFormat;
-  return fields.activeGoalieId || fields.goalieChanges ? withEveryGoalie(patched) : patched;
+  const patched = { ...game, ...fields, updatedAt };
+  // The game may have reached its third period while a form with the other format was being stored.
+  if (!canChangeFormat(game)) patched.periodFormat = game.periodFormat;
+  return withoutBlanks(patched);
 }
 
 export const mustStayOn = (game, goalieId) =>
-  game.activeGoalieId === goalieId || game.events.some((event) => event.goalieId === goalieId);
+  activeGoalieOf(game) === goalieId || eventsOf(game).some((event) => event.goalieId === goalieId);
 
-export function changeGoalies(game, { added, removed }) {
+/** Puts some goalies on a game and takes others off it. */
+export function withGoalieList(game, { added, removed }) {
   const leaving = removed.filter((id) => !mustStayOn(game, id));
-  const goalieIds = game.goalieIds.filter((id) => !leaving.includes(id));
-  return withGoalies({ ...withoutChangesOf(game, leaving), goalieIds }, added);
+  const goalieIds = [...game.goalieIds.filter((id) => !leaving.includes(id)), ...added];
+  return withoutLinesOf({ ...game, goalieIds }, leaving);
 }
 
 /** The game with the team or goalie `intoId` wherever it had `fromId`. */
 export function mergeInGame(game, { kind, fromId, intoId }) {
   const merged = (id) => (id === fromId ? intoId : id);
-  if (kind === 'teams') {
-    return { ...game, teamId: merged(game.teamId), opponentId: merged(game.opponentId) };
-  }
-  const withGoalie = (entry) => ({ ...entry, goalieId: merged(entry.goalieId) });
-  return withoutBlanks({
-    ...game,
-    activeGoalieId: merged(game.activeGoalieId),
-    goalieIds: [...new Set(game.goalieIds.map(merged))],
-    goalieChanges: game.goalieChanges?.map(withGoalie),
-    events: game.events.map(withGoalie),
-  });
+  return kind === 'teams'
+    ? { ...game, teamId: merged(game.teamId), opponentId: merged(game.opponentId) }
+    : withGoaliesReplaced({ ...game, goalieIds: game.goalieIds.map(merged) }, { [fromId]: intoId });
 }

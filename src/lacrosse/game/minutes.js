@@ -1,13 +1,16 @@
-import { lastPeriodPlayed, OVERTIME, periodsOf, regulationPeriodsOf } from './periods';
+import { strings } from '../../strings';
+import { isGoaliePlay } from '../stats/eventTypes';
 import { goalieStats, sum } from '../stats/stats';
+import { OVERTIME, periodLabel, periodsOf, regulationPeriodsOf } from './periods';
 import { isFinal } from './status';
-import { playedIn, stintsOf } from './stints';
-import { hasGoalieChanges } from './timeline';
+import { endOfGame, playedIn, stintsOf } from './stints';
+import { currentPeriodOf } from './timeline';
+
+// In this file, a time that is not known is NaN, so that every sum with it is not known either.
 
 const regulationSecondsOf = (game) => regulationPeriodsOf(game).length * game.periodMinutes * 60;
 
-/** Seconds from the first faceoff to the start of a stint. NaN where that is not known. */
-function secondsUntil(game, { period, isAtBreak, clock }) {
+function secondsOnClock(game, { period, isAtBreak, clock }) {
   const length = game.periodMinutes * 60;
   const periodStart = periodsOf(game).indexOf(period) * length;
   if (isAtBreak) return periodStart;
@@ -16,34 +19,37 @@ function secondsUntil(game, { period, isAtBreak, clock }) {
 }
 
 /**
- * `{ seconds }`, each goalie's time in the cage by id, or `{ lacks }`, the first thing that is
- * needed to know it. Nothing is guessed.
+ * Why the clock time at one end of a stint can't be right, or null if it can. Such a time is refused
+ * when it is typed, but a later fix or a new period length can still make a stored one wrong.
  */
-export function cageTimeOf(game) {
-  if (!game.periodMinutes) return { lacks: 'periodLength' };
-  if (!hasGoalieChanges(game)) return { lacks: 'goalieChanges' };
-  const lastPeriod = lastPeriodPlayed(game);
-  // A game ended in an early period was either cut short or scored without Period +.
-  if (!isFinal(game) || lastPeriod < regulationPeriodsOf(game).at(-1)) return { lacks: 'ending' };
-  if (lastPeriod === OVERTIME && !game.overtimeSeconds) return { lacks: 'overtimeLength' };
-
+export function clockFault(game, moment) {
+  if (moment.clock === undefined) return null;
+  if (moment.period !== OVERTIME && moment.clock > game.periodMinutes * 60) return 'tooLong';
   const stints = stintsOf(game);
-  const end = regulationSecondsOf(game) + (game.overtimeSeconds ?? 0);
-  const times = [...stints.map((stint) => secondsUntil(game, stint)), end];
-  if (times.some(Number.isNaN)) return { lacks: 'clock' };
-  const seconds = {};
-  for (const [index, { goalieId }] of stints.entries()) {
-    const length = times[index + 1] - times[index];
-    if (length < 0) return { lacks: 'clockOrder' };
-    seconds[goalieId] = (seconds[goalieId] ?? 0) + length;
-  }
-  return { seconds };
+  const split = stints.findIndex((stint) => stint.end === moment) + 1;
+  const gapTo = (other) => secondsOnClock(game, other) - secondsOnClock(game, moment);
+  const gaps = stints.map(({ start, end }, index) => (index < split ? -gapTo(start) : gapTo(end)));
+  if (gaps.some((gap) => gap < 0)) return 'outOfOrder';
+  return stints.some(({ plays }, index) => gaps[index] === 0 && plays.some(isGoaliePlay))
+    ? 'leavesNoTime'
+    : null;
+}
+
+/** Seconds from the first face-off to one end of a stint. */
+export const secondsUntil = (game, moment) =>
+  clockFault(game, moment) ? NaN : secondsOnClock(game, moment);
+
+/** Only her own stints count, so an untimed change between two others leaves her time known. */
+function secondsInCage(game, goalieId) {
+  if (!isFinal(game) || !game.periodMinutes) return NaN;
+  const hers = stintsOf(game).filter((stint) => stint.goalieId === goalieId);
+  return sum(hers.map(({ start, end }) => secondsUntil(game, end) - secondsUntil(game, start)));
 }
 
 /** `{ gameCount, seconds, gaa }`, pooled over those of `games` whose minutes are known, or null. */
 export function minutesOf(games, goalieId) {
   const known = games
-    .map((game) => ({ game, seconds: cageTimeOf(game).seconds?.[goalieId] }))
+    .map((game) => ({ game, seconds: secondsInCage(game, goalieId) }))
     .filter(({ seconds }) => seconds > 0);
   if (known.length === 0) return null;
   const goals = sum(known.map(({ game }) => goalieStats(game, goalieId).goalsAgainst));
@@ -67,4 +73,16 @@ export const lacksTime = (game, goalieId) =>
   Boolean(game.periodMinutes) &&
   isFinal(game) &&
   playedIn(game, goalieId) &&
-  !minutesOf([game], goalieId);
+  Number.isNaN(secondsInCage(game, goalieId));
+
+/** "Start of Q3", "Q3 · 5:30 left", "Full time", or "During Q3" for a moment with no time. */
+export function describeMoment(game, moment) {
+  const { period, isAtBreak, clock } = moment;
+  const label = periodLabel(period, game);
+  const { times } = strings;
+  if (isAtBreak && period === OVERTIME && moment === endOfGame(game)) return times.fullTime;
+  if (period > currentPeriodOf(game)) return times.endOf(periodLabel(currentPeriodOf(game), game));
+  if (isAtBreak) return times.startOf(label);
+  if (clock === undefined) return game.periodMinutes ? times.untimed(label) : times.during(label);
+  return (period === OVERTIME ? times.played : times.left)(label, formatClock(clock));
+}

@@ -29,22 +29,3 @@ export function formatPeriods(periods, game) {
     )
     .join(', ');
 }
-
-const latestPeriodIn = (entries, atLeast) =>
-  entries.reduce((latest, entry) => Math.max(latest, entry.period), atLeast);
-
-/** The furthest that the scorer has gone, even if the current period was moved back since. */
-export const periodReached = (game) =>
-  latestPeriodIn(game.goalieChanges ?? [], latestPeriodIn(game.events, game.currentPeriod));
-
-/** An overtime with no play and no length was not played: Period + was tapped at the final horn. */
-export function lastPeriodPlayed(game) {
-  if (game.overtimeSeconds) return OVERTIME;
-  const current = Math.min(game.currentPeriod, regulationPeriodsOf(game).at(-1));
-  return latestPeriodIn(game.events, current);
-}
-
-export const fitsHalves = (game) =>
-  [{ period: game.currentPeriod }, ...game.events, ...(game.goalieChanges ?? [])].every((entry) =>
-    PERIODS_IN_HALVES.includes(entry.period),
-  );

@@ -1,99 +1,101 @@
+import { groupBy, oncePerRecord } from '../records';
 import { isGoaliePlay } from '../stats/eventTypes';
-import { lastPeriodPlayed, OVERTIME, periodAfter, periodReached, periodsOf } from './periods';
-import { oncePerRecord } from '../records';
-import { hasGoalieChanges, isGoalieChange, timelineOf } from './timeline';
+import { OVERTIME, periodAfter, periodsOf } from './periods';
+import { currentPeriodOf, isGoalieLine, isPlay, shownTimelineOf } from './timeline';
 
-// A stint is one goalie's unbroken time in the cage: `{ goalieId, period, isAtBreak, clock }` says
-// when it began, and it lasts until the next. At a break, `period` is the one after the break.
+// A stint is one goalie's unbroken time in the cage. It starts and ends at a moment, which is
+// `{ period, clock, isAtBreak }`. A break counts as the start of the period after it, and a moment
+// that is neither at a break nor has a clock has no time.
 
 const breakBefore = (period) => ({ period, isAtBreak: true });
-const breakAfter = (game, period) => breakBefore(periodAfter(game, period));
 
-/** Whether an entry shows that its period was under way. A Team Goal is nobody's play. */
-const marksTime = (entry) => !isGoalieChange(entry) || entry.clock !== undefined;
+export const hasTime = (moment) => Boolean(moment.isAtBreak) || moment.clock !== undefined;
 
 /** The scoreboard counts down, so its two ends are breaks. Overtime's clock is the time played. */
-function startOnClock(game, { period, clock }) {
+function onClock(game, { period, clock }) {
   const atStart = period === OVERTIME ? 0 : game.periodMinutes * 60;
-  if (clock === atStart) return breakBefore(period);
-  return clock === 0 ? breakAfter(game, period) : { period, clock };
+  if (clock === atStart) return { ...breakBefore(period), clock };
+  return clock === 0 ? { ...breakBefore(periodAfter(game, period)), clock } : { period, clock };
 }
 
-function startOf(game, entries, index) {
-  const entry = entries[index];
-  const { period } = entry;
-  if (index === 0) return breakBefore(period);
-  if (entry.clock !== undefined) return startOnClock(game, entry);
-  const inPeriod = (some) => some.filter((other) => other.period === period);
-  const isUnderWay = inPeriod(entries.slice(0, index)).some(marksTime);
-  const goesOn = inPeriod(entries.slice(index)).some(
-    (other) => marksTime(other) || (other.atBreak && !isUnderWay),
-  );
-  if (!goesOn && period < periodReached(game)) return breakAfter(game, period);
-  return isUnderWay ? { period } : breakBefore(period);
+/** An overtime with no play and no time was not played: Period + was tapped at the final horn. */
+export function lastPeriodPlayed(game) {
+  const period = currentPeriodOf(game);
+  const showsPlay = (entry) => entry.period === period && (isPlay(entry) || entry.clock > 0);
+  const hasLength = game.ending?.period === period && game.ending.clock > 0;
+  const wasPlayed = period !== OVERTIME || hasLength || shownTimelineOf(game).some(showsPlay);
+  return wasPlayed ? period : periodAfter(game, period, -1);
 }
 
-/** One with no play has time only if a break or two different clock times say so. */
-function isSwappedStraightOut(stint, next) {
-  if (stint.hasPlay || next?.period !== stint.period) return false;
-  if (next.clock === undefined) return true;
-  return !stint.isAtBreak && (stint.clock ?? next.clock) === next.clock;
+/** A game that reached its last regulation period ends at full time, unless its `ending` differs. */
+function endOf(game) {
+  // An ending that was given before the game went on to another period no longer holds.
+  if (game.ending?.period === currentPeriodOf(game)) return onClock(game, game.ending);
+  const period = lastPeriodPlayed(game);
+  return periodAfter(game, period) === OVERTIME ? breakBefore(OVERTIME) : { period };
 }
 
-/** The entries that can begin or end a stint. Most games have one goalie, and need no timeline. */
-function entriesThatMatter(game) {
-  const [starter, second] = game.goalieChanges ?? [];
-  if (!second && game.events.every((play) => play.goalieId === starter?.goalieId)) {
-    return game.goalieChanges ?? [];
-  }
-  return timelineOf(game).filter((entry) => isGoalieChange(entry) || isGoaliePlay(entry));
-}
-
+/** Each stint as `{ line, goalieId, start, end, plays }`. The last one ends with the game. */
 export const stintsOf = oncePerRecord((game) => {
-  const entries = entriesThatMatter(game);
   const stints = [];
-  entries.forEach((entry, index) => {
-    // A play by a goalie who was not in shows that she went in before it.
-    if (isGoalieChange(entry) || entry.goalieId !== stints.at(-1)?.goalieId) {
-      stints.push({ goalieId: entry.goalieId, ...startOf(game, entries, index) });
-    }
-    if (!isGoalieChange(entry)) stints.at(-1).hasPlay = true;
-  });
-  const lastPeriod = lastPeriodPlayed(game);
-  return stints
-    .filter((stint, index) => !isSwappedStraightOut(stint, stints[index + 1]))
-    .filter((stint, index, kept) => stint.goalieId !== kept[index - 1]?.goalieId)
-    .filter((stint) => stint.period <= lastPeriod);
+  const showsTime = (entry) => isPlay(entry) || entry.clock !== undefined;
+  for (const [period, entries] of groupBy(shownTimelineOf(game), (entry) => entry.period)) {
+    const [first, last] = [entries.findIndex(showsTime), entries.findLastIndex(showsTime)];
+    const startOf = (line, index) => {
+      if (line.clock !== undefined) return onClock(game, line);
+      if (first < 0 || index < first) return breakBefore(period);
+      const isAtEnd = index > last && period < currentPeriodOf(game);
+      return isAtEnd ? breakBefore(periodAfter(game, period)) : { period };
+    };
+    entries.forEach((entry, index) => {
+      if (isPlay(entry)) stints.at(-1).plays.push(entry);
+      if (!isGoalieLine(entry)) return;
+      stints.push({
+        line: entry,
+        goalieId: entry.goalieId,
+        start: startOf(entry, index),
+        plays: [],
+      });
+    });
+  }
+  return stints.map((stint, index) => ({ ...stint, end: stints[index + 1]?.start ?? endOf(game) }));
 });
 
-export const goalieAtEndOf = (game, period) =>
-  stintsOf(game).findLast((stint) => stint.period <= period)?.goalieId ?? game.activeGoalieId;
+/** The stint that a goalie line begins. A repeating line begins none. */
+export const stintFrom = (game, lineId) => stintsOf(game).find(({ line }) => line.id === lineId);
 
-const playsOf = (goalieId) => (event) => event.goalieId === goalieId && isGoaliePlay(event);
+/** With no play, only a later period or two different times show that she was really in. */
+const wasSwappedStraightOut = ({ start, end, plays }) =>
+  plays.length === 0 &&
+  start.period === end.period &&
+  (end.isAtBreak || !hasTime(start) || !hasTime(end) || start.clock === end.clock);
 
-/** An imported game may have no goalie changes, and then only her plays show where she was. */
+const stintsPlayed = (game) =>
+  stintsOf(game).filter((stint, _, all) => stint === all.at(-1) || !wasSwappedStraightOut(stint));
+
 export function periodsInCage(game, goalieId) {
-  const stints = hasGoalieChanges(game) ? stintsOf(game) : [];
-  const plays = game.events.filter(playsOf(goalieId));
-  const end = { period: lastPeriodPlayed(game) };
-  const covers = (period) => (stint, index) => {
-    const next = stints[index + 1] ?? end;
-    const lasts = next.isAtBreak ? period < next.period : period <= next.period;
-    return stint.goalieId === goalieId && stint.period <= period && lasts;
-  };
-  return periodsOf(game).filter(
-    (period) => stints.some(covers(period)) || plays.some((play) => play.period === period),
+  const hers = stintsPlayed(game).filter((stint) => stint.goalieId === goalieId);
+  return periodsOf(game).filter((period) =>
+    hers.some(
+      ({ start, end, plays }) =>
+        (start.period <= period && (end.isAtBreak ? period < end.period : period <= end.period)) ||
+        plays.some((play) => play.period === period && isGoaliePlay(play)),
+    ),
   );
 }
 
-export function playedIn(game, goalieId) {
-  if (game.events.some(playsOf(goalieId))) return true;
-  // Most of the bench was never in, which takes no timeline to see.
-  const wentIn = game.goalieChanges?.some((change) => change.goalieId === goalieId);
-  return Boolean(wentIn) && periodsInCage(game, goalieId).length > 0;
+export const goaliesWhoPlayed = oncePerRecord((game) =>
+  game.goalieIds.filter((id) => periodsInCage(game, id).length > 0),
+);
+
+export const playedIn = (game, goalieId) => goaliesWhoPlayed(game).includes(goalieId);
+
+export const starterOf = (game) => stintsPlayed(game)[0].goalieId;
+
+export const endOfGame = (game) => stintsOf(game).at(-1).end;
+
+/** Whom a new period offers to put in: a goalie who has not been in, unless one has just gone in. */
+export function relieverFor(game) {
+  if (stintsOf(game).at(-1).start.period === currentPeriodOf(game)) return null;
+  return game.goalieIds.find((id) => !playedIn(game, id)) ?? null;
 }
-
-export const goaliesWhoPlayed = (game) => game.goalieIds.filter((id) => playedIn(game, id));
-
-/** The id of the goalie who started, or undefined where that is not known. */
-export const starterOf = (game) => stintsOf(game)[0]?.goalieId;

@@ -1,53 +1,31 @@
-import { useCallback, useState } from 'react';
-import { Caption, GoalieChangeEditor, Sheet, Timeline } from '../../../components';
-import { addMissedPlay } from '../../../redux';
-import { findPlay } from '../../../lacrosse';
+import { useState } from 'react';
+import { Caption, Sheet, Timeline } from '../../../components';
+import { findEntry, formatStatLine, gameStats, isPlay, stintFrom } from '../../../lacrosse';
 import { strings } from '../../../strings';
-import { useColors } from '../../../theme';
-import { useLiveAction, useLiveGame } from '../liveGame';
-import { PlayEditor } from './PlayEditor';
-import { playTiles, Tiles } from './Tiles';
+import { useLiveGame } from '../liveGame';
+import { AddPlaySheet } from './AddPlaySheet';
+import { GoalieLineSheet } from './GoalieLineSheet';
+import { PlaySheet } from './PlaySheet';
 
-function AddPlaySheet({ place, onDone, onClose }) {
-  const act = useLiveAction();
-  const add = (type) => {
-    onDone();
-    act(addMissedPlay, place, type);
-  };
-  return (
-    <Sheet title={strings.editor.addTitle} onClose={onClose}>
-      <Tiles label={strings.editor.play} tiles={playTiles(useColors(), add)} />
-    </Sheet>
-  );
-}
-
-/** The whole game, newest first. A fix closes it, so the buttons are back for the next play. */
+/** The whole game, newest first, from which every entry can be fixed. */
 export function PlaysSheet({ onClose }) {
   const game = useLiveGame((whole) => whole);
-  // One of `playId`, `changeNumber` and the `place` for a missed play.
-  const [open, setOpen] = useState({});
-  const editPlay = useCallback(({ id }) => setOpen({ playId: id }), []);
-  const addTo = useCallback((period) => setOpen({ place: { period } }), []);
+  // This holds the `id` of the entry being fixed, or the `period` that is getting a missed play.
+  const [{ id, period }, setOpen] = useState({});
   const exits = { onDone: onClose, onClose: () => setOpen({}) };
 
-  const play = findPlay(game, open.playId);
-  if (play) {
-    const addBefore = () => setOpen({ place: { beforeId: play.id } });
-    return <PlayEditor game={game} play={play} onAddBefore={addBefore} {...exits} />;
-  }
-  if (open.place) return <AddPlaySheet place={open.place} {...exits} />;
-  if (game.goalieChanges?.[open.changeNumber]) {
-    return <GoalieChangeEditor game={game} number={open.changeNumber} {...exits} />;
-  }
+  const [entry, stint] = [findEntry(game, id), stintFrom(game, id)];
+  if (entry && isPlay(entry)) return <PlaySheet play={entry} {...exits} />;
+  if (stint) return <GoalieLineSheet stint={stint} {...exits} />;
+  if (period) return <AddPlaySheet place={{ period }} {...exits} />;
   const list = (
     <Timeline
-      newestFirst
       game={game}
-      onPressPlay={editPlay}
-      onPressChange={(changeNumber) => setOpen({ changeNumber })}
-      onAddTo={addTo}
-      ListHeaderComponent={<Caption>{strings.editor.listHint}</Caption>}
+      onPress={(entryId) => setOpen({ id: entryId })}
+      onAddTo={(chosen) => setOpen({ period: chosen })}
+      ListHeaderComponent={<Caption>{strings.timeline.hint}</Caption>}
     />
   );
-  return <Sheet title={strings.live.allPlays} onClose={onClose} list={list} />;
+  const total = strings.timeline.gameTotal(formatStatLine(gameStats(game)));
+  return <Sheet title={strings.live.allPlays} subtitle={total} onClose={onClose} list={list} />;
 }

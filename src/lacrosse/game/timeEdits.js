@@ -1,0 +1,75 @@
+import { isGoaliePlay } from '../stats/eventTypes';
+import { clockFault } from './minutes';
+import { OVERTIME, periodAfter } from './periods';
+import { endOfGame, stintFrom, stintsOf } from './stints';
+import {
+  currentPeriodOf,
+  eventsOf,
+  indexOfEntry,
+  indexOfPeriod,
+  withEntryFields,
+  withEntryMoved,
+} from './timeline';
+
+/** Why a time that was just typed for one end of a stint is refused, or null if it is not. */
+function refusalOfTime(game, moment) {
+  // A clock at either end of its period says that nothing was played between it and the break.
+  const isBeyondIt = ({ start, end }, play) =>
+    (start === moment && play.period < start.period) ||
+    (end === moment && play.period === end.period);
+  const isImpossibleBreak =
+    moment.isAtBreak &&
+    stintsOf(game).some((stint) =>
+      stint.plays.some((play) => isGoaliePlay(play) && isBeyondIt(stint, play)),
+    );
+  return clockFault(game, moment) ?? (isImpossibleBreak ? 'leavesNoTime' : null);
+}
+
+export function refusalOfLineTime(game, lineId, clock) {
+  const next = withEntryFields(game, lineId, { clock });
+  return refusalOfTime(next, stintFrom(next, lineId).start);
+}
+
+export function refusalOfEnding(game, ending) {
+  const next = { ...game, ending };
+  return refusalOfTime(next, endOfGame(next));
+}
+
+/** The endings that take one tap. No ending at all means full time, and one with no clock has no time. */
+export function endingsOnOffer(game) {
+  const period = currentPeriodOf(game);
+  const isEmpty = period > 1 && !eventsOf(game).some((play) => play.period === period);
+  if (period === OVERTIME) return isEmpty ? [undefined] : [];
+  const atStart = isEmpty ? [{ period, clock: game.periodMinutes * 60 }] : [];
+  const later =
+    periodAfter(game, period) === OVERTIME ? [undefined, { period }] : [{ period, clock: 0 }];
+  return [...atStart, ...later].filter((ending) => !refusalOfEnding(game, ending));
+}
+
+/** Moves a goalie line to the break before `period`, after any goalie who is there already. */
+export function withLineAtBreak(game, lineId, period) {
+  const { start } = stintFrom(game, lineId);
+  const { line: earlier } = stintsOf(game).find(({ end }) => end === start);
+  const after = Math.max(indexOfPeriod(game, period), indexOfEntry(game, earlier.id));
+  const moved = withEntryMoved(game, indexOfEntry(game, lineId), after + 1);
+  return withEntryFields(moved, lineId, { clock: undefined });
+}
+
+/** The periods whose break a goalie line can reach past the fewest plays, and past no other line. */
+export function nearestBreaks(game, lineId) {
+  const { line, start, plays } = stintFrom(game, lineId);
+  const stints = stintsOf(game);
+  const index = stints.findIndex((stint) => stint.line === line);
+  const [before, after] = [stints[index - 1], stints[index + 1]];
+  const passing = (some) =>
+    some.filter((play) => play.period === line.period && isGoaliePlay(play)).length;
+  const canGoBack =
+    before.start.period < line.period ||
+    (before.start.isAtBreak && before.start.period === line.period);
+  const canGoOn = (after?.line.period ?? currentPeriodOf(game)) > line.period;
+  const [back, on] = [canGoBack ? passing(before.plays) : NaN, canGoOn ? passing(plays) : NaN];
+  return [
+    canGoBack && !(on < back) && line.period,
+    canGoOn && !(back < on) && periodAfter(game, line.period),
+  ].filter((period) => period && !(start.isAtBreak && start.period === period));
+}
