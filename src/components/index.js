@@ -40,6 +40,7 @@ export * from './overlays/SheetButtons';
 export * from './overlays/SheetOption';
 export * from './scoreboard/LineTimeSheet';
 export * from './scoreboard/MomentRow';
+export * from './scoreboard/ScoreAndTimesSheet';
 export * from './statRows';
 export * from './surfaces';
 export * from './useWhenFocused';

@@ -1,24 +1,16 @@
-import { ConfirmDialog } from '../../../components';
-import { endGame, selectTeamName } from '../../../redux';
+import { ScoreAndTimesSheet } from '../../../components';
+import { endGame } from '../../../redux';
 import { strings } from '../../../strings';
-import { formatScore } from '../../../lacrosse';
-import { useLiveAction, useLiveGame } from '../liveGame';
-
-const useTeamName = (field) => useLiveGame((game, state) => selectTeamName(state, game[field]));
+import { useLiveGame } from '../liveGame';
 
 export function EndGameSheet({ onClose }) {
-  const act = useLiveAction();
   return (
-    <ConfirmDialog
-      title={strings.live.endTitle}
-      body={strings.live.endBody(
-        useTeamName('teamId'),
-        useLiveGame(formatScore),
-        useTeamName('opponentId'),
-      )}
+    <ScoreAndTimesSheet
+      gameId={useLiveGame((game) => game.id)}
+      title={strings.scoreboard.endTitle}
+      cancelLabel={strings.scoreboard.keepRecording}
       confirmLabel={strings.live.endGame}
-      cancelLabel={strings.live.keepRecording}
-      onConfirm={() => act(endGame)}
+      thunk={endGame}
       onClose={onClose}
     />
   );
