@@ -25,7 +25,15 @@ module.exports = [
     rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*'] }] },
   },
   {
-    files: ['*.config.js', 'plugins/**', 'scripts/**', 'bench/**', 'e2e/**', 'tests/**'],
+    files: [
+      '*.config.js',
+      'jest.*.js',
+      'plugins/**',
+      'scripts/**',
+      'bench/**',
+      'e2e/**',
+      'tests/**',
+    ],
     languageOptions: { globals: globals.node },
   },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },

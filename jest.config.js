@@ -1,6 +1,3 @@
-const { readdirSync, readFileSync } = require('node:fs');
-const path = require('node:path');
-
 // These packages ship ES modules, which Jest runs only once Babel has compiled them.
 const ES_MODULES = [
   'react-redux',
@@ -17,22 +14,6 @@ const ES_MODULES = [
   'stemmer',
 ];
 
-const SCREEN_TESTS = path.join(__dirname, 'tests/phone');
-// `phone.storage` is the stand-in for AsyncStorage, which fails differently on each platform.
-const NAMES_A_PLATFORM = /platform|describeOn|\bios\b|android|phone\.storage/i;
-const USED_BY_EVERY_SUITE = ['app.js', 'mocks.js', 'asyncStorage.js'];
-
-/** Whether a screen suite names a platform, in its own text or in that of a helper beside it. */
-function dependsOnPlatform(file) {
-  const source = readFileSync(path.join(SCREEN_TESTS, file), 'utf8');
-  const helpers = [...source.matchAll(/(?:from|import) '\.\/(\w+)'/g)]
-    .map(([, name]) => `${name}.js`)
-    .filter((helper) => !USED_BY_EVERY_SUITE.includes(helper));
-  return NAMES_A_PLATFORM.test(source) || helpers.some(dependsOnPlatform);
-}
-
-const screenSuites = readdirSync(SCREEN_TESTS).filter((file) => file.endsWith('.test.js'));
-
 const EVERY_PROJECT = {
   setupFilesAfterEnv: ['<rootDir>/tests/support/quietConsole.js'],
   // Reading a global from inside Jest's sandbox is slow, and these are read all the time.
@@ -42,7 +23,7 @@ const EVERY_PROJECT = {
 // Told the engine, Babel compiles as it does for the phones. Otherwise it goes all the way to ES5.
 const babelFor = (caller) => ['babel-jest', { caller: { ...caller, engine: 'hermes' } }];
 
-function phone(platform, suites) {
+function phone(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const babel = babelFor(preset.transform['\\.[jt]sx?$'][1].caller);
   const [untransformed, ...others] = preset.transformIgnorePatterns;
@@ -50,7 +31,7 @@ function phone(platform, suites) {
     ...EVERY_PROJECT,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: suites.map((file) => `<rootDir>/tests/phone/${file}`),
+    testMatch: ['<rootDir>/tests/phone/*.test.js'],
     setupFiles: ['<rootDir>/tests/phone/setup.js'],
     // Metro takes these libraries' sources too, and only those can be loaded lazily (babel.config.js).
     moduleNameMapper: { '^(react-native-(?:paper|svg))$': '$1/src' },
@@ -70,12 +51,7 @@ const node = (folder) => ({
 });
 
 module.exports = {
-  projects: [
-    node('rules'),
-    node('logic'),
-    // Every screen suite runs as on iOS, and again as on Android if it names a platform.
-    phone('ios', screenSuites),
-    phone('android', screenSuites.filter(dependsOnPlatform)),
-  ],
+  projects: [node('rules'), node('logic'), phone('ios'), phone('android')],
+  testSequencer: '<rootDir>/jest.sequencer.js',
   testTimeout: 120_000,
 };
