@@ -40,7 +40,7 @@ export function GameListRow({ game, heading, note, ...row }) {
 }
 
 /** "Final · Won", filled for a win so that a list can be read without the words. */
-export function Outcome({ game }) {
+function Outcome({ game }) {
   const outcome = outcomeOf(game);
   const { fill, ink } = useColors().outcomes[outcome];
   return (

@@ -38,13 +38,22 @@ export function useSpan(initial = {}) {
   return { chosen, choice, spanOptions, teamOptions, filters, change };
 }
 
-/** The fields of a `useSpan`. `children` go beside the first one. */
-export function SpanFields({ span, children }) {
+/** The fields of a `useSpan`, after a screen's own `firstField` if it has one. Two share a row. */
+export function SpanFields({ span, firstField }) {
   const { choice, spanOptions, teamOptions, filters, change } = span;
+  const teamField = teamOptions.length > 0 && (
+    <PickerField
+      label={strings.common.team}
+      options={withBlank(strings.trends.allTeams, teamOptions)}
+      value={filters.teamId}
+      onChange={(teamId) => change({ teamId })}
+    />
+  );
+  const [beside, below] = [firstField, teamField].filter(Boolean);
   return (
     <>
       <Row>
-        {children}
+        {beside && <Grow>{beside}</Grow>}
         <Grow>
           <PickerField
             label={strings.trends.span}
@@ -57,14 +66,7 @@ export function SpanFields({ span, children }) {
       {choice === DATE_RANGE && (
         <DateRangeFields from={filters.from} to={filters.to} onChange={change} />
       )}
-      {teamOptions.length > 0 && (
-        <PickerField
-          label={strings.common.team}
-          options={withBlank(strings.trends.allTeams, teamOptions)}
-          value={filters.teamId}
-          onChange={(teamId) => change({ teamId })}
-        />
-      )}
+      {below}
     </>
   );
 }

@@ -1,79 +1,217 @@
+import { useRef, useState } from 'react';
 import { ScrollView, Text, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { strings } from '../strings';
-import { BOLD, REGULAR, TARGET, themedStyles } from '../theme';
-import { Panel } from './surfaces';
-import { Caption, Strong } from './Typography';
+import { BOLD, GUTTER, REGULAR, TARGET, themedStyles } from '../theme';
+import { IconAction } from './buttons';
+import { Grow, Row } from './layout';
+import { TABLE_INSET, TablePanel } from './surfaces';
+import { COLUMN_GAP, FONT_SIZES, layOutTable } from './tableLayout';
+import { Caption } from './Typography';
 
-/**
- * Goalies side by side. Each row is `{ label, entry, cell(column) }`, where a cell is
- * `{ value, detail, testID }`, and each column is `{ key, title, testID }`. A tap on a figure calls
- * `onExplain(entry, column)`. A column is one view, so rows share a height to stay level.
- */
-export function StatTable({ title, rows, columns, onExplain }) {
+// Cells use React Native's own Text, because Paper's doubles the time to draw a table.
+
+/** Every row has the same height and the heading takes the rest, which keeps the columns level. */
+function FigureColumn({ column, layout, onExplain }) {
   const styles = useStyles();
-  const line = { height: TARGET * Math.max(1, useWindowDimensions().fontScale) };
-  const renderCell = (column, { label, entry, cell }) => {
-    const { value, detail, testID } = cell(column);
-    const spoken = [value, detail].filter((part) => part !== undefined).join(', ');
-    return (
-      <TouchableRipple
-        key={label}
-        role="button"
-        aria-label={strings.detail.aboutStat(`${column.title}, ${label}`, spoken)}
-        onPress={() => onExplain(entry, column)}
-        style={[styles.cell, line]}
-      >
-        {/* Bare text, since a table has some sixty cells and Paper's doubles the time to draw them. */}
-        <Text testID={detail ? undefined : testID} style={styles.value}>
-          {detail ? <Text testID={testID}>{value}</Text> : value}
-          {detail && <Text style={styles.detail}>{`\n${detail}`}</Text>}
+  const { title, cells, isTotal } = column;
+  const { scale } = layout;
+  const renderCell = ({ label, entry, isLead, value, detail, testID }) => (
+    <TouchableRipple
+      key={label}
+      role="button"
+      aria-label={strings.table.aboutStat(`${title}, ${label}`, value, detail)}
+      onPress={() => onExplain(entry, column)}
+      style={[styles.cell, { height: TARGET * scale }]}
+    >
+      <>
+        <Text
+          testID={testID}
+          maxFontSizeMultiplier={scale}
+          style={isLead ? styles.lead : styles.value}
+        >
+          {value}
         </Text>
-      </TouchableRipple>
-    );
-  };
+        {detail && (
+          <Text maxFontSizeMultiplier={scale} style={styles.detail}>
+            {detail}
+          </Text>
+        )}
+      </>
+    </TouchableRipple>
+  );
   return (
-    <Panel style={styles.table}>
-      <View style={styles.labels}>
-        <View style={[styles.head, line]}>
-          <Strong role="heading" aria-level={2}>
-            {title}
-          </Strong>
-        </View>
-        {rows.map(({ label }) => (
-          <View key={label} aria-hidden style={[styles.cell, line]}>
-            <Caption numberOfLines={2} style={styles.label}>
-              {label}
-            </Caption>
-          </View>
-        ))}
+    <View
+      testID={column.testID}
+      style={[styles.column, { width: isTotal ? layout.totalWidth : layout.columnWidth }]}
+    >
+      <View style={styles.head}>
+        <Text
+          numberOfLines={isTotal || layout.wrapsBetweenWords(title) ? undefined : 1}
+          maxFontSizeMultiplier={scale}
+          style={styles.name}
+        >
+          {title}
+        </Text>
       </View>
-      <ScrollView horizontal contentContainerStyle={styles.columns}>
-        {columns.map((column) => (
-          <View key={column.key} testID={column.testID} style={styles.column}>
-            <View style={[styles.head, line]}>
-              <Strong numberOfLines={3} style={[styles.centered, styles.name]}>
-                {column.title}
-              </Strong>
-            </View>
-            {rows.map((row) => renderCell(column, row))}
-          </View>
-        ))}
-      </ScrollView>
-    </Panel>
+      {cells.map(renderCell)}
+    </View>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  table: { flexDirection: 'row', gap: 0, paddingVertical: 4, paddingLeft: 12, paddingRight: 4 },
-  labels: { width: 100 },
-  label: { fontSize: 13, lineHeight: 16, color: colors.text },
-  columns: { flexGrow: 1 },
-  column: { flexGrow: 1, width: 70 },
-  head: { justifyContent: 'center' },
-  name: { fontSize: 13, lineHeight: 15 },
-  cell: { justifyContent: 'center', borderTopWidth: 1, borderTopColor: colors.divider },
-  centered: { textAlign: 'center' },
-  value: { ...BOLD, fontSize: 16, lineHeight: 19, textAlign: 'center', color: colors.text },
-  detail: { ...REGULAR, fontSize: 12, color: colors.caption },
-}));
+function LabelColumn({ title, rows, layout: { scale } }) {
+  const styles = useStyles();
+  return (
+    <Grow>
+      <View style={styles.head}>
+        <Text role="heading" aria-level={2} maxFontSizeMultiplier={scale} style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      {rows.map(({ label, isLead }) => (
+        <View key={label} aria-hidden style={[styles.cell, { height: TARGET * scale }]}>
+          <Text maxFontSizeMultiplier={scale} style={[styles.label, isLead && BOLD]}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </Grow>
+  );
+}
+
+/** More columns than fit. The arrows and a swipe both come to rest on whole columns. */
+function PagedColumns({ labels, columns, total, layout: { shown, columnWidth }, words }) {
+  const styles = useStyles();
+  const scroller = useRef(null);
+  const [first, setFirst] = useState(0);
+  const lastFirst = columns.length - shown;
+  const inRange = (index) => Math.max(0, Math.min(index, lastFirst));
+  const turn = (direction) =>
+    scroller.current.scrollTo({
+      x: inRange(first + direction * shown) * columnWidth,
+      animated: false,
+    });
+  return (
+    <>
+      <Row style={styles.pager}>
+        <Caption aria-live="polite" style={styles.range}>
+          {strings.table.range(words.columns, first + 1, first + shown, columns.length)}
+        </Caption>
+        <IconAction
+          icon="chevron-left"
+          label={words.previous}
+          disabled={first === 0}
+          onPress={() => turn(-1)}
+        />
+        <IconAction
+          icon="chevron-right"
+          label={words.next}
+          disabled={first === lastFirst}
+          onPress={() => turn(1)}
+        />
+      </Row>
+      <View style={styles.columns}>
+        {labels}
+        <View style={{ width: shown * columnWidth }}>
+          <ScrollView
+            ref={scroller}
+            testID="table-columns"
+            horizontal
+            // A browser snaps to each column by `pagingEnabled`, and a phone by `snapToInterval`.
+            pagingEnabled
+            snapToInterval={columnWidth}
+            decelerationRate="fast"
+            showsHorizontalScrollIndicator={false}
+            scrollEventThrottle={16}
+            onScroll={({ nativeEvent }) =>
+              setFirst(inRange(Math.round(nativeEvent.contentOffset.x / columnWidth)))
+            }
+          >
+            {columns}
+          </ScrollView>
+        </View>
+        {total}
+      </View>
+    </>
+  );
+}
+
+/**
+ * Goalies or seasons side by side, as `across` says. A column is `{ key, title, testID, isTotal }`,
+ * and the total always stays in view. The rows are described in statRows.js. A tap on a figure calls
+ * `onExplain(entry, column)`.
+ */
+export function StatTable({ title, across, rows: allRows, columns: allColumns, onExplain }) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const folded = allRows.filter(
+    ({ counts }) => counts && allColumns.every(({ stats }) => counts.of(stats) === 0),
+  );
+  const rows = allRows.filter((row) => !folded.includes(row));
+  const filled = allColumns.map((column) => ({
+    ...column,
+    cells: rows.map((row) => ({ ...row, ...row.cell(column) })),
+  }));
+  const columns = filled.filter(({ isTotal }) => !isTotal);
+  const total = filled.find(({ isTotal }) => isTotal);
+  const layout = layOutTable({
+    width: width - 2 * (GUTTER + TABLE_INSET),
+    labels: [title, ...rows.map(({ label }) => label)],
+    fontScale,
+    columns,
+    total,
+  });
+  const renderColumn = (column) => (
+    <FigureColumn key={column.key} {...{ column, layout, onExplain }} />
+  );
+  const parts = {
+    labels: <LabelColumn {...{ title, rows, layout }} />,
+    columns: columns.map(renderColumn),
+    total: total && renderColumn(total),
+  };
+  const table =
+    layout.shown < columns.length ? (
+      // New widths would leave the old scroll position in the middle of a column.
+      <PagedColumns
+        key={[layout.columnWidth, layout.shown, columns.length].join()}
+        {...parts}
+        layout={layout}
+        words={strings.table.across[across]}
+      />
+    ) : (
+      <View style={styles.columns}>
+        {parts.labels}
+        {parts.columns}
+        {parts.total}
+      </View>
+    );
+  return (
+    <TablePanel testID="stat-table">
+      {rows.length > 0 && table}
+      {folded.length > 0 && (
+        <Caption style={[styles.none, rows.length > 0 && styles.cell]}>
+          {strings.table.none(folded.map(({ counts }) => counts.name))}
+        </Caption>
+      )}
+    </TablePanel>
+  );
+}
+
+const useStyles = themedStyles((colors) => {
+  const figure = { textAlign: 'right', color: colors.text };
+  return {
+    pager: { gap: 0, marginRight: -TABLE_INSET },
+    range: { flex: 1, textAlign: 'right' },
+    columns: { flexDirection: 'row' },
+    column: { height: '100%' },
+    head: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: 8 },
+    cell: { justifyContent: 'center', borderTopWidth: 1, borderTopColor: colors.divider },
+    title: { ...REGULAR, fontSize: FONT_SIZES.label, color: colors.caption },
+    label: { ...REGULAR, fontSize: FONT_SIZES.label, color: colors.text },
+    name: { ...BOLD, ...figure, fontSize: FONT_SIZES.name, paddingLeft: COLUMN_GAP },
+    lead: { ...BOLD, ...figure, fontSize: FONT_SIZES.lead },
+    value: { ...REGULAR, ...figure, fontSize: FONT_SIZES.value },
+    detail: { ...REGULAR, ...figure, fontSize: FONT_SIZES.detail, color: colors.caption },
+    none: { paddingVertical: 10 },
+  };
+});

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Card, List } from 'react-native-paper';
 import { GAP, GUTTER, RADIUS, themedStyles } from '../theme';
 
@@ -9,6 +10,14 @@ export function Panel({ style, testID, children }) {
       <Card.Content style={[styles.content, style]}>{children}</Card.Content>
     </Card>
   );
+}
+
+export const TABLE_INSET = 12;
+
+/** A panel of ruled lines. Its narrower margins leave room for another column of figures. */
+export function TablePanel(props) {
+  const styles = useStyles();
+  return <View {...props} style={[styles.surface, styles.table]} />;
 }
 
 /** Paper's list item as a rounded button. `left` and `right` are elements. */
@@ -32,6 +41,7 @@ export function ListRow({ left, right, isRunning, style, ...item }) {
 const useStyles = themedStyles((colors) => ({
   surface: { backgroundColor: colors.card, borderRadius: RADIUS },
   content: { paddingVertical: GUTTER, gap: GAP },
+  table: { paddingHorizontal: TABLE_INSET, paddingVertical: 2 },
   item: { minHeight: 52, justifyContent: 'center', paddingLeft: GUTTER, paddingRight: GUTTER },
   itemRow: { alignItems: 'center', gap: 12, marginVertical: 0 },
   itemText: { paddingLeft: 0 },

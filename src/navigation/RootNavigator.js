@@ -6,6 +6,7 @@ import { selectLoadFailure } from '../redux';
 import * as screens from '../screens';
 import { strings } from '../strings';
 import { guardedScreen } from './guardedScreen';
+import { PausedDuringGame } from './PausedDuringGame';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator();
@@ -13,6 +14,11 @@ const Stack = createStackNavigator();
 // In a browser a card needs a bounded height, or its content cannot scroll.
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const DOCUMENT_TITLE = { formatter: () => strings.home.title };
+
+// A game can be reopened from the totals, which must not be added up again on each of its taps.
+const pausedScreen = (screen) => (
+  <PausedDuringGame navigation={screen.navigation}>{guardedScreen(screen)}</PausedDuringGame>
+);
 
 export function RootNavigator({ theme }) {
   const loadFailure = useSelector(selectLoadFailure);
@@ -33,7 +39,12 @@ export function RootNavigator({ theme }) {
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="GameDetail" component={screens.GameDetailScreen} />
-        <Stack.Screen name="SeasonTotals" component={screens.SeasonTotalsScreen} />
+        <Stack.Screen
+          name="SeasonTotals"
+          component={screens.SeasonTotalsScreen}
+          layout={pausedScreen}
+        />
+        <Stack.Screen name="Goalie" component={screens.GoalieScreen} layout={pausedScreen} />
         <Stack.Screen name="Guide" component={screens.GuideScreen} />
         <Stack.Screen name="Settings" component={screens.SettingsScreen} />
         <Stack.Screen name="TeamForm" component={screens.TeamFormScreen} />

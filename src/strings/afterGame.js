@@ -27,10 +27,10 @@ export const stats = {
   shots: 'SOG',
   savePct: 'Save %',
   ggs: 'GGS',
-  // As the rows of a table.
+  // These label the rows of a table.
   names: {
     games: 'Games played',
-    record: 'Won–lost–tied',
+    record: 'Team record in games played',
     saves: 'Saves',
     goalsAgainst: 'Goals against',
     shots: 'Shots on goal',
@@ -44,21 +44,21 @@ export const stats = {
   },
   savesCounted: (number) => count(number, 'save'),
   goals: (number) => count(number, 'goal'),
-  outOf: (part, whole) => `${part} of ${whole}`,
+  outOf: (part, whole) => `${part}/${whole}`,
   saved: (savePct) => (savePct === null ? 'No shots' : `${savePct.toFixed(1)}% saved`),
   line: (saves, goalsAgainst, savePct) =>
     `${count(saves, 'save')} · ${goalsAgainst} GA · ${savePct}`,
 };
 
 export const benchmarks = {
-  game: 'Game',
+  game: 'Boys or girls',
   level: 'Level',
   games: { boys: 'Boys / men', girls: 'Girls / women' },
   levels: { youth: 'Youth', high_school: 'High school', college: 'College' },
   bands: { good: 'Good', elite: 'Elite' },
-  verdict: (band, whose) => `${band === 'elite' ? '★ Elite' : 'Good'} for ${whose}`,
-  below: (mark, whose) => `Under the ${mark}% mark for ${whose}`,
-  tooFewShots: 'Too few shots to compare',
+  verdict: (band, whose) => `${band === 'elite' ? '★ Elite' : 'Good'} save % for ${whose}`,
+  below: (mark, whose) => `Save % under the ${mark}% mark for ${whose}`,
+  tooFewShots: 'Too few shots to judge the save %',
   choose: 'Tap the save % to choose a benchmark',
   ask: 'Whose benchmark should this be compared with?',
 };
@@ -101,30 +101,70 @@ export const placement = {
   stepTitle: (number, shots) => `Where? Shot ${number} of ${shots}`,
 };
 
+export const table = {
+  // A screen reader would read "4/5" as a fraction or a date.
+  aboutStat(label, value, detail) {
+    const figures = detail ? `${value}, ${detail}` : `${value}`;
+    return `${label} ${figures.replace('/', ' of ')}. Explain in the Guide`;
+  },
+  none: (plays) => `None: ${plays.join(', ')}`,
+  clears: 'clears',
+  manDownShots: 'man-down shots',
+  range: (columns, first, last, all) =>
+    `${first === last ? first : `${first}–${last}`} of ${all} ${columns}`,
+  across: {
+    goalies: { columns: 'goalies', previous: 'Previous goalies', next: 'More goalies' },
+    seasons: { columns: 'seasons', previous: 'Later seasons', next: 'Earlier seasons' },
+  },
+};
+
 export const totals = {
   title: 'Season totals',
+  table: 'Totals',
   savePctIn: (period) => `Save % in ${period}`,
+  started: (starts) => `${starts.count}${starts.isExact ? '' : '+'} started`,
+  record: ({ won, lost, tied }) => `${won}–${lost}${tied ? `–${tied}` : ''}`,
+  untimed: (games) => `${count(games, 'game lacks', 'games lack')} a time`,
   share: 'Share season line',
+};
+
+export const goaliePage = {
+  career: 'Career',
+  empty: {
+    title: 'No finished games yet',
+    body: "This goalie's seasons and career will show here after the first game ends.",
+  },
 };
 
 export const detail = {
   title: 'Game detail',
+  thisGame: 'this game',
   total: 'Game total',
-  savesOfShots: 'Saves/SOG',
+  game: 'Game',
+  saved: 'saved',
   bench: (names) => `Did not play: ${names.join(', ')}`,
   byPeriod: 'By period',
-  totals: 'Totals',
+  periodInWords: ({ label, saves, goalsAgainst }) =>
+    `${label}: ${count(saves, 'save')}, ${count(goalsAgainst, 'goal')} against`,
+  otherPlays: 'Other plays',
+  clears: 'Clears',
+  manDownSaves: 'Man-down saves',
   minutesLack: {
     periodLength: 'For minutes and GAA, enter the minutes in a period under Edit game.',
     time: 'For minutes and GAA, add the missing time under Score and times.',
   },
-  aboutStat: (label, value) => `${label} ${value}. Explain in the Guide`,
   whyGgs: 'Why this GGS?',
   ggsIntro: 'Each good play adds to the score and each bad one takes away.',
+  ggsMark: ({ ggsGood, whose }) =>
+    `As a rule of thumb, ${ggsGood} or more in a whole game is good for ${whose}.`,
   ggsInGuide: 'GGS in the Guide',
   timeline: 'Timeline',
-  untappedGoals: (number) =>
-    `The score includes ${count(number, 'imported team goal')} with no play.`,
+  chargedToNobody: (goals) =>
+    `${count(goals, 'goal against is', 'goals against are')} charged to no goalie.`,
+  untappedGoals: (goals) =>
+    goals > 0
+      ? `Our score includes ${count(goals, 'goal that was', 'goals that were')} not tapped.`
+      : `Our score leaves out ${count(-goals, 'tapped Team Goal')}.`,
   shareSummary: 'Share summary',
   edit: 'Edit game',
   reopen: 'Reopen game',
@@ -196,6 +236,22 @@ export const summary = {
   goalie: (name, periods, shots) =>
     periods ? `${name} was in goal in ${periods}, and ${shots}.` : `In goal, ${name} ${shots}.`,
   together: (shots) => `Together they ${shots}.`,
-  season: ({ span, name, gameCount, shots, won, lost, tied }) =>
-    `${span && `${span}: `}${name} played ${count(gameCount, 'game')} in goal and ${shots}. The team ${listed([`won ${won}`, `lost ${lost}`, ...(tied ? [`tied ${tied}`] : [])])}.`,
+  profile: {
+    who: (name, teams, gradYear) =>
+      `${name}, goalie for ${listed(teams)}${gradYear ? `, class of ${gradYear}` : ''}`,
+    games: (games, starts) =>
+      `Played ${count(games, 'game')}${starts ? ` and started ${starts.isExact ? '' : 'at least '}${grouped(starts.count)}` : ''}`,
+    record({ won, lost, tied, gameCount }, games) {
+      const results = listed([`won ${won}`, `lost ${lost}`, ...(tied ? [`tied ${tied}`] : [])]);
+      const among = `the ${count(gameCount, 'game')} whose score was kept`;
+      return `The team ${results} of ${gameCount < games ? among : 'them'}`;
+    },
+    shots: (shots) => shots[0].toUpperCase() + shots.slice(1),
+    groundBalls: (number) => `Picked up ${count(number, 'ground ball')}`,
+    minutes({ seconds, gameCount }, gaa, games) {
+      const odd = seconds % 60 ? ` ${count(seconds % 60, 'second')}` : '';
+      const among = gameCount < games ? ` in ${count(gameCount, 'timed game')}` : '';
+      return `Played ${count(Math.floor(seconds / 60), 'minute')}${odd}${among}, with a goals against average of ${gaa}`;
+    },
+  },
 };

@@ -5,6 +5,7 @@ export const common = {
   ok: 'OK',
   done: 'Done',
   edit: 'Edit',
+  share: 'Share',
   delete: 'Delete',
   retry: 'Retry',
   tryAgain: 'Try again',

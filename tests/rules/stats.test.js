@@ -15,7 +15,7 @@ import {
   outcomeOf,
   percent,
   playLabel,
-  savePctBand,
+  savePctVerdict,
   shotOf,
   statsFromCounts,
   statsOf,
@@ -72,6 +72,7 @@ test('every total of a game with each kind of play', () => {
   // GGS is 13 + 2 + 7 − 7 − 2 − 1 − 1.
   expect(stats).toMatchObject({ saves: 13, goalsAgainst: 7, shots: 20, savePct: 65, ggs: 11 });
   expect(stats).toMatchObject({ clearAttempts: 8, clearPct: 87.5, manDownShots: 4 });
+  expect(stats).toMatchObject({ manDownSavePct: 75, shouldSaveShare: 28.6 });
   expect(formatStatLine(stats)).toBe('13 saves · 7 GA · 65.0%');
 });
 
@@ -142,12 +143,18 @@ describe('benchmarks', () => {
   });
 
   test.each([
-    [4, 100, null],
-    [5, 39.9, null],
-    [5, 40, 'good'],
-    [15, 49.9, 'good'],
-    [15, 50, 'elite'],
-  ])('%i shots at %d%% are %s for youth girls', (shots, savePct, band) =>
-    expect(savePctBand({ shots, savePct }, benchmarkFor(choice('girls', 'youth')))).toBe(band),
-  );
+    [4, 100, 'Too few shots to judge the save %', undefined],
+    [5, 39.9, 'Save % under the 40% mark for youth girls', undefined],
+    [5, 40, 'Good save % for youth girls', 'good'],
+    [15, 49.9, 'Good save % for youth girls', 'good'],
+    [15, 50, '★ Elite save % for youth girls', 'elite'],
+  ])('the verdict on %i shots at %d%% is "%s"', (shots, savePct, text, band) => {
+    const benchmark = benchmarkFor(choice('girls', 'youth'));
+    expect(savePctVerdict({ shots, savePct }, benchmark)).toEqual({ text, band });
+  });
+
+  test('there is no verdict until a benchmark is chosen', () =>
+    expect(savePctVerdict({ shots: 20, savePct: 90 })).toEqual({
+      text: 'Tap the save % to choose a benchmark',
+    }));
 });

@@ -1,49 +1,81 @@
-import { finalGames, mainTeamOf } from './filters';
-import { minutesOf } from '../game/minutes';
-import { periodLabel } from '../game/periods';
-
+import { lacksTime, minutesOf } from '../game/minutes';
+import { isInHalves, OVERTIME, periodLabel, periodsOf } from '../game/periods';
+import { isScoreKept, outcomeOf } from '../game/score';
+import { goaliesWhoPlayed, starterOf } from '../game/stints';
 import { groupBy } from '../records';
-import { outcomeOf } from '../game/score';
 import { eventsOfGoalie, statsOf } from '../stats/stats';
-import { goaliesWhoPlayed } from '../game/stints';
+import { finalGames, mainTeamOf } from './filters';
 
-/** Stats for each period that has a play, by its label: "Q1", "H2", "OT". */
-function statsByPeriod(games, eventsOfEach) {
-  const byLabel = new Map();
+/**
+ * A game whose periods can stand for those of all `games`. Two quarters make a half but a half can't
+ * be split, so it is a game in halves if there is any.
+ */
+const commonFormatOf = (games) => games.find(isInHalves) ?? games[0];
+
+const halfOf = (quarter) => (quarter === OVERTIME ? OVERTIME : Math.ceil(quarter / 2));
+
+/** Stats for each period of `format`, by its label: "Q1", "H2", "OT". */
+function statsByPeriod(games, eventsOfEach, format) {
+  const byPeriod = new Map(periodsOf(format).map((period) => [period, []]));
   games.forEach((game, index) => {
-    for (const [period, events] of groupBy(eventsOfEach[index], (event) => event.period)) {
-      const label = periodLabel(period, game);
-      if (!byLabel.has(label)) byLabel.set(label, []);
-      byLabel.get(label).push(...events);
+    const isPooled = isInHalves(format) && !isInHalves(game);
+    for (const event of eventsOfEach[index]) {
+      byPeriod.get(isPooled ? halfOf(event.period) : event.period).push(event);
     }
   });
-  return new Map([...byLabel].map(([label, events]) => [label, statsOf(events)]));
+  return Object.fromEntries(
+    [...byPeriod].map(([period, events]) => [periodLabel(period, format), statsOf(events)]),
+  );
+}
+
+/** The team's results in those of `games` whose score was kept, or null if there are none. */
+function recordOf(games) {
+  const outcomes = games.filter(isScoreKept).map(outcomeOf);
+  if (outcomes.length === 0) return null;
+  const times = (outcome) => outcomes.filter((other) => other === outcome).length;
+  return {
+    gameCount: outcomes.length,
+    won: times('won'),
+    lost: times('lost'),
+    tied: times('tied'),
+  };
+}
+
+/** How often she started, and whether every game says who did. Null if no game says. */
+function startsOf(games, goalieId) {
+  const starters = games.map(starterOf).filter(Boolean);
+  if (starters.length === 0) return null;
+  return {
+    count: starters.filter((id) => id === goalieId).length,
+    isExact: starters.length === games.length,
+  };
 }
 
 /** A goalie's figures over `games`, all of which she played in. Shots are pooled, never averaged. */
-function goalieTotals(games, goalieId) {
+function goalieTotals(games, goalieId, format) {
   const eventsOfEach = games.map((game) => eventsOfGoalie(game, goalieId));
   const events = [].concat(...eventsOfEach);
   const stats = statsOf(events);
-  const outcomes = games.map(outcomeOf);
-  const times = (outcome) => outcomes.filter((other) => other === outcome).length;
   return {
     goalieId,
     teamId: mainTeamOf(games),
+    teamIds: [...new Set(games.map((game) => game.teamId))],
     gameCount: games.length,
-    record: { won: times('won'), lost: times('lost'), tied: times('tied') },
+    starts: startsOf(games, goalieId),
+    record: recordOf(games),
     stats,
-    // To a tenth, with halves rounded away from zero.
+    // This rounds to a tenth, with halves going away from zero.
     ggsPerGame: (Math.sign(stats.ggs) * Math.round((10 * Math.abs(stats.ggs)) / games.length)) / 10,
-    byPeriod: statsByPeriod(games, eventsOfEach),
+    byPeriod: statsByPeriod(games, eventsOfEach, format),
     minutes: minutesOf(games, goalieId),
+    untimedGames: games.filter((game) => lacksTime(game, goalieId)),
     events,
   };
 }
 
-/** Each goalie who played in a final game that `filters` lets through, with those games. */
-export function gamesByGoalie(allGames, filters) {
-  const appearances = finalGames(allGames, filters).flatMap((game) =>
+/** Each goalie who played in any of `games`, with those games. The one with the most comes first. */
+export function gamesByGoalie(games) {
+  const appearances = games.flatMap((game) =>
     goaliesWhoPlayed(game).map((goalieId) => ({ goalieId, game })),
   );
   return [...groupBy(appearances, ({ goalieId }) => goalieId)]
@@ -51,6 +83,25 @@ export function gamesByGoalie(allGames, filters) {
     .sort((a, b) => b.games.length - a.games.length);
 }
 
-/** The goalie with the most games comes first. */
-export const seasonTotals = (allGames, filters) =>
-  gamesByGoalie(allGames, filters).map(({ goalieId, games }) => goalieTotals(games, goalieId));
+/** Each goalie's totals over the final games that `filters` lets through. */
+export function seasonTotals(allGames, filters) {
+  const finished = finalGames(allGames, filters);
+  const format = commonFormatOf(finished);
+  return gamesByGoalie(finished).map(({ goalieId, games }) =>
+    goalieTotals(games, goalieId, format),
+  );
+}
+
+/**
+ * One goalie's `total` over all her final games, and her totals in each of her `seasons`. The season
+ * that she played in last comes first, and her games in no season last. Null if she has no game.
+ */
+export function careerOf(allGames, goalieId) {
+  const finished = finalGames(allGames, { goalieId });
+  if (finished.length === 0) return null;
+  const format = commonFormatOf(finished);
+  const seasons = [...groupBy([...finished].reverse(), (game) => game.seasonId)]
+    .sort(([a], [b]) => Number(!a) - Number(!b))
+    .map(([seasonId, games]) => ({ seasonId, ...goalieTotals(games.reverse(), goalieId, format) }));
+  return { total: goalieTotals(finished, goalieId, format), seasons };
+}

@@ -4,7 +4,7 @@ import { isInHalves, OVERTIME } from '../game/periods';
 import { isolated } from '../roster/names';
 import { goalieName, teamName } from '../roster/roster';
 import { outcomeOf, scoreOf } from '../game/score';
-import { formatPercent, gameStats, goalieStats } from '../stats/stats';
+import { formatGaa, formatPercent, gameStats, goalieStats } from '../stats/stats';
 import { goaliesWhoPlayed, periodsInCage } from '../game/stints';
 
 // Messages for someone who was not there and knows no abbreviation.
@@ -42,12 +42,23 @@ export function buildSummary(game, names, goalieId) {
   return [result, ...lines, ...together].join('\n\n');
 }
 
-/** One goalie's `goalieTotals`. `span` says over what, as in "Spring 2026". */
-export const buildSeasonSummary = ({ goalieId, gameCount, record, stats }, names, span) =>
-  strings.summary.season({
-    span,
-    name: goalieName(names, goalieId),
-    gameCount,
-    shots: shotsInWords(stats),
-    ...record,
-  });
+/**
+ * One goalie's totals as a recruiting profile gives them, a fact to a line. `span` says which games
+ * they cover, as in "Spring 2026". Whatever is not known is left out.
+ */
+export function buildSeasonSummary(totals, names, { span, gradYear }) {
+  const { goalieId, teamIds, gameCount, starts, record, stats, minutes } = totals;
+  const words = strings.summary.profile;
+  const teams = teamIds.map((id) => isolated(teamName(names, id)));
+  const lines = [
+    span || strings.trends.allGames,
+    words.games(gameCount, starts),
+    record && words.record(record, gameCount),
+    words.shots(shotsInWords(stats)),
+    // A scorer who taps only the shots has not said that there were no ground balls.
+    stats.counts.ground_ball > 0 && words.groundBalls(stats.counts.ground_ball),
+    minutes && words.minutes(minutes, formatGaa(minutes.gaa), gameCount),
+  ];
+  const who = words.who(isolated(goalieName(names, goalieId)), teams, gradYear);
+  return `${who}\n\n${lines.filter(Boolean).join('\n')}`;
+}

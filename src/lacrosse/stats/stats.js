@@ -13,7 +13,12 @@ export const sum = (numbers) => numbers.reduce((total, number) => total + number
 export const percent = (part, whole) =>
   whole === 0 ? null : Math.floor((2000 * part + whole) / (2 * whole)) / 10;
 
-export const formatPercent = (value) => (value === null ? '—' : `${value.toFixed(1)}%`);
+/** What stands in for a figure that is not known. */
+export const NO_FIGURE = '—';
+
+export const formatPercent = (value) => (value === null ? NO_FIGURE : `${value.toFixed(1)}%`);
+
+export const formatGaa = (gaa) => gaa.toFixed(2);
 
 export const formatStatLine = ({ saves, goalsAgainst, savePct }) =>
   strings.stats.line(saves, goalsAgainst, formatPercent(savePct));
@@ -42,14 +47,15 @@ export function statsFromCounts(someCounts) {
   const manDownShots = counts.man_up_save + counts.man_down_goal_against;
   return {
     counts,
-    manDownShots,
-
     saves,
     goalsAgainst,
     shots,
     clearAttempts,
+    manDownShots,
     savePct: percent(saves, shots),
     clearPct: percent(counts.clear, clearAttempts),
+    manDownSavePct: percent(counts.man_up_save, manDownShots),
+    shouldSaveShare: percent(counts.should_save_goal, goalsAgainst),
     ggs: sum(EVENT_TYPE_IDS.map((type) => counts[type] * EVENT_TYPES[type].ggs)),
   };
 }

@@ -1,13 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  ActionButton,
-  ConfirmDialog,
-  MessageButton,
-  useWhenFocused,
-  withBlank,
-} from '../../components';
+import { ConfirmDialog, useWhenFocused, withBlank } from '../../components';
+import { useShareAction } from '../../components/useShareAction';
 import {
   buildSummary,
   eventsOf,
@@ -19,32 +14,25 @@ import {
 import { deleteGame, reopenGame, selectNames } from '../../redux';
 import { strings } from '../../strings';
 
-export function MainAction({ game }) {
-  const navigation = useNavigation();
-  const names = useSelector(selectNames);
-  if (!isFinal(game)) {
-    const resume = () => navigation.replace('LiveGame', { gameId: game.id });
-    return (
-      <ActionButton mode="contained" icon="play" label={strings.home.resume} onPress={resume} />
-    );
-  }
-  const goalies = goaliesWhoPlayed(game).map((id) => ({ value: id, label: goalieName(names, id) }));
-  return (
-    <MessageButton
-      label={strings.detail.shareSummary}
-      options={withBlank(strings.summary.everyone, goalies.length > 1 ? goalies : [])}
-      messageFor={(goalieId) => buildSummary(game, names, goalieId)}
-    />
-  );
+function useShareSummary(game, names) {
+  const played = game ? goaliesWhoPlayed(game) : [];
+  const goalies = played.map((id) => ({ value: id, label: goalieName(names, id) }));
+  return useShareAction({
+    label: strings.detail.shareSummary,
+    choiceLabel: strings.common.goalie,
+    options: withBlank(strings.summary.everyone, goalies.length > 1 ? goalies : []),
+    messageFor: (goalieId) => buildSummary(game, names, goalieId),
+  });
 }
 
-/** Edit, Reopen and Delete as the header's `actions`, and the `dialog` that one of them has opened. */
+/** The header's `actions` and `menu`, and the `overlays` that they have opened. */
 export function useGameActions(game) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const whenFocused = useWhenFocused();
   const names = useSelector(selectNames);
   const [asking, setAsking] = useState(null);
+  const share = useShareSummary(game, names);
   if (!game) return {};
 
   const reopening = {
@@ -66,16 +54,26 @@ export function useGameActions(game) {
     },
   };
   const edit = () => navigation.navigate('GameForm', { gameId: game.id });
+  const options = [
+    { icon: 'pencil', label: strings.detail.edit, onPress: edit },
+    isFinal(game) && {
+      icon: 'restore',
+      label: strings.detail.reopen,
+      onPress: () => setAsking(reopening),
+    },
+    { icon: 'delete-outline', label: strings.detail.delete, onPress: () => setAsking(deleting) },
+  ];
   return {
-    actions: [
-      { icon: 'pencil', label: strings.detail.edit, onPress: edit },
-      isFinal(game) && {
-        icon: 'restore',
-        label: strings.detail.reopen,
-        onPress: () => setAsking(reopening),
-      },
-      { icon: 'delete-outline', label: strings.detail.delete, onPress: () => setAsking(deleting) },
-    ].filter(Boolean),
-    dialog: asking && <ConfirmDialog {...asking} onClose={() => setAsking(null)} />,
+    actions: isFinal(game) ? [share.action] : [],
+    menu: {
+      label: strings.common.moreFor(strings.detail.thisGame),
+      options: options.filter(Boolean),
+    },
+    overlays: (
+      <>
+        {share.sheet}
+        {asking && <ConfirmDialog {...asking} onClose={() => setAsking(null)} />}
+      </>
+    ),
   };
 }

@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
-  Body,
+  ActionButton,
   Caption,
   Column,
   Heading,
   Page,
-  Panel,
   ShotMap,
   StatTable,
   Timeline,
@@ -15,9 +14,11 @@ import { isFinal, lacksTime } from '../../lacrosse';
 import { selectGame, selectNames } from '../../redux';
 import { strings } from '../../strings';
 import { GUTTER } from '../../theme';
-import { columnsOf, otherRows, periodRows } from './boxScore';
-import { MainAction, useGameActions } from './GameActions';
+import { columnsOf, OTHER_PLAY_ROWS } from './boxScore';
+import { useGameActions } from './GameActions';
+import { GameNotes } from './GameNotes';
 import { GoalieLines } from './GoalieLines';
+import { PeriodTable } from './PeriodTable';
 import { PlaceShots } from './PlaceShots';
 import { Result } from './Result';
 import { WhyThisGgs } from './WhyThisGgs';
@@ -28,39 +29,31 @@ function BoxScore({ game, navigation }) {
   const lacks = game.periodMinutes
     ? goalies.some(({ goalieId }) => lacksTime(game, goalieId)) && 'time'
     : isFinal(game) && 'periodLength';
-  const onExplain = (entry, { goalieId = goalies[0].goalieId }) =>
-    navigation.navigate('Guide', { entry, gameId: game.id, goalieId });
-  const totals = columns.map((column) => ({
-    ...column,
-    testID: column.goalieId ? 'goalie-totals' : 'game-totals',
-  }));
+  // With no goalie, the Guide shows the whole game's figure.
+  const onExplain = (entry, column = columns.at(-1)) =>
+    navigation.navigate('Guide', { entry, gameId: game.id, goalieId: column.goalieId });
+  const resume = () => navigation.replace('LiveGame', { gameId: game.id });
   return (
-    <Column style={styles.boxScore}>
+    <Column>
       <Result game={game} />
-      <MainAction game={game} />
-      <GoalieLines {...{ game, columns, onExplain }} />
-      {game.notes && (
-        <Panel>
-          <Body>{game.notes}</Body>
-        </Panel>
+      {!isFinal(game) && (
+        <ActionButton mode="contained" icon="play" label={strings.home.resume} onPress={resume} />
       )}
+      <GoalieLines {...{ game, columns, onExplain }} />
       {goalies.length > 0 && (
         <>
-          <WhyThisGgs {...{ goalies, onExplain }} />
+          <PeriodTable game={game} onPress={() => onExplain('saves')} />
           <StatTable
-            title={strings.detail.byPeriod}
-            rows={periodRows(game)}
+            title={strings.detail.otherPlays}
+            across="goalies"
+            rows={OTHER_PLAY_ROWS}
             {...{ columns, onExplain }}
           />
-          <StatTable
-            title={strings.detail.totals}
-            rows={otherRows(columns)}
-            columns={totals}
-            onExplain={onExplain}
-          />
+          <WhyThisGgs teamId={game.teamId} {...{ goalies, onExplain }} />
           {lacks && <Caption>{strings.detail.minutesLack[lacks]}</Caption>}
         </>
       )}
+      <GameNotes game={game} />
       {goalies.map(({ goalieId, events }) => (
         <ShotMap key={goalieId} {...{ goalieId, events }} />
       ))}
@@ -72,20 +65,17 @@ function BoxScore({ game, navigation }) {
 
 export function GameDetailScreen({ navigation, route }) {
   const game = useSelector((state) => selectGame(state, route.params.gameId));
-  const { actions, dialog } = useGameActions(game);
+  const { actions, menu, overlays } = useGameActions(game);
   return (
-    <Page title={strings.detail.title} actions={actions}>
+    <Page title={strings.detail.title} actions={actions} menu={menu}>
       {game ? (
         <Timeline game={game} ListHeaderComponent={<BoxScore {...{ game, navigation }} />} />
       ) : (
         <Caption style={styles.gone}>{strings.detail.gone}</Caption>
       )}
-      {dialog}
+      {overlays}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({
-  boxScore: { paddingTop: 8 },
-  gone: { padding: GUTTER },
-});
+const styles = StyleSheet.create({ gone: { padding: GUTTER } });

@@ -1,137 +1,126 @@
-import { View } from 'react-native';
+import { Fragment } from 'react';
+import { Text, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useSelector } from 'react-redux';
-import { Caption, Grow, Panel, Row, Strong } from '../../components';
+import { Caption, Figure, Grow, Row, Strong, TablePanel } from '../../components';
 import {
+  formatClock,
+  formatGaa,
   formatNumber,
   formatPercent,
   formatPeriods,
   goalieName,
-  MIN_SHOTS_FOR_BAND,
-  savePctBand,
+  isolated,
+  savePctVerdict,
 } from '../../lacrosse';
-import { selectBenchmark, selectIsBenchmarkChosen, selectNames } from '../../redux';
+import { selectChosenBenchmark, selectNames } from '../../redux';
 import { strings } from '../../strings';
-import { TARGET, themedStyles } from '../../theme';
+import { BOLD, TARGET, themedStyles } from '../../theme';
 
-const FIGURES = [
-  {
-    entry: 'saves',
-    label: strings.detail.savesOfShots,
-    testID: 'saves-of-shots',
-    of: (stats) => `${stats.saves}/${stats.shots}`,
-  },
-  {
-    entry: 'savePct',
-    label: strings.stats.savePct,
-    testID: 'stat-savePct',
-    of: (stats) => formatPercent(stats.savePct),
-  },
-  {
-    entry: 'ggs',
-    label: strings.stats.ggs,
-    testID: 'stat-ggs',
-    of: (stats) => formatNumber(stats.ggs),
-  },
-];
-
-function useVerdict(teamId) {
-  const benchmark = useSelector((state) => selectBenchmark(state, teamId));
-  const isChosen = useSelector((state) => selectIsBenchmarkChosen(state, teamId));
-  return (stats) => {
-    if (!isChosen) return strings.benchmarks.choose;
-    if (stats.shots < MIN_SHOTS_FOR_BAND) return strings.benchmarks.tooFewShots;
-    const band = savePctBand(stats, benchmark);
-    return band
-      ? strings.benchmarks.verdict(band, benchmark.whose)
-      : strings.benchmarks.below(benchmark.savePctGood, benchmark.whose);
-  };
+/** One line of small figures, each `[testID, value, label]`. A figure and its label never part. */
+function Facts({ facts }) {
+  return (
+    <Caption>
+      {facts.filter(Boolean).map(([testID, value, label], index) => (
+        <Fragment key={testID}>
+          {index > 0 && ' · '}
+          {label && `${label}\u00A0`}
+          <Text testID={testID}>{value}</Text>
+        </Fragment>
+      ))}
+    </Caption>
+  );
 }
 
-function Line({ column, periods, verdict, onExplain }) {
+function Line({ game, column, verdict, onExplain, style }) {
   const styles = useStyles();
+  const { stats, periods, minutes, isTotal } = column;
+  const name = isTotal ? strings.detail.total : column.title;
+  const savePct = formatPercent(stats.savePct);
+  const saved = strings.stats.outOf(stats.saves, stats.shots);
   return (
-    <View testID={column.goalieId ? 'goalie-line' : 'game-line'} style={styles.line}>
-      <Row style={styles.row}>
+    <View testID={isTotal ? 'game-line' : 'goalie-line'} style={[!isTotal && styles.line, style]}>
+      <Row>
         <Grow>
-          <Strong style={styles.name}>{column.title}</Strong>
-          {periods && <Caption testID="periods-in-cage">{periods}</Caption>}
+          <Strong style={styles.name}>{name}</Strong>
+          {periods && (
+            <Facts
+              facts={[
+                ['periods-in-cage', formatPeriods(periods, game)],
+                minutes && ['stat-minutes', formatClock(minutes.seconds)],
+              ]}
+            />
+          )}
+          <Facts
+            facts={[
+              ['stat-goalsAgainst', stats.goalsAgainst, strings.stats.goalsAgainst],
+              minutes && ['stat-gaa', formatGaa(minutes.gaa), strings.stats.names.gaa],
+              ['stat-ggs', formatNumber(stats.ggs), strings.stats.ggs],
+            ]}
+          />
         </Grow>
-        {FIGURES.map(({ entry, label, testID, of }) => (
-          <TouchableRipple
-            key={entry}
-            role="button"
-            aria-label={strings.detail.aboutStat(label, of(column.stats))}
-            onPress={() => onExplain(entry, column)}
-            style={styles.figure}
-          >
-            <Strong testID={testID}>{of(column.stats)}</Strong>
-          </TouchableRipple>
-        ))}
+        <TouchableRipple
+          role="button"
+          aria-label={strings.table.aboutStat(`${name}, ${strings.stats.savePct}`, savePct, saved)}
+          onPress={() => onExplain('savePct', column)}
+          style={styles.figure}
+        >
+          <>
+            <Figure testID="stat-savePct" style={isTotal ? styles.totalSavePct : styles.savePct}>
+              {savePct}
+            </Figure>
+            <Caption>
+              <Text testID="saves-of-shots">{saved}</Text>
+              {` ${strings.detail.saved}`}
+            </Caption>
+          </>
+        </TouchableRipple>
       </Row>
       {verdict && (
-        <Caption testID="verdict" style={styles.verdict}>
-          {verdict}
+        <Caption testID="verdict" style={verdict.band && styles.praise}>
+          {verdict.text}
         </Caption>
       )}
     </View>
   );
 }
 
-/** The top of the box score: a line for each of `columns`, and one for the bench. */
+/** The top of the box score: a line for each of `columns`, and what none of those lines counts. */
 export function GoalieLines({ game, columns, onExplain }) {
   const styles = useStyles();
   const names = useSelector(selectNames);
-  const verdictOn = useVerdict(game.teamId);
+  const benchmark = useSelector((state) => selectChosenBenchmark(state, game.teamId));
   const bench = game.goalieIds.filter((id) => !columns.some(({ goalieId }) => goalieId === id));
+  const notes = [
+    game.untappedGoalsAgainst && strings.detail.chargedToNobody(game.untappedGoalsAgainst),
+    game.untappedGoals && strings.detail.untappedGoals(game.untappedGoals),
+    bench.length && strings.detail.bench(bench.map((id) => isolated(goalieName(names, id)))),
+  ].filter(Boolean);
   return (
-    <Panel style={styles.lines}>
-      <Row aria-hidden style={styles.row}>
-        <Grow />
-        {FIGURES.map(({ label }) => (
-          <Caption key={label} style={styles.heading}>
-            {label}
-          </Caption>
-        ))}
-      </Row>
-      {columns.map((column) => (
+    <TablePanel>
+      {columns.map((column, index) => (
         <Line
           key={column.key}
-          column={column}
-          periods={column.goalieId && formatPeriods(column.periods, game)}
-          verdict={column.goalieId && verdictOn(column.stats)}
-          onExplain={onExplain}
+          {...{ game, column, onExplain }}
+          verdict={!column.isTotal && savePctVerdict(column.stats, benchmark)}
+          style={index > 0 && styles.divided}
         />
       ))}
-      {bench.length > 0 && (
-        <Caption style={[styles.line, styles.bench]}>
-          {strings.detail.bench(bench.map((id) => goalieName(names, id)))}
+      {notes.length > 0 && (
+        <Caption style={[styles.line, columns.length > 0 && styles.divided]}>
+          {notes.join('\n')}
         </Caption>
       )}
-    </Panel>
+    </TablePanel>
   );
 }
 
-const FIGURE_WIDTH = 62;
-
 const useStyles = themedStyles((colors) => ({
-  lines: { gap: 0, paddingVertical: 6, paddingLeft: 12, paddingRight: 4 },
-  line: { borderTopWidth: 1, borderTopColor: colors.divider },
-  row: { gap: 0 },
+  line: { paddingVertical: 6 },
+  divided: { borderTopWidth: 1, borderTopColor: colors.divider },
   name: { lineHeight: 20 },
-  heading: {
-    width: FIGURE_WIDTH,
-    fontSize: 12,
-    lineHeight: 14,
-    paddingBottom: 4,
-    textAlign: 'center',
-  },
-  figure: {
-    minWidth: FIGURE_WIDTH,
-    minHeight: TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  verdict: { marginTop: -4, paddingBottom: 4 },
-  bench: { paddingTop: 6 },
+  figure: { minWidth: TARGET, minHeight: TARGET, alignItems: 'flex-end', justifyContent: 'center' },
+  savePct: { fontSize: 30, lineHeight: 34 },
+  totalSavePct: { fontSize: 16, lineHeight: 20 },
+  praise: { ...BOLD, color: colors.plays.softSave.edge },
 }));

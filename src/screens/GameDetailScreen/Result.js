@@ -1,42 +1,35 @@
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Caption, Figure, Outcome, Panel, Row, Strong } from '../../components';
-import { formatDayAndTime, formatScore, seasonLabel, teamName } from '../../lacrosse';
+import { Figure, Row, Strong } from '../../components';
+import { HeaderBand } from '../../components/HeaderBand';
+import { formatDayAndTime, formatScore, outcomeOf, teamName } from '../../lacrosse';
 import { selectNames } from '../../redux';
 import { strings } from '../../strings';
+import { themedStyles } from '../../theme';
 
 export function Result({ game }) {
+  const styles = useStyles();
   const names = useSelector(selectNames);
   const facts = [
+    strings.common.outcomes[outcomeOf(game)],
     formatDayAndTime(game.startedAt),
     strings.common.homeAway[game.homeAway],
-    game.location,
-    seasonLabel(names, game.seasonId),
   ];
   return (
-    <Panel style={styles.result}>
-      <Outcome game={game} />
+    <HeaderBand facts={facts}>
       <Row style={styles.teams}>
-        <Strong style={styles.side}>{teamName(names, game.teamId)}</Strong>
+        <Strong style={[styles.team, styles.ours]}>{teamName(names, game.teamId)}</Strong>
         <Figure testID="detail-score" style={styles.score}>
           {formatScore(game)}
         </Figure>
-        <Strong style={styles.side}>{teamName(names, game.opponentId)}</Strong>
+        <Strong style={styles.team}>{teamName(names, game.opponentId)}</Strong>
       </Row>
-      <Caption style={styles.centered}>{facts.filter(Boolean).join(' · ')}</Caption>
-      {game.untappedGoals > 0 && (
-        <Caption style={styles.centered}>
-          {strings.detail.untappedGoals(game.untappedGoals)}
-        </Caption>
-      )}
-    </Panel>
+    </HeaderBand>
   );
 }
 
-const styles = StyleSheet.create({
-  result: { alignItems: 'center', gap: 2, paddingVertical: 10 },
-  teams: { alignSelf: 'stretch' },
-  centered: { textAlign: 'center' },
-  side: { flex: 1, textAlign: 'center', lineHeight: 20 },
-  score: { fontSize: 32, lineHeight: 40 },
-});
+const useStyles = themedStyles((colors) => ({
+  teams: { gap: 12 },
+  team: { flex: 1, fontSize: 14, lineHeight: 18, textAlign: 'left', color: colors.header.ink },
+  ours: { textAlign: 'right' },
+  score: { fontSize: 30, lineHeight: 34, color: colors.header.ink },
+}));

@@ -1,14 +1,17 @@
 import { Fragment, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { ActionButton, Body, Sheet, Strong } from '../../components';
 import { GgsBreakdown } from '../../components/GgsBreakdown';
+import { selectChosenBenchmark } from '../../redux';
 import { strings } from '../../strings';
 
 /** Opens each goalie's GGS line by line. */
-export function WhyThisGgs({ goalies, onExplain }) {
+export function WhyThisGgs({ teamId, goalies, onExplain }) {
+  const benchmark = useSelector((state) => selectChosenBenchmark(state, teamId));
   const [isOpen, setOpen] = useState(false);
   const openGuide = () => {
     setOpen(false);
-    onExplain('ggs', goalies[0]);
+    onExplain('ggs');
   };
   return (
     <>
@@ -25,6 +28,7 @@ export function WhyThisGgs({ goalies, onExplain }) {
           footer={<ActionButton label={strings.detail.ggsInGuide} onPress={openGuide} />}
         >
           <Body>{strings.detail.ggsIntro}</Body>
+          {benchmark && <Body>{strings.detail.ggsMark(benchmark)}</Body>}
           {goalies.map(({ key, title, stats }) => (
             <Fragment key={key}>
               <Strong>{title}</Strong>

@@ -1,65 +1,53 @@
-import { CLEAR_PCT_ROW, minuteRows, NO_FIGURE, playRow, SHOT_ROWS } from '../../components';
+import { CLEARS_ROW, MAN_DOWN_ROW, playRow, POSSESSION_ROWS } from '../../components';
 import {
-  EVENT_TYPE_IDS,
+  eventsOfGoalie,
+  gameStats,
   goalieName,
   goaliesWhoPlayed,
-  eventsOf,
-  eventsOfGoalie,
-  isGoaliePlay,
-  lastPeriodPlayed,
   minutesOf,
-  periodLabel,
   periodsInCage,
-  periodsOf,
   statsOf,
 } from '../../lacrosse';
 import { strings } from '../../strings';
 
-// The columns and rows of a game's tables.
-
-/** One for each goalie who played, and one for the game if there were several. */
+/** A column for each goalie who played, and one for the whole game if there were several. */
 export function columnsOf(game, names) {
-  const column = (fields, events) => ({ ...fields, events, stats: statsOf(events) });
-  const goalies = goaliesWhoPlayed(game).map((goalieId) =>
-    column(
-      {
-        key: goalieId,
-        goalieId,
-        title: goalieName(names, goalieId),
-        periods: periodsInCage(game, goalieId),
-        minutes: minutesOf([game], goalieId),
-      },
-      eventsOfGoalie(game, goalieId),
-    ),
-  );
-  if (goalies.length < 2) return goalies;
-  return [...goalies, column({ key: '/total', title: strings.detail.total }, eventsOf(game))];
+  const goalies = goaliesWhoPlayed(game).map((goalieId) => {
+    const events = eventsOfGoalie(game, goalieId);
+    return {
+      key: goalieId,
+      goalieId,
+      title: goalieName(names, goalieId),
+      testID: 'goalie-totals',
+      periods: periodsInCage(game, goalieId),
+      minutes: minutesOf([game], goalieId),
+      events,
+      stats: statsOf(events),
+    };
+  });
+  const total = {
+    key: '/total',
+    isTotal: true,
+    title: strings.detail.game,
+    testID: 'game-totals',
+    stats: gameStats(game),
+  };
+  return goalies.length > 1 ? [...goalies, total] : goalies;
 }
 
-export const periodRows = (game) =>
-  periodsOf(game)
-    .filter((period) => period <= lastPeriodPlayed(game))
-    .map((period) => ({
-      label: periodLabel(period, game),
-      entry: 'saves',
-      cell({ periods, events }) {
-        if (periods && !periods.includes(period)) return { value: NO_FIGURE };
-        const { saves, goalsAgainst } = statsOf(events.filter((event) => event.period === period));
-        return {
-          value: strings.stats.savesCounted(saves),
-          detail: strings.stats.goals(goalsAgainst),
-        };
-      },
-    }));
+/** In one game the counts say more than their percentage, so "4/5" goes on top. */
+const withCountsFirst = (row, label) => ({
+  ...row,
+  label,
+  cell(column) {
+    const { value, detail } = row.cell(column);
+    return detail ? { value: detail, detail: value } : { value };
+  },
+});
 
-// Plain saves and goals are within the totals above them.
-const COUNTED = EVENT_TYPE_IDS.filter(
-  (type) => isGoaliePlay({ type }) && !['save', 'goal_against'].includes(type),
-);
-
-export const otherRows = (columns) => [
-  ...SHOT_ROWS,
-  ...minuteRows(columns),
-  ...COUNTED.map(playRow),
-  CLEAR_PCT_ROW,
+export const OTHER_PLAY_ROWS = [
+  withCountsFirst(CLEARS_ROW, strings.detail.clears),
+  ...POSSESSION_ROWS,
+  playRow('should_save_goal'),
+  withCountsFirst(MAN_DOWN_ROW, strings.detail.manDownSaves),
 ];

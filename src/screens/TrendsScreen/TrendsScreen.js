@@ -6,7 +6,6 @@ import {
   ChipsField,
   Column,
   EmptyState,
-  Grow,
   labelOptions,
   Page,
   PickerField,
@@ -52,16 +51,17 @@ export function TrendsScreen({ navigation }) {
   const controls = (
     <Column style={styles.controls}>
       {goalies.length > 0 && (
-        <SpanFields span={span}>
-          <Grow>
+        <SpanFields
+          span={span}
+          firstField={
             <PickerField
               label={strings.common.goalie}
               options={recordOptions(goalies)}
               value={goalieId}
               onChange={(trendGoalieId) => dispatch(choosePreferences({ trendGoalieId }))}
             />
-          </Grow>
-        </SpanFields>
+          }
+        />
       )}
       <ChipsField
         hideLabel

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { gamesByGoalie } from '../../lacrosse';
+import { finalGames, gamesByGoalie } from '../../lacrosse';
 import { selectGames, selectGoalies, selectPreferences } from '../../redux';
 
 /** The goalie last chosen, or else the one who had the most games when Trends first showed any. */
@@ -12,7 +12,10 @@ export function useTrendGoalie() {
   const settled = [trendGoalieId, openedOn].find((id) =>
     goalies.some((goalie) => goalie.id === id),
   );
-  const busiest = useMemo(() => !settled && gamesByGoalie(games)[0]?.goalieId, [settled, games]);
+  const busiest = useMemo(
+    () => !settled && gamesByGoalie(finalGames(games))[0]?.goalieId,
+    [settled, games],
+  );
   if (busiest && busiest !== openedOn) setOpenedOn(busiest);
   return settled || busiest || goalies[0]?.id;
 }
