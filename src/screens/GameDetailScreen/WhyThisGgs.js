@@ -1,9 +1,9 @@
 import { Fragment, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ActionButton, Body, Sheet, Strong } from '../../components';
-import { GgsBreakdown } from '../../components/GgsBreakdown';
 import { selectChosenBenchmark } from '../../redux';
 import { strings } from '../../strings';
+import { GgsBreakdown } from './GgsBreakdown';
 
 /** Opens each goalie's GGS line by line. */
 export function WhyThisGgs({ teamId, goalies, onExplain }) {

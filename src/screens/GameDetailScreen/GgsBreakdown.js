@@ -1,10 +1,8 @@
 import { View } from 'react-native';
-import { formatNumber, formatSigned, ggsItems, playLabel } from '../lacrosse';
-import { strings } from '../strings';
-import { themedStyles } from '../theme';
-import { Grow, Row } from './layout';
-import { PlayBadge } from './PlayBadge';
-import { Body, Caption, Figure, Strong } from './Typography';
+import { Body, Caption, Figure, Grow, PlayBadge, Row, Strong } from '../../components';
+import { formatNumber, formatSigned, ggsItems, playLabel } from '../../lacrosse';
+import { strings } from '../../strings';
+import { themedStyles } from '../../theme';
 
 /** A Goalie Game Score, itemized line by line. */
 export function GgsBreakdown({ stats }) {
