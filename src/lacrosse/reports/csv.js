@@ -7,34 +7,50 @@ import { minutesOf, toHundredths } from '../game/minutes';
 import { formatPeriods } from '../game/periods';
 import { goalieName, seasonLabel, teamName } from '../roster/roster';
 import { isScoreKept, outcomeOf, scoreOf } from '../game/score';
-import { goalieStats } from '../stats/stats';
+import { formatGaa, goalieStats } from '../stats/stats';
 import { periodsInCage } from '../game/stints';
 
-const countOf = (type) => [EVENT_TYPES[type].plural, (stats) => stats.counts[type]];
+// A column is its heading and a function of a row's facts, which `factsOf` gathers.
 
-const GAME_HEADINGS = ['Date', 'Season', 'Team', 'Opponent', 'Location', 'Goalie'];
-const STAT_COLUMNS = [
-  ['Saves', (stats) => stats.saves],
-  ['Goals Against', (stats) => stats.goalsAgainst],
-  ['Shots on Goal', (stats) => stats.shots],
-  ...['should_save_goal', 'man_up_save', 'man_down_goal_against'].map(countOf),
-  ...['clear', 'failed_clear'].map(countOf),
-  ['Clear %', (stats) => stats.clearPct?.toFixed(1)],
-  ...['ground_ball', 'turnover', 'caused_turnover'].map(countOf),
-  ['Save %', (stats) => stats.savePct?.toFixed(1)],
-  ['GGS', (stats) => stats.ggs],
-];
+/** A goalie who did not play gets a blank, since zeros would drag down a spreadsheet's averages. */
+const figure = (heading, read) => [heading, ({ periods, stats }) => (periods ? read(stats) : null)];
 
-const LATER_HEADINGS = [
-  'Jersey',
-  'Home/Away',
-  'Team Score',
-  'Opponent Score',
-  'Result',
-  'Periods',
-  'Minutes',
-  'GAA',
-];
+/** Puts the count of each play among the `others`, at the place that the event table gives it. */
+function withPlayColumns(others) {
+  const columns = [...others];
+  const plays = Object.entries(EVENT_TYPES)
+    .filter(([, play]) => play.csvColumn)
+    .sort(([, a], [, b]) => a.csvColumn - b.csvColumn);
+  for (const [type, { csvColumn, plural }] of plays) {
+    const column = figure(plural, (stats) => stats.counts[type]);
+    columns.splice(csvColumn - 1, 0, column);
+  }
+  return columns;
+}
+
+// Users' spreadsheets rely on this order, so a new column goes at the end.
+const COLUMNS = withPlayColumns([
+  ['Date', ({ day }) => day],
+  ['Season', ({ game, names }) => seasonLabel(names, game.seasonId)],
+  ['Team', ({ game, names }) => teamName(names, game.teamId)],
+  ['Opponent', ({ game, names }) => teamName(names, game.opponentId)],
+  ['Location', ({ game }) => game.location],
+  ['Goalie', ({ goalieId, names }) => goalieName(names, goalieId)],
+  figure('Saves', (stats) => stats.saves),
+  figure('Goals Against', (stats) => stats.goalsAgainst),
+  figure('Shots on Goal', (stats) => stats.shots),
+  figure('Clear %', (stats) => stats.clearPct?.toFixed(1)),
+  figure('Save %', (stats) => stats.savePct?.toFixed(1)),
+  figure('GGS', (stats) => stats.ggs),
+  ['Jersey', ({ jersey }) => jersey],
+  ['Home/Away', ({ game }) => strings.common.homeAway[game.homeAway]],
+  ['Team Score', ({ score }) => score?.team],
+  ['Opponent Score', ({ score }) => score?.opponent],
+  ['Result', ({ game }) => strings.common.results[outcomeOf(game)]],
+  ['Periods', ({ periods }) => periods || strings.common.didNotPlay],
+  ['Minutes', ({ minutes }) => minutes && toHundredths(minutes.seconds / 60)],
+  ['GAA', ({ minutes }) => minutes && formatGaa(minutes.gaa)],
+]);
 
 const MONTH =
   '(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|(nov|dec)(ember)?)';
@@ -57,49 +73,31 @@ const FORMULA_AFTER_SEPARATOR = /([;\t\r\n])(?=[ "]*[=+\-@＝＋－＠])/g;
 const asText = (cell) =>
   typeof cell === 'string' ? cell.replace(FORMULA_AFTER_SEPARATOR, "$1'") : cell;
 
-function rowsOf(game, goalieIds, names, goalies) {
-  const gameCells = [
-    toDay(game.startedAt),
-    seasonLabel(names, game.seasonId),
-    teamName(names, game.teamId),
-    teamName(names, game.opponentId),
-    game.location,
-  ];
-  const { team, opponent } = isScoreKept(game) ? scoreOf(game) : {};
-  const result = strings.common.results[outcomeOf(game)];
-  return goalieIds.map((goalieId) => {
-    const periods = formatPeriods(periodsInCage(game, goalieId), game);
-    const stats = goalieStats(game, goalieId);
-    const minutes = minutesOf([game], goalieId);
-    return [
-      ...gameCells,
-      goalieName(names, goalieId),
-      // Zeros from the bench would drag down a spreadsheet's averages.
-      ...STAT_COLUMNS.map(([, cell]) => (periods ? cell(stats) : null)),
-      goalies.find(({ id }) => id === goalieId)?.jersey,
-      strings.common.homeAway[game.homeAway],
-      team,
-      opponent,
-      result,
-      periods || strings.common.didNotPlay,
-      minutes && toHundredths(minutes.seconds / 60),
-      minutes?.gaa.toFixed(2),
-    ].map(asText);
-  });
+function factsOf(game, goalieIds, names, goalies) {
+  const day = toDay(game.startedAt);
+  return goalieIds.map((goalieId) => ({
+    game,
+    goalieId,
+    names,
+    day,
+    score: isScoreKept(game) ? scoreOf(game) : null,
+    jersey: goalies.find(({ id }) => id === goalieId)?.jersey,
+    periods: formatPeriods(periodsInCage(game, goalieId), game),
+    stats: goalieStats(game, goalieId),
+    minutes: minutesOf([game], goalieId),
+  }));
 }
 
 /** One row per goalie per final game, oldest first. Null when there is no row. */
 export function buildCsv({ games, goalies }, names, filters = {}) {
-  const rows = finalGames(games, filters).flatMap((game) =>
-    rowsOf(game, filters.goalieId ? [filters.goalieId] : game.goalieIds, names, goalies),
-  );
+  const rows = finalGames(games, filters)
+    .flatMap((game) =>
+      factsOf(game, filters.goalieId ? [filters.goalieId] : game.goalieIds, names, goalies),
+    )
+    .map((facts) => COLUMNS.map(([, cell]) => asText(cell(facts))));
   if (rows.length === 0) return null;
 
-  const headings = [
-    ...GAME_HEADINGS,
-    ...STAT_COLUMNS.map(([heading]) => heading),
-    ...LATER_HEADINGS,
-  ];
+  const headings = COLUMNS.map(([heading]) => heading);
   const table = Papa.unparse([headings, ...rows], { escapeFormulae: WOULD_NOT_STAY_TEXT });
   // Without the byte-order mark Excel garbles accents.
   return `\uFEFF${table}\r\n`;
