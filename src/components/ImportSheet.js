@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { describeConflict } from '../lacrosse';
 import { importBackup } from '../redux';
+import { namesakesShown } from '../redux/messagesSlice';
 import { strings } from '../strings';
 import { GUTTER, useColors } from '../theme';
 import { Icon } from './Icon';
@@ -42,12 +43,12 @@ function Conflict({ conflict, names, takesFile, onChoose }) {
 }
 
 /** A backup's counts, and a choice for each record whose two copies differ. */
-export function ImportSheet({ records, names, counts, conflicts, merges, onClose }) {
+export function ImportSheet({ records, names, counts, conflicts, merges, namesakes, onClose }) {
   const dispatch = useDispatch();
   const [choices, setChoices] = useState({});
-  const confirm = () => {
+  const confirm = async () => {
     onClose();
-    dispatch(importBackup(records, choices));
+    if (await dispatch(importBackup(records, choices))) dispatch(namesakesShown(namesakes));
   };
   const mergeLines = merges.map(({ kind, fromId, intoId }) =>
     strings.backup.merge(kind, names[kind][fromId], names[kind][intoId]),

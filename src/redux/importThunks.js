@@ -7,6 +7,7 @@ import { PREFERENCES_ID } from './preferencesSlice';
 import { rosterHandover } from './rosterChanges';
 import { storeChanges, whileBusy } from './saving';
 import { selectAllRecords } from './selectors';
+import { selectHeldValues, selectMissingValues } from './storageStatusSlice';
 
 /** With a list unreadable, every record in it would look unknown and be dropped or made up. */
 function deviceRecords(state) {
@@ -49,7 +50,11 @@ function importChanges(state, records, choices) {
     // Whole records go last, so that a copy taken from the file is stored as it is.
     ...Object.entries(lists).flatMap(([kind, list]) => list.map((one) => putChange(kind, one))),
   ];
-  if (Object.keys(preferences).length === 0) return changes;
+  // Unreadable preferences can't be written, and are no reason to refuse the records.
+  const isDamaged = [...selectMissingValues(state), ...selectHeldValues(state)].includes(
+    'preferences',
+  );
+  if (isDamaged || Object.keys(preferences).length === 0) return changes;
   return [...changes, patchChange('preferences', PREFERENCES_ID, preferences)];
 }
 

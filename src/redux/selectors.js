@@ -7,6 +7,7 @@ import {
   goalieName,
   isOwnTeam,
   nameKey,
+  namesakeGroups,
   oldestFirst,
   teamName,
 } from '../lacrosse';
@@ -36,6 +37,19 @@ export const selectNames = createSelector(
 );
 export const selectTeamName = (state, id) => teamName(selectNames(state), id);
 export const selectGoalieName = (state, id) => goalieName(selectNames(state), id);
+
+const selectRecordsWithNamesakes = createSelector(
+  [selectTeams, selectGoalies, selectSeasons],
+  (...lists) => new Set(lists.flatMap(namesakeGroups).flat()),
+);
+export const selectHasNamesake = (state, record) => selectRecordsWithNamesakes(state).has(record);
+
+/** The names that the last import brought a second record of, until one is merged or renamed. */
+export const selectImportedNamesakes = createSelector(
+  [(state) => state.messages.namesakes, selectRecordsWithNamesakes],
+  (ids, records) =>
+    [...records].filter(({ id }) => ids.includes(id)).map(({ name, label }) => name ?? label),
+);
 
 export const selectGame = (state, gameId) => state.games[gameId];
 

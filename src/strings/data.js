@@ -1,10 +1,13 @@
-import { count, grouped } from './phrases';
+import { count, grouped, listed } from './phrases';
 
 const excerpt = (value) => {
   if (typeof value === 'object') return Array.isArray(value) ? 'a list' : 'a record';
   const text = JSON.stringify(value);
   return text.length > 40 ? `${text.slice(0, 40)}…` : text;
 };
+
+const listedInBrief = (items) =>
+  listed(items.length > 4 ? [...items.slice(0, 3), `${grouped(items.length - 3)} more`] : items);
 
 const KIND_NAMES = {
   teams: 'Team',
@@ -29,10 +32,13 @@ export const roster = {
   },
   kinds: { own: 'Your team', goalies: 'Goalie', opponent: 'Opponent' },
   mergeInto: 'Merge into…',
-  mergeWhich: (name) => `Merge ${name} into…`,
+  games: (games) => count(games, 'game'),
+  mergeWhich: (name, games) => `Merge ${name} (${count(games, 'game')}) into…`,
   mergeTitle: (name, into) => `Merge ${name} into ${into}?`,
-  mergeBody: (games, into) =>
-    `${count(games, 'game')} will move to ${into}, and the two become one. This cannot be undone.`,
+  mergeBody: (games, into, intoGames) =>
+    `${count(games, 'game')} will move to ${into} (${count(intoGames, 'game')}). The two become one, also on any device that imports your backup. This cannot be undone.`,
+  sharedGames: (games) =>
+    `These goalies shared ${count(games, 'game')}, so they may be two people. Their plays would be added together.`,
   merge: 'Merge',
   merging: 'Merging…',
   merged: 'Merged.',
@@ -60,7 +66,8 @@ export const seasonForm = {
 export const settings = {
   title: 'Settings',
   seasons: 'Seasons',
-  noSeasons: 'Add a season to group games. New games join the active one.',
+  noSeasons:
+    'Add a season to group games. It takes in those in its dates, and new games join the active one.',
   addSeason: 'Add season',
   active: (label) => `${label} · Active`,
   setActive: 'Set active',
@@ -145,6 +152,11 @@ export const backup = {
   confirmNote: 'Records that the file does not mention stay.',
   confirm: 'Import',
   imported: 'Backup imported.',
+  namesakes: (names) =>
+    `The backup brought another ${listedInBrief(names.map((name) => `"${name}"`))}.`,
+  howToMerge:
+    'If two are the same, choose Merge into… in the menu of one. Teams and goalies are in Roster, and seasons in Settings.',
+  dismiss: 'Dismiss',
   notImported: 'Nothing was imported',
   unreadable: (detail) => `The file could not be opened (${detail}).`,
   invalid: "This file isn't a valid backup.",

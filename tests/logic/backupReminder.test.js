@@ -26,3 +26,12 @@ test("another phone's later file is no backup of an edit that it lacks", async (
   await first.importText(await second.backUp());
   expect(notBackedUp(first)).toContain(ids[0]);
 });
+
+test('unreadable preferences do not stop a restore', async () => {
+  const { keyValues } = await phoneWith(madeUpBackup(1, 2));
+  const [key] = keyValues.entries().find(([each]) => each.includes('preferences'));
+  keyValues.tamper(key, '[');
+  const app = await startApp(keyValues.restart());
+  expect(await app.importText(JSON.stringify(sample))).toBe(true);
+  expect(await keyValues.getItem(key)).toBe('[');
+});

@@ -92,6 +92,7 @@ test('a retyped goalie and team are merged with the imported ones', async () => 
   ]) {
     await tapAll(`More for ${from}`, 'Merge into…', into);
     expectText(/^2 games will move/);
+    expect(screen.queryByText(/may be two people/)).toBeNull();
     await confirm();
   }
   await restartApp();
@@ -103,6 +104,46 @@ test('a retyped goalie and team are merged with the imported ones', async () => 
   expect(new Set(events.map(({ goalieId }) => goalieId))).toEqual(
     new Set(goalies.map(({ id }) => id)),
   );
+});
+
+test("a goalie's two copies show how they differ, and the later one is marked", async () => {
+  const backup = madeUpBackup(1);
+  await openApp();
+  await importFile(backup);
+  await tapAll('Roster', 'More for Goalie A #1', 'Edit');
+  await fillIn('Goalie name', 'Ava');
+  await tapAll('Left', 'Save goalie', 'Home', 'Settings');
+  await pickFile(JSON.stringify(backup));
+  expectText('Goalie: Ava');
+  expect(
+    screen.getByLabelText(/^On this device\. Name: Ava\. Top hand: Left\. Last/),
+  ).toBeChecked();
+  await tapAll('In the file. Name: Goalie A. Top hand: None', 'Import', 'Back');
+  expect((await backUp()).goalies).toEqual(backup.goalies);
+});
+
+test('an import points out a second season of one name, until the two are merged', async () => {
+  const backup = madeUpBackup(2);
+  await openApp();
+  await tapAll('Settings', 'Add season');
+  await fillIn('Season name', 'spring 2026');
+  await tap('Save season');
+  await importFile(backup);
+  expectText('The backup brought another "Spring 2026".');
+  expectText('Mar 1, 2026 – Jun 30, 2026 · 2 games');
+  await tapAll('More for spring 2026 · Active', 'Merge into…', 'Spring 2026, 2 games', 'Merge');
+  expect(screen.queryByTestId('namesakes')).toBeNull();
+  await tap('Back');
+  expect((await backUp()).seasons).toMatchObject(backup.seasons);
+});
+
+test('merging two goalies who shared a game comes with a warning', async () => {
+  await openApp();
+  await importFile(madeUpBackup(3));
+  await tapAll('Roster', 'More for Goalie B #30', 'Merge into…');
+  expectText('Merge Goalie B #30 (1 game) into…');
+  await tap('Goalie A #1, 3 games');
+  expectText(/^These goalies shared 1 game, so they may be two people/);
 });
 
 describe('awkward input', () => {

@@ -87,6 +87,18 @@ describe('with 5 s writes', () => {
     expect(events).toMatchObject([{ goalieId: sam.id }]);
   });
 
+  test('a delete that outlasts the time limit is not known, and then shown', async () => {
+    setFaults({ writeMs: 20_000 });
+    await tap('Delete game');
+    await confirm();
+    await wait(10_000);
+    expectText('The result is not known yet');
+    await wait(10_000);
+    expectText('Storage has answered');
+    await tapAll('OK', 'Back');
+    expectText('No games yet');
+  });
+
   test('a late delete does not close the screen that is open by then', async () => {
     setFaults({ writeMs: 5000 });
     await tap('Delete game');
@@ -101,6 +113,19 @@ describe('Delete all data', () => {
   beforeEach(async () => {
     await prepareGame();
     await tapAll('Start game', 'Save', 'Leave', 'Settings');
+  });
+
+  test('does nothing until DELETE is typed', async () => {
+    const before = phone.storage.entries();
+    await tap('Delete all data');
+    for (const typed of [null, 'DELET', 'delete']) {
+      if (typed) await fillIn('Type DELETE to confirm', typed);
+      await confirm();
+      expect(phone.storage.entries()).toEqual(before);
+    }
+    await fillIn('Type DELETE to confirm', 'DELETE');
+    await confirm();
+    expectText('All data deleted.');
   });
 
   test('covers the app until it is done', async () => {

@@ -34,12 +34,12 @@ function countEvents(total, gamePairs) {
   return countsOf('events', total, changed, same);
 }
 
-/** Each `{ kind, ids }` of records with one name, where the file brings some and the device has others. */
-function newNamesakes(kind, added, known) {
+/** For each name that both `added` and `known` records have, the id of an added one. */
+function newNamesakes(added, known) {
   const isNew = new Set(added);
   return namesakeGroups([...known, ...added])
     .filter((group) => !isNew.has(group[0]) && isNew.has(group.at(-1)))
-    .map((group) => ({ kind, ids: group.map(({ id }) => id) }));
+    .map((group) => group.at(-1).id);
 }
 
 /**
@@ -61,7 +61,7 @@ export function previewImport(backup, stored) {
     ],
     conflicts: pairs.filter(({ fromFile, onDevice }) => onDevice && !isAlike(fromFile, onDevice)),
     merges,
-    namesakes: ROSTER_KINDS.flatMap((kind) => newNamesakes(kind, added(kind), device[kind])),
+    namesakes: ROSTER_KINDS.flatMap((kind) => newNamesakes(added(kind), device[kind])),
     names: rosterNames(Object.fromEntries(everyRecord)),
   };
 }

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { ConfirmDialog, RecordRow } from '../../components';
+import { RecordRow } from '../../components';
 import { nameWithJersey } from '../../lacrosse';
 import { retireRecord, saveRecord, selectMayBeInAGame, selectNames } from '../../redux';
 import { strings } from '../../strings';
-import { MergeDialogs } from './MergeDialogs';
 
 const FORMS = { teams: 'TeamForm', goalies: 'GoalieForm' };
 
@@ -29,8 +27,6 @@ function retiring(name, isInAGame) {
 export function RosterRow({ group, kind, record, peers }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const [open, setOpen] = useState(null);
-  const close = () => setOpen(null);
   const isInAGame = useSelector((state) => selectMayBeInAGame(state, kind, record.id));
   const team = useSelector(selectNames).teams[record.teamId];
   const name = nameWithJersey(record);
@@ -39,7 +35,7 @@ export function RosterRow({ group, kind, record, peers }) {
     team,
     record.gradYear && strings.roster.classOf(record.gradYear),
   ];
-  const options = [
+  const actions = [
     kind === 'goalies' && {
       icon: 'table',
       label: strings.totals.title,
@@ -50,33 +46,12 @@ export function RosterRow({ group, kind, record, peers }) {
       label: strings.roster.restore,
       onPress: () => dispatch(saveRecord(kind, { archived: false }, record.id)),
     },
-    peers.length > 1 && {
-      icon: 'call-merge',
-      label: strings.roster.mergeInto,
-      onPress: () => setOpen('merge'),
-    },
-    !(record.archived && isInAGame) && {
-      icon: 'delete-outline',
-      label: strings.common.delete,
-      onPress: () => setOpen('retire'),
-    },
   ];
+  const deletion = !(record.archived && isInAGame) && {
+    ...retiring(name, isInAGame),
+    onConfirm: () => dispatch(retireRecord(kind, record.id)),
+  };
+  const onEdit = () => navigation.navigate(FORMS[kind], { id: record.id });
 
-  return (
-    <RecordRow
-      name={name}
-      note={facts.filter(Boolean).join(' · ')}
-      onEdit={() => navigation.navigate(FORMS[kind], { id: record.id })}
-      options={options.filter(Boolean)}
-    >
-      {open === 'retire' && (
-        <ConfirmDialog
-          {...retiring(name, isInAGame)}
-          onConfirm={() => dispatch(retireRecord(kind, record.id))}
-          onClose={close}
-        />
-      )}
-      {open === 'merge' && <MergeDialogs {...{ kind, record, peers }} onClose={close} />}
-    </RecordRow>
-  );
+  return <RecordRow {...{ kind, record, peers, name, facts, actions, deletion, onEdit }} />;
 }

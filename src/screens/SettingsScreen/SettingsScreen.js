@@ -12,6 +12,7 @@ import {
   Panel,
   ScrollPage,
 } from '../../components';
+import { ImportedNamesakes } from '../../components/ImportedNamesakes';
 import { choosePreferences, selectPreferences } from '../../redux';
 import { strings } from '../../strings';
 import { DeleteAllButton } from './DeleteAllButton';
@@ -37,6 +38,7 @@ export function SettingsScreen() {
         <ExportBackupButton />
         <ExportCsvButton />
         <ImportButton />
+        <ImportedNamesakes />
       </Section>
       <Section title={strings.settings.seasons}>
         <SeasonList />
