@@ -1,12 +1,11 @@
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { Body, Caption, Grow, Row, Strong } from '../../components';
 import { BENCHMARK_GAMES, BENCHMARKS } from '../../lacrosse';
-import { selectBenchmark, selectIsBenchmarkChosen } from '../../redux';
 import { strings } from '../../strings';
 import { themedStyles } from '../../theme';
-
 import { page } from './prose/page';
+import { useAbout } from './useAbout';
+import { useTeamBenchmarks } from './useTeamBenchmarks';
 
 function BenchmarkRow({ benchmark, isOwn }) {
   const styles = useStyles();
@@ -39,7 +38,7 @@ function BenchmarkTable({ game, own }) {
   const styles = useStyles();
   const title = strings.benchmarks.games[game];
   return (
-    <View role="table" aria-label={title}>
+    <View role="table" aria-label={page.benchmarks.tableName(title)}>
       <Row role="row" style={styles.row}>
         <Grow role="columnheader">
           <Strong>{title}</Strong>
@@ -51,16 +50,15 @@ function BenchmarkTable({ game, own }) {
         ))}
       </Row>
       {BENCHMARKS.filter((benchmark) => benchmark.game === game).map((benchmark) => (
-        <BenchmarkRow key={benchmark.level} benchmark={benchmark} isOwn={benchmark === own} />
+        <BenchmarkRow key={benchmark.level} benchmark={benchmark} isOwn={own.includes(benchmark)} />
       ))}
     </View>
   );
 }
 
-export function BenchmarkTables({ about: { teamId } }) {
-  const own = useSelector(
-    (state) => selectIsBenchmarkChosen(state, teamId) && selectBenchmark(state, teamId),
-  );
+export function BenchmarkTables({ params }) {
+  const { teamId } = useAbout(params);
+  const own = useTeamBenchmarks(teamId).map(({ benchmark }) => benchmark);
   return BENCHMARK_GAMES.map((game) => <BenchmarkTable key={game} game={game} own={own} />);
 }
 

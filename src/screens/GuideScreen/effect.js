@@ -1,10 +1,10 @@
-import { formatSigned, statsOf } from '../../lacrosse';
+import { formatSigned, statsFromCounts } from '../../lacrosse';
 import { strings } from '../../strings';
 import { page } from './prose/page';
 
-/** What some taps change, worked out by the code that scores a real game. Blank if nothing. */
-export function describeEffect(taps) {
-  const stats = statsOf(taps.map((type) => ({ type })));
+/** What one tap on a play changes, worked out by the code that scores a real game. */
+export function describeEffect(type) {
+  const stats = statsFromCounts({ [type]: 1 });
   return [
     ...['saves', 'goalsAgainst', 'shots', 'ggs'].map((stat) => [strings.stats[stat], stats[stat]]),
     [page.teamScore, stats.counts.team_goal],

@@ -1,11 +1,15 @@
 import { useSelector } from 'react-redux';
-import { activeGoalieOf, goalieStats } from '../../lacrosse';
+import { gameStats, goalieStats } from '../../lacrosse';
 import { selectGame } from '../../redux';
 
-/** `{ teamId, goalieId, savePct }` of the game or trend that the Guide was opened from, if any. */
+/**
+ * `{ teamId, goalieId, savePct, shots }` of the game or the totals that the Guide was opened from, if
+ * any. A game with no goalie named stands for the whole game.
+ */
 export function useAbout({ gameId, ...params }) {
   const game = useSelector((state) => selectGame(state, gameId));
   if (!game) return params;
-  const goalieId = params.goalieId ?? activeGoalieOf(game);
-  return { teamId: game.teamId, goalieId, savePct: goalieStats(game, goalieId).savePct };
+  const { goalieId } = params;
+  const { savePct, shots } = goalieId ? goalieStats(game, goalieId) : gameStats(game);
+  return { teamId: game.teamId, goalieId, savePct, shots };
 }

@@ -1,7 +1,7 @@
 import { G, Path } from 'react-native-svg';
 import { useColors } from '../../../theme';
 import { page } from '../prose/page';
-import { Cage, CAGE_SIZE, Player } from './figures';
+import { Cage, CAGE_SIZE, Player } from './shooterView';
 import { Picture, PictureLabel } from './Picture';
 
 const SCALE = 1.7;

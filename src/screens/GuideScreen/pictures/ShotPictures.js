@@ -2,36 +2,35 @@ import { StyleSheet, View } from 'react-native';
 import { G } from 'react-native-svg';
 import { Caption, Strong } from '../../../components';
 import { page } from '../prose/page';
-import { Ball, Cage, Player } from './figures';
 import { Picture } from './Picture';
+import { Ball, Cage, Player } from './shooterView';
 
+// The cage moves left by `shift` where the picture is about what happens beside it.
 const SHOTS = {
   save: { at: [-26, -68], path: 'M-66 8Q-56-44-26-68' },
-  pipe: { at: [62, -90], path: 'M24 16 43-70 62-90' },
-  wide: { at: [62, -66], path: 'M24 16Q52-10 62-66' },
-  block: { at: [41, -22], path: 'M68 18 41-22', hasDefender: true },
+  pipe: { at: [42, -52], hit: [42, -52], path: 'M70 14 42-52' },
+  wide: { at: [80, -80], path: 'M52 16Q74-24 80-80', shift: 16 },
+  block: { at: [43, -25], path: 'M80 16 43-25', hasDefender: true, shift: 8 },
 };
 
 /** The one shot that is a save, and the three that are mistaken for one. */
 export function ShotPictures() {
   return (
     <View style={styles.grid}>
-      {Object.entries(SHOTS).map(([name, { hasDefender, ...ball }]) => {
-        const { title, tap, alt } = page.pictures.shots[name];
+      {Object.entries(SHOTS).map(([name, { hasDefender, shift = 0, ...ball }]) => {
+        const { title, tap = page.noTap, alt } = page.pictures.shots[name];
         return (
           <View key={name} style={styles.cell}>
-            <Picture alt={alt} width={144} height={120}>
-              <G transform="translate(72 98)">
+            <Picture alt={alt} width={160} height={114}>
+              <G transform={`translate(${80 - shift} 90)`}>
                 <Cage />
                 <Player isGoalie />
                 {hasDefender && <Player transform="translate(42 18)" />}
                 <Ball {...ball} />
               </G>
             </Picture>
-            <Caption>
-              <Strong>{title}</Strong>
-              {` · ${tap}`}
-            </Caption>
+            <Caption style={styles.caption}>{title}</Caption>
+            <Strong style={styles.caption}>{tap}</Strong>
           </View>
         );
       })}
@@ -40,6 +39,7 @@ export function ShotPictures() {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12 },
   cell: { width: '50%', alignItems: 'center' },
+  caption: { textAlign: 'center' },
 });

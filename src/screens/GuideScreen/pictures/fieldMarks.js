@@ -1,5 +1,6 @@
 import { Circle, G, Path } from 'react-native-svg';
 import { useColors } from '../../../theme';
+import { PictureLabel } from './Picture';
 
 // Things on a field seen from above.
 
@@ -19,6 +20,19 @@ export function Ours({ at: [cx, cy] }) {
   return <Circle cx={cx} cy={cy} r={6} fill={useColors().link} />;
 }
 
+/** Your goalie, who is not counted among the players on each side. */
+export function Goalie({ at: [x, y] }) {
+  const { link, card } = useColors();
+  return (
+    <G>
+      <Circle cx={x} cy={y} r={9} fill={card} stroke={link} strokeWidth={2} />
+      <PictureLabel bold x={x} y={y + 4.5} fontSize={12} fill={link}>
+        G
+      </PictureLabel>
+    </G>
+  );
+}
+
 /** One of theirs, in another shape so that color is not the only difference. */
 export function Theirs({ at: [x, y] }) {
   const { goalMark } = useColors();
@@ -29,5 +43,13 @@ export function Theirs({ at: [x, y] }) {
       strokeWidth={3}
       strokeLinecap="round"
     />
+  );
+}
+
+/** The way that the ball goes: dashed for a pass, and solid for a run. */
+export function BallPath({ d, isPass }) {
+  const dashes = isPass ? '4 4' : undefined;
+  return (
+    <Path d={d} stroke={useColors().text} strokeWidth={2} strokeDasharray={dashes} fill="none" />
   );
 }

@@ -1,243 +1,269 @@
-// Situations around a shot. `taps` are plays, in order, and their effect is computed from them.
-// `words` are what else a scorer might search for. An id that is an event type is where its figure
-// in Game Detail leads.
+// The questions about a shot. contents.js describes their fields.
 
-export const stayedOut = [
-  {
-    id: 'save',
-    title: 'The goalie stops a shot that would have gone in',
-    taps: ['save'],
-    text: 'With stick, body or helmet, and wherever the ball goes next.',
-    words: 'save stop stuffed kick foot leg chest head facemask bounce shot saved it out of bounds',
-  },
-  {
-    id: 'pipe',
-    title: 'It hits the pipe and stays out',
-    taps: [],
-    text: 'The goalie did not stop it, so it is not a shot on goal.',
-    words: 'post crossbar cross bar iron ping frame',
-  },
-  {
-    id: 'wide',
-    title: 'It goes wide or high',
-    taps: [],
-    words: 'miss missed shot over the cage off target side of the net',
-  },
-  {
-    id: 'caughtWide',
-    title: 'The goalie catches a shot that was going wide',
-    taps: [],
-    text: 'It would not have gone in, so it is no save.',
-    words: 'caught off target grabs missing',
-  },
-  {
-    id: 'block',
-    title: 'A defender blocks it',
-    taps: [],
-    text: "A block is not the goalie's save, even on the goal line.",
-    words: 'blocked shot teammate defenseman defender stops it soak',
-  },
-  {
-    id: 'ontoPipe',
-    title: 'The goalie tips it onto the pipe or over the cage',
-    taps: ['save'],
-    text: 'If it was going in before the touch.',
-    words: 'deflects post crossbar tipped out',
-  },
-  {
-    id: 'stuck',
-    title: "A shot sticks in the goalie's gear, or is trapped in the crease",
-    taps: ['save'],
-    text: 'Holding a ball just stopped is part of the save.',
-    words: 'lodged stuck pads jersey covers sits on',
-  },
-  {
-    id: 'twoSaves',
-    title: 'A save, then another on the rebound',
-    taps: ['save', 'save'],
-    words: 'double save two saves second shot',
-  },
-  {
-    id: 'lateShot',
-    title: 'A shot taken after the whistle or the horn',
-    taps: [],
-    text: 'Play had stopped, so neither a save nor a goal counts.',
-    words: 'buzzer late dead ball time expired ran out',
-  },
-];
+export const stayedOut = {
+  id: 'stayedOut',
+  title: 'The shot stayed out',
+  question: 'Who stopped it?',
+  ideas: { stopping: 5, pipe: 5, missing: 5, defender: 2, bodyAndGear: 2, hitting: 2, shot: 2 },
+  alongWith: ['easy', 'hard', 'noGoal'],
+  mainCases: [
+    {
+      id: 'save',
+      when: ['The goalie,', 'with the stick or any part of the body, even onto the pipe'],
+      taps: ['save'],
+    },
+    { id: 'defender', when: ['One of your defenders,', 'even on the goal line'], taps: [] },
+    { id: 'pipe', when: ['The pipe,', 'and the goalie never touched the ball'], taps: [] },
+    { id: 'wide', when: ['Nobody:', 'it went wide or high'], taps: [] },
+  ],
+  otherCases: [
+    {
+      id: 'caughtWide',
+      when: ['It was going wide anyway,', 'and the goalie caught or touched it'],
+      taps: [],
+    },
+    {
+      id: 'stuck',
+      when: ["It stuck in the goalie's gear,", 'or the goalie fell on it'],
+      taps: ['save'],
+    },
+    {
+      id: 'inAfterAll',
+      when: ['It went in after all,', 'whatever it hit first'],
+      taps: ['goal_against'],
+    },
+  ],
+  note: 'A save stops a shot that would have gone in. It does not matter where the ball goes next.',
+};
 
-export const wentIn = [
-  {
-    id: 'goal_against',
-    title: 'The other team scores',
-    taps: ['goal_against'],
-    text: 'Any goal of theirs that the referee allows, even a pass or a kick that goes in.',
-    words: 'opponent they scored conceded allowed let in pass goes in accidentally kicked',
-  },
-  {
-    id: 'should_save_goal',
-    title: 'A soft goal that this goalie usually stops',
-    taps: ['should_save_goal'],
-    text: 'A slow or long shot in plain view. It is your judgment; in doubt, tap Goal Against.',
-    words: 'easy weak slow rolled bad goal should have had stoppable',
-  },
-  {
-    id: 'hardShot',
-    title: 'A screened, tipped or point-blank shot goes in',
-    taps: ['goal_against'],
-    text: 'The goalie had little chance, so it is not a soft goal.',
-    words:
-      'shot tipped by their player could not see doorstep fast break breakaway one on one quick stick',
-  },
-  {
-    id: 'fiveHole',
-    title: 'It goes in between the legs, or on a bounce',
-    taps: ['goal_against'],
-    text: 'Where it went in does not make it soft. Use Should-Save Goal only if this goalie usually stops that shot.',
-    words: 'five-hole 5-hole bounce shot skip',
-  },
-  {
-    id: 'deflection',
-    title: 'The goalie gets a piece, but it still goes in',
-    taps: ['goal_against'],
-    text: 'One shot, and it was not stopped.',
-    words: 'trickles partial save touched dribbles over the line',
-  },
-  {
-    id: 'pipeIn',
-    title: "It goes in off the pipe, a defender or the goalie's back",
-    taps: ['goal_against'],
-    words: 'post and in bar down ricochet deflected bounced off',
-  },
-  {
-    id: 'rebound',
-    title: 'A save, then a goal on the rebound',
-    taps: ['save', 'goal_against'],
-    text: 'Two shots, two taps.',
-    words: 'putback second chance garbage goal',
-  },
-  {
-    id: 'ownGoal',
-    title: 'Your own player knocks it in',
-    taps: ['goal_against'],
-    text: 'Not Team Goal, though scorers call it one. Officially an own goal has no shot; here it counts as one.',
-    words: 'own goal own net defender goalie scores on herself himself',
-  },
-  {
-    id: 'emptyNet',
-    title: 'They score into an empty net',
-    taps: ['goal_against'],
-    text: 'It keeps the score right. An official box score charges it to the team.',
-    words: 'open net goalie pulled out of the cage ten-man ride',
-  },
-  {
-    id: 'wavedOff',
-    title: 'The referee waves the goal off',
-    taps: [],
-    text: 'Already tapped it? Tap Undo.',
-    words: 'no goal disallowed called back illegal stick overturned',
-  },
-  {
-    id: 'attackerInCrease',
-    title: 'An attacker steps in the crease',
-    taps: [],
-    text: 'A goal does not count, and getting the ball is no caused turnover.',
-    words: 'crease violation dive goal circle goalie interference',
-  },
-  {
-    id: 'twoPoints',
-    title: 'A two-point goal',
-    taps: ['goal_against'],
-    text: "Only the pro game has them. It is one goal against, so the app's score is a point short.",
-    words: 'PLL 2-point two-pointer arc professional',
-  },
-  {
-    id: 'team_goal',
-    title: 'Your team scores',
-    taps: ['team_goal'],
-    text: 'Whoever scores it, also with an extra player or by their own goal.',
-    words: 'we scored our goal offense on a man up',
-  },
-  {
-    id: 'goalieScores',
-    title: 'The goalie runs the field and scores',
-    taps: ['clear', 'team_goal'],
-    text: 'For a long shot from your own end, tap only Team Goal. There is no button for an assist.',
-    words: 'goalie goal coast to coast assist',
-  },
-];
+export const theyScored = {
+  id: 'theyScored',
+  title: 'The other team scored',
+  question: 'Was the shot easy to stop?',
+  ideas: { scoring: 7, easy: 5, hard: 5, goal: 4 },
+  alongWith: ['shot', 'pipe', 'defender', 'bodyAndGear', 'hitting'],
+  mainCases: [
+    {
+      id: 'goal_against',
+      when: ['No, or you are not sure:', 'an ordinary goal'],
+      taps: ['goal_against'],
+    },
+    {
+      id: 'should_save_goal',
+      when: ['Yes:', 'this goalie usually stops that shot'],
+      taps: ['should_save_goal'],
+      note: 'You are the judge. A slow or long shot in plain view that goes in is called a soft goal.',
+    },
+    {
+      id: 'goalWhileShort',
+      when: ['No, and your team was a player short', 'for a penalty'],
+      taps: ['man_down_goal_against'],
+    },
+  ],
+  otherCases: [
+    {
+      id: 'deflectedIn',
+      when: ['It went in off something:', 'the goalie, a defender or the pipe'],
+      taps: ['goal_against'],
+    },
+    {
+      id: 'hardShot',
+      when: ['The goalie had little chance:', 'it was very close, tipped or hidden from view'],
+      taps: ['goal_against'],
+    },
+    {
+      id: 'fiveHole',
+      when: ['It went between the legs,', 'or in on a bounce'],
+      taps: ['goal_against'],
+      note: 'Unless this goalie usually stops that shot.',
+    },
+    {
+      id: 'outAfterAll',
+      when: ['The goalie kept it out after all,', 'easy or not'],
+      taps: ['save'],
+    },
+  ],
+};
 
-export const penalties = [
-  {
-    id: 'man_up_save',
-    title: 'A save while your player is in the penalty box',
-    taps: ['man_up_save'],
-    words: 'their EMO extra-man power play man-down save shorthanded penalty kill',
-  },
-  {
-    id: 'man_down_goal_against',
-    title: 'A goal while your player is in the penalty box',
-    taps: ['man_down_goal_against'],
-    text: 'Also with two or more players off.',
-    words: 'their EMO extra-man power play man-up goal shorthanded two men down',
-  },
-  {
-    id: 'softShort',
-    title: 'A soft goal while man-down',
-    taps: ['should_save_goal'],
-    text: 'When both fit, Should-Save wins.',
-    words: 'easy goal during a penalty both',
-  },
-  {
-    id: 'weHaveExtra',
-    title: 'A save while your team has the extra player',
-    taps: ['save'],
-    text: 'A goal then is a plain Goal Against too.',
-    words: 'our EMO our power play we are man-up their penalty',
-  },
-  {
-    id: 'flagDown',
-    title: 'A goal with a flag down, or just after the penalty ends',
-    taps: ['goal_against'],
-    text: 'The sides were even. So are they when each team has a player off.',
-    words: 'delayed penalty slow whistle released expired even strength',
-  },
-  {
-    id: 'goaliePenalty',
-    title: 'The goalie gets a penalty or a card',
-    taps: [],
-    text: 'Tap Switch goalie if another goalie goes in while it is served.',
-    words: 'keeper foul slash sent off serves',
-  },
-];
+export const whoseGoal = {
+  id: 'whoseGoal',
+  title: 'Your team scored, or a goal was unusual',
+  question: 'Whose net did it go into?',
+  ideas: { ourGoal: 16, oddGoal: 14, accident: 5 },
+  alongWith: ['scoring', 'goal', 'defender', 'hitting', 'passing'],
+  mainCases: [
+    {
+      id: 'team_goal',
+      when: ['Theirs,', 'whoever put it in, and during a penalty too'],
+      taps: ['team_goal'],
+    },
+    {
+      id: 'ownGoal',
+      when: ['Yours, by accident:', 'an own goal, a kick or a stray pass'],
+      taps: ['goal_against'],
+    },
+    {
+      id: 'emptyNet',
+      when: ['Yours, while it was empty'],
+      taps: ['goal_against'],
+      note: 'An official box score charges this goal to no goalie. To match it, skip the tap and add the goal to their score in “End game”.',
+    },
+  ],
+  otherCases: [
+    {
+      id: 'goalieScores',
+      when: ['Theirs, by your goalie,', 'who ran the ball up the field'],
+      taps: ['clear', 'team_goal'],
+      note: 'For a long shot from your own end, tap only Team Goal. An assist has no button.',
+    },
+    {
+      id: 'twoPoints',
+      when: ['Yours, for two points,', 'as in the pro game'],
+      taps: ['goal_against'],
+      note: 'Add the second point in “End game”.',
+    },
+  ],
+};
 
-export const girlsGame = [
-  {
-    id: 'freePositionSave',
-    title: 'A free-position shot is saved',
-    taps: ['save'],
-    text: 'A foul inside the 8-meter arc gives the attacker a clear lane. It is still an ordinary shot.',
-    words: '8 meter 8m eight meter shooting space girls women',
-  },
-  {
-    id: 'freePositionGoal',
-    title: 'A free-position shot goes in',
-    taps: ['goal_against'],
-    text: 'It is man-down only while one of your players is off the field.',
-    words: '8 meter 8m eight meter goal penalty shot girls women',
-  },
-  {
-    id: 'cardSave',
-    title: 'A save while your player is off for a card',
-    taps: ['man_up_save'],
-    text: 'A goal then is Man-Down Goal Against. The card itself gets no tap.',
-    words: 'yellow card green card red card woman-down player-down',
-  },
-  {
-    id: 'draw',
-    title: 'A draw or a faceoff is won or lost',
-    taps: [],
-    text: "It is not the goalie's play.",
-    words: 'draw control face-off',
-  },
-];
+export const afterSave = {
+  id: 'afterSave',
+  title: 'There was a rebound',
+  question: 'What came after the save?',
+  ideas: { rebound: 14, next: 2 },
+  alongWith: ['stopping', 'scoring', 'goal', 'looseBall'],
+  mainCases: [
+    { id: 'reboundGoal', when: ['A second shot went in'], taps: ['save', 'goal_against'] },
+    { id: 'twoSaves', when: ['A second shot was saved'], taps: ['save', 'save'] },
+    {
+      id: 'saveAndPickUp',
+      when: ['The goalie won the ball', 'with an opponent close by'],
+      taps: ['save', 'ground_ball'],
+    },
+  ],
+  otherCases: [
+    { id: 'saveAndHold', when: ['The goalie picked it up', 'with nobody near'], taps: ['save'] },
+    {
+      id: 'saveAndClear',
+      when: ['The goalie passed it out,', 'and it reached the attacking end'],
+      taps: ['save', 'clear'],
+    },
+  ],
+};
+
+export const penalties = {
+  id: 'penalties',
+  title: 'There is a penalty or a card',
+  question: 'Which team is a player short?',
+  ideas: { unevenSides: 14, foul: 8 },
+  alongWith: ['stopping', 'scoring', 'goal', 'easy'],
+  mainCases: [
+    { id: 'man_up_save', when: ['Yours,', 'and the goalie makes a save'], taps: ['man_up_save'] },
+    {
+      id: 'man_down_goal_against',
+      when: ['Yours,', 'and the other team scores'],
+      taps: ['man_down_goal_against'],
+    },
+    {
+      id: 'theyAreShort',
+      when: ['Theirs:', 'your team has the extra player'],
+      oneOf: ['save', 'goal_against'],
+    },
+    {
+      id: 'bothAreShort',
+      when: ['Both:', 'each has a player off, so the sides are even'],
+      oneOf: ['save', 'goal_against'],
+    },
+  ],
+  otherCases: [
+    {
+      id: 'flagDown',
+      when: ['Neither:', 'a flag is down but nobody has left yet, or the player is back'],
+      oneOf: ['save', 'goal_against'],
+    },
+    {
+      id: 'softWhileShort',
+      when: ['Yours,', 'and an easy shot goes in'],
+      taps: ['should_save_goal'],
+    },
+    {
+      id: 'penaltyItself',
+      when: ['The penalty or card itself,', "even the goalie's own"],
+      taps: [],
+      note: 'If another goalie goes in while it is served, tap “Switch goalie”.',
+    },
+  ],
+  picture: 'manDown',
+  note: 'Man-Up Save and Man-Down Goal Against are for the same situation: the other team is a player up, because yours is a player down.',
+};
+
+export const whistle = {
+  id: 'whistle',
+  title: 'A whistle or the horn sounded',
+  question: 'Did the shot count?',
+  ideas: { whistle: 14, noGoal: 4, referee: 5, crease: 4, stepping: 3 },
+  alongWith: ['scoring', 'goal', 'attacker'],
+  mainCases: [
+    {
+      id: 'shotInTime',
+      when: ['Yes:', 'the shot came first, and the referee let it stand'],
+      oneOf: ['save', 'goal_against'],
+    },
+    {
+      id: 'lateShot',
+      when: ['No:', 'the shot came after play had stopped'],
+      taps: [],
+    },
+    {
+      id: 'wavedOff',
+      when: ['No:', 'the referee waved the goal off'],
+      taps: [],
+      note: 'If you have already tapped it, tap “Undo”.',
+    },
+    { id: 'attackerInCrease', when: ['No:', 'their attacker stepped in the crease'], taps: [] },
+  ],
+};
+
+export const freePosition = {
+  id: 'freePosition',
+  title: "A foul near the goal in the girls' game",
+  question: 'Which shot was it?',
+  ideas: { freePosition: 16, foul: 5, girls: 4 },
+  alongWith: ['stopping', 'scoring', 'goal', 'unevenSides', 'whistle'],
+  mainCases: [
+    {
+      id: 'freePositionShot',
+      when: ['The free position', '(8-meter shot), with even sides'],
+      oneOf: ['save', 'goal_against'],
+    },
+    {
+      id: 'freePositionShort',
+      when: ['The free position,', 'while your team is a player short for a card'],
+      oneOf: ['man_up_save', 'man_down_goal_against'],
+    },
+    {
+      id: 'shootingSpace',
+      when: ['A shot after the whistle', 'for shooting space'],
+      taps: [],
+      note: 'Play had stopped. Wait for the free position.',
+    },
+  ],
+};
+
+export const unseen = {
+  id: 'unseen',
+  title: "You didn't see what happened",
+  question: 'Did the scoreboard change?',
+  ideas: { film: 16, notSeeing: 14, unsure: 5 },
+  alongWith: ['stopping', 'scoring', 'goal'],
+  mainCases: [
+    { id: 'unseenPlay', when: ['No:', 'do not guess at a save'], taps: [] },
+    { id: 'unseenGoal', when: ['Yes:', 'their score went up'], taps: ['goal_against'] },
+    { id: 'unseenTeamGoal', when: ['Yes:', 'your score went up'], taps: ['team_goal'] },
+    {
+      id: 'film',
+      when: ['You have the game on film'],
+      control: 'New game',
+      note: 'Set its date to the day of the game, and tap as you watch. Pause when you like: the app runs no clock.',
+    },
+  ],
+};

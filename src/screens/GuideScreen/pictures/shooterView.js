@@ -1,4 +1,4 @@
-import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, G, Path, Polygon, Rect } from 'react-native-svg';
 import { useColors } from '../../../theme';
 
 // The cage and the players, seen from the shooter. Each stands on y = 0, centered on x = 0.
@@ -28,10 +28,9 @@ export function Cage() {
   );
 }
 
-/** A right-handed player in a crouch. A goalie's stick has the wide head. */
+/** One of your players, right-handed and in a crouch. A goalie's stick has the wide head. */
 export function Player({ isGoalie, transform }) {
-  const { text: ink, card, link, caption } = useColors();
-  const jersey = isGoalie ? link : caption;
+  const { text: ink, card, link: jersey, caption } = useColors();
   const head = isGoalie
     ? 'M-21-53C-36-58-41-76-30-78-18-82-14-64-21-53z'
     : 'M-21-53C-30-60-32-72-27-73-21-75-18-62-21-53z';
@@ -63,12 +62,28 @@ export function Player({ isGoalie, transform }) {
   );
 }
 
-/** A ball at `[x, y]`, with the dashed `path` that it came along. */
-export function Ball({ at: [cx, cy], path }) {
+// The eight-pointed burst that comics draw for an impact.
+const BURST = Array.from({ length: 16 }, (_, corner) => {
+  const radius = corner % 2 ? 6.5 : 14;
+  const angle = (corner * Math.PI) / 8;
+  return `${radius * Math.cos(angle)},${radius * Math.sin(angle)}`;
+}).join(' ');
+
+/** A ball at `[x, y]`, with the dotted `path` that it came along and the spot that it `hit`, if any. */
+export function Ball({ at: [cx, cy], path, hit }) {
   const colors = useColors();
   return (
     <G>
       <Path d={path} {...ROUND} stroke={colors.goalMark} strokeWidth={2} strokeDasharray="1 5" />
+      {hit && (
+        <Polygon
+          points={BURST}
+          transform={`translate(${hit.join(' ')})`}
+          fill={colors.card}
+          stroke={colors.goalMark}
+          strokeWidth={1.5}
+        />
+      )}
       <Circle cx={cx} cy={cy} r={5} fill={colors.ball} stroke={colors.text} strokeWidth={1.2} />
     </G>
   );

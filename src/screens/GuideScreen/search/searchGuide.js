@@ -1,0 +1,116 @@
+import SearchableMap from 'minisearch/SearchableMap';
+import { EVENT_TYPES, sum } from '../../../lacrosse';
+import { answers, casesOf } from '../prose/contents';
+import { everydayWords } from './everydayWords';
+import { isTelling, nameIn, readIdeas, stemOf, wordsOf } from './wording';
+
+// Scores are on the scale of the cards' `ideas`, where 2 is a hint.
+const LEAST_SCORE = 2;
+const IDEA_ALONG_WITH = 3;
+const WORD_IN_TEXT = 2;
+const WORD_IN_TITLE = 4;
+const WHOLE_TERM = 4;
+const WHOLE_TITLE = 50;
+const WHOLE_LABEL = 100;
+
+const MOST_ANSWERS = 3;
+// What an answer needs to be shown under the best one: more than a hint, and this share of its score.
+const RUNNER_UP = { score: 4, share: 0.5 };
+
+const stemsOf = (words) => [...new Set(words.filter(isTelling).map(stemOf))];
+
+/** The labels of the buttons that an answer is the home of. */
+const labelsOf = (answer) =>
+  casesOf(answer).flatMap(({ id, control }) => EVENT_TYPES[id]?.label ?? control ?? []);
+
+function describe(answer) {
+  const { title, question, text, note } = answer;
+  const cases = casesOf(answer).flatMap((each) => [...each.when, each.note]);
+  const labels = labelsOf(answer);
+  return {
+    answer,
+    // A title that asks something is a sentence, and not the name of a stat or a word.
+    name: title.endsWith('?') ? null : nameIn(wordsOf(title)),
+    labels: labels.map((label) => nameIn(wordsOf(label))),
+    title: answer.isTerm ? [] : stemsOf(wordsOf(title)),
+    text: new Set(stemsOf(wordsOf([title, question, text, note, ...cases, ...labels].join(' ')))),
+  };
+}
+
+function buildIndex() {
+  const described = answers.map(describe);
+  const listed = [...Object.values(everydayWords), ...answers.map(({ title }) => title)].join(' ');
+  const words = [...new Set(wordsOf(`${listed} ${listed.replaceAll('-', '')}`))];
+  return {
+    described,
+    knownStems: new Set([...words.map(stemOf), ...described.flatMap(({ text }) => [...text])]),
+    spellings: SearchableMap.from(words.map((word) => [word, word])),
+  };
+}
+
+let index;
+
+const isUnknown = (word) => isTelling(word) && !index.knownStems.has(stemOf(word));
+
+/** The known word that `word` is a slip for. The last word may also be half typed. */
+function respell(word, isLast) {
+  if (!isUnknown(word)) return word;
+  const completions = isLast && word.length > 2 ? [...index.spellings.atPrefix(word).keys()] : [];
+  const slips = word.length > 4 ? [...index.spellings.fuzzyGet(word, 1).keys()] : [];
+  // Two swapped letters are one slip of the thumbs, but two edits to the library.
+  const swaps = [...word].map((_, at) => word.replace(RegExp(`(.{${at}})(.)(.)`), '$1$3$2'));
+  const candidates = [
+    ...completions.sort((a, b) => a.length - b.length),
+    ...swaps.filter((swapped) => !isUnknown(swapped)),
+    ...slips,
+  ];
+  return candidates.find((candidate) => candidate[0] === word[0]) ?? word;
+}
+
+function ideaScore({ ideas = {}, alongWith = [] }, typedIdeas) {
+  const score = sum(typedIdeas.map((idea) => ideas[idea] ?? 0));
+  return (
+    score && score + IDEA_ALONG_WITH * typedIdeas.filter((idea) => alongWith.includes(idea)).length
+  );
+}
+
+/** A word that many answers use says little about any of them. */
+function wordScore({ title, text }, stem) {
+  if (!text.has(stem)) return 0;
+  const users = index.described.filter((other) => other.text.has(stem));
+  return (title.includes(stem) ? WORD_IN_TITLE : WORD_IN_TEXT) / users.length;
+}
+
+/** Typed alone, "pipe" asks what to tap, so the glossary comes first only when a meaning is asked for. */
+function nameScore({ answer, labels, name }, typedName, asksMeaning) {
+  if (labels.includes(typedName)) return WHOLE_LABEL;
+  if (name !== typedName) return 0;
+  return answer.isTerm && !asksMeaning ? WHOLE_TERM : WHOLE_TITLE;
+}
+
+/** The questions and entries that answer what was `typed`, best first. None if the best is weak. */
+export function searchGuide(typed) {
+  index ??= buildIndex();
+  const words = wordsOf(typed).map((word, at, all) => respell(word, at === all.length - 1));
+  const { ideas, otherWords } = readIdeas(words);
+  const asksMeaning = /\b(what.?s|what (is|are)|mean|defin)/i.test(typed);
+  const [best, ...others] = index.described
+    .map((described) => {
+      const score =
+        ideaScore(described.answer, ideas) +
+        sum(stemsOf(words).map((stem) => wordScore(described, stem)));
+      return {
+        ...described,
+        score,
+        rank: Math.max(score, nameScore(described, nameIn(words), asksMeaning)),
+      };
+    })
+    .sort((a, b) => b.rank - a.rank);
+
+  // Each word that the Guide has never heard of makes it likelier that the search is about something else.
+  if (best.rank < LEAST_SCORE + otherWords.filter(isUnknown).length) return [];
+  const least = Math.max(RUNNER_UP.score, RUNNER_UP.share * best.score);
+  return [best, ...others.filter(({ rank }) => rank >= least)]
+    .slice(0, MOST_ANSWERS)
+    .map(({ answer }) => answer);
+}

@@ -1,0 +1,88 @@
+import * as fc from 'fast-check';
+import { EVENT_TYPES } from '../../src/lacrosse';
+import { answers, casesOf } from '../../src/screens/GuideScreen/prose/contents';
+import { everydayWords } from '../../src/screens/GuideScreen/search/everydayWords';
+import { searchGuide } from '../../src/screens/GuideScreen/search/searchGuide';
+import { SEARCHES } from './guideSearches';
+
+function idsOnFirstCard(typed) {
+  const [first] = searchGuide(typed);
+  return first ? [first, ...casesOf(first)].map(({ id }) => id) : [];
+}
+
+const testFinds = (pairs) =>
+  test.each(pairs)('"%s" finds %s', (typed, id) => expect(idsOnFirstCard(typed)).toContain(id));
+
+describe("in a parent's words", () =>
+  testFinds(Object.entries(SEARCHES).flatMap(([id, all]) => all.map((typed) => [typed, id]))));
+
+describe("a play's label, alone or asked about", () =>
+  testFinds(
+    Object.entries(EVENT_TYPES).flatMap(([type, { label, plural }]) =>
+      [label, plural, `what is a ${label}?`].map((typed) => [typed, type]),
+    ),
+  ));
+
+describe('words that look like their opposite', () =>
+  testFinds([
+    ['easy save', 'save'],
+    ["didn't go in", 'save'],
+    ['goalie got in front of it', 'save'],
+    ["couldn't stop it", 'goal_against'],
+    ['we got scored on', 'goal_against'],
+    ['we scored man up', 'team_goal'],
+    ['backup goes in', 'goalieChange'],
+    ['make a backup', 'backUp'],
+    ['missed a play', 'missedPlay'],
+    ['missed the cage', 'wide'],
+    ['goalie picked off a pass', 'interception'],
+  ]));
+
+describe('slips and other spellings', () =>
+  testFinds([
+    ['CROSS-BAR', 'pipe'],
+    ['crosbar', 'pipe'],
+    ['groundball', 'ground_ball'],
+    ['mandown', 'man_down_goal_against'],
+    ['penatly', 'man_up_save'],
+    ['8m', 'freePositionShot'],
+    ['forfe', 'forfeit'],
+  ]));
+
+const controls = [...new Set(answers.flatMap(casesOf).flatMap(({ control }) => control ?? []))];
+
+test.each(controls)('the label "%s" finds a card that holds it', (label) =>
+  expect(casesOf(searchGuide(label)[0]).map(({ control }) => control)).toContain(label),
+);
+
+test.each(answers.filter(({ isTerm }) => isTerm))('asking what $title is shows it', (term) =>
+  expect(searchGuide(`what is a ${term.title}`).slice(0, 2)).toContain(term),
+);
+
+test.each(answers.filter(({ formula }) => formula))('$title is found by its name', (stat) =>
+  expect(searchGuide(stat.title).slice(0, 2)).toContain(stat),
+);
+
+test('words that fit two opposite plays show both cards', () =>
+  expect(searchGuide('picked off').map(({ id }) => id)).toEqual(['wonBall', 'lostBall']));
+
+test('a plain request brings no unrelated cards', () =>
+  expect(searchGuide('delete game')).toHaveLength(1));
+
+test.each(['', '  ?!', 'the of and', 'xylophone', '([', 'where to buy a helmet', 'dark mode'])(
+  '%j finds no answer',
+  (typed) => expect(searchGuide(typed)).toEqual([]),
+);
+
+test('any text can be searched for', () =>
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme' }), (typed) => searchGuide(typed).length <= 3),
+  ));
+
+test('the cards use every idea, and no other', () => {
+  const used = answers.flatMap(({ ideas = {}, alongWith = [] }) => [
+    ...Object.keys(ideas),
+    ...alongWith,
+  ]);
+  expect(new Set(used)).toEqual(new Set(Object.keys(everydayWords)));
+});
