@@ -51,7 +51,6 @@ describe('a version 2 game', () => {
     '>A A:save >B@300 B:goal >A A:save',
     '>A A:save >B@208 >A@177 A:save',
     '>A Q2 >B >C@300 C:save',
-    '>A A:save >B B:ours >A A:save',
     '>A A:save Q2 >B',
   ])('"%s" stays as it is', (words) => {
     const game = upgradedGame(versionTwo(words));
@@ -69,6 +68,7 @@ describe('a version 2 game', () => {
     // These were read as nothing.
     ['>A A:save >B >A A:save', '>A A:save A:save'],
     ['>A A:save >B >C@300 C:save', '>A A:save >C@300 C:save'],
+    ['>A A:save >B B:ours >A A:save', '>A A:save A:ours A:save'],
     ['>A >B B:save', '>B B:save'],
     // Here the plays disagree with the lines, and win.
     ['>A A:save B:goal A:save', '>A A:save >B B:goal >A A:save'],

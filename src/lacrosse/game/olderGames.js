@@ -59,17 +59,19 @@ function ranked(game, entries, period, isLastPeriod) {
   return entries.map((entry, index) => ({ entry, rank: rankOf(entry, index) }));
 }
 
-/** Drops each untimed line that the older versions read as nothing: a repeat, or a slip corrected at once. */
-function withoutIdleLines(rankedEntries) {
+/** Drops each untimed line that was read as nothing: a repeat, or a slip undone before her first play. */
+function withoutIdleLines(all) {
+  const telling = all.filter(({ entry }) => !isPlay(entry) || isGoaliePlay(entry));
+  const idle = new Set();
   let inCage;
-  return rankedEntries.filter(({ entry, rank }, index) => {
-    if (!isGoalieLine(entry)) return true;
-    const next = rankedEntries[index + 1]?.entry;
+  telling.forEach(({ entry, rank }, index) => {
+    if (!isGoalieLine(entry)) return;
+    const next = telling[index + 1]?.entry;
     const isSlip = isGoalieLine(next) && (next.clock === undefined || !Number.isInteger(rank));
-    if (entry.clock === undefined && (isSlip || entry.goalieId === inCage)) return false;
-    inCage = entry.goalieId;
-    return true;
+    if (entry.clock === undefined && (isSlip || entry.goalieId === inCage)) idle.add(entry);
+    else inCage = entry.goalieId;
   });
+  return all.filter(({ entry }) => !idle.has(entry));
 }
 
 /**
