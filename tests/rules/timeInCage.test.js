@@ -197,6 +197,8 @@ describe('the time of a goalie change', () => {
     ['+ save B goal goal +', ['>A Q2 >B B:save B:goal B:goal Q3']],
     ['+ save B goal +', ['>A Q2 >B B:save B:goal Q3', '>A Q2 A:save A:goal Q3 >B']],
     ['+ B +', ['>A Q2 Q3 >B']],
+    ['+ ours A B save', ['>A Q2 >A >B B:ours B:save']],
+    ['save B ours B +', ['>A A:save A:ours Q2 >B >B']],
     ['+ B save +', []],
     ['+ save save B C@1:00 +', ['>A Q2 >B B:save B:save >C@60 Q3']],
   ])('in "%s" can go to the nearest break: %j', (script, timelines) => {

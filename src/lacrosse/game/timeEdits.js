@@ -7,8 +7,9 @@ import {
   eventsOf,
   indexOfEntry,
   indexOfPeriod,
+  isGoalieLine,
   withEntryFields,
-  withEntryMoved,
+  withTimeline,
 } from './timeline';
 
 /** Why a time that was just typed for one end of a stint is refused, or null if it is not. */
@@ -46,13 +47,18 @@ export function endingsOnOffer(game) {
   return [...atStart, ...later].filter((ending) => !refusalOfEnding(game, ending));
 }
 
-/** Moves a goalie line to the break before `period`, after any goalie who is there already. */
+/** Moves a goalie line to the break before `period`. Unseen lines on its way go too, and so stay unseen. */
 export function withLineAtBreak(game, lineId, period) {
-  const { start } = stintFrom(game, lineId);
-  const { line: earlier } = stintsOf(game).find(({ end }) => end === start);
-  const after = Math.max(indexOfPeriod(game, period), indexOfEntry(game, earlier.id));
-  const moved = withEntryMoved(game, indexOfEntry(game, lineId), after + 1);
-  return withEntryFields(moved, lineId, { clock: undefined });
+  const { timeline } = withEntryFields(game, lineId, { clock: undefined });
+  const [at, periodAt] = [indexOfEntry(game, lineId), indexOfPeriod(game, period)];
+  const lines = (
+    at < periodAt ? timeline.slice(at, periodAt) : timeline.slice(periodAt + 1, at + 1)
+  ).filter(isGoalieLine);
+  const others = timeline.filter((entry) => !lines.includes(entry));
+  return withTimeline(
+    game,
+    others.flatMap((entry) => (entry === timeline[periodAt] ? [entry, ...lines] : entry)),
+  );
 }
 
 /** The periods whose break a goalie line can reach past the fewest plays, and past no other line. */
