@@ -9,7 +9,6 @@ export * from './GuideButton';
 export * from './Icon';
 export * from './ImportButton';
 export * from './LongName';
-export * from './MessageButton';
 export * from './Page';
 export * from './PlayBadge';
 export * from './RecordRow';
