@@ -3,14 +3,12 @@ import { Dialog } from 'react-native-paper';
 import { strings } from '../../strings';
 import { GAP, GUTTER, RADIUS } from '../../theme';
 import { ActionButton } from '../buttons';
+import { useDoubleTapGuard } from '../DoubleTapGuard';
 import { Row } from '../layout';
 import { Body, Heading } from '../Typography';
 import { Overlay, WITHIN_SCREEN } from './Overlay';
 
-/**
- * A dialog, open for as long as it is rendered. It closes before `onConfirm` runs, so a double
- * tap cannot confirm twice. A null `cancelLabel` makes it a plain notice.
- */
+/** A dialog, open for as long as it is rendered. A null `cancelLabel` makes it a plain notice. */
 export function ConfirmDialog({
   title,
   body,
@@ -22,12 +20,15 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }) {
+  const guardDoubleTap = useDoubleTapGuard();
   const confirm = () => {
+    // A busy phone can deliver both halves of a double tap before it draws the dialog closed.
+    guardDoubleTap();
     onClose();
     onConfirm?.();
   };
   return (
-    <Overlay title={title}>
+    <Overlay title={title} onClose={onClose}>
       <Dialog visible onDismiss={onClose} style={styles.dialog}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Heading>{title}</Heading>
