@@ -1,8 +1,9 @@
-import { createContext, useContext, useEffect, useId, useLayoutEffect, useState } from 'react';
+import { createContext, useContext, useId, useLayoutEffect, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useDoubleTapGuard } from '../DoubleTapGuard';
+import { useDialogFocus, useFocusReturn } from './dialogFocus';
 
 const OpenOverlays = createContext([]);
 const SetOpenOverlays = createContext(null);
@@ -19,13 +20,23 @@ const coveredProps = (isCovered) => ({
  */
 export const WITHIN_SCREEN = { flexShrink: 1, maxHeight: '100%', marginTop: 32 };
 
+/** Whether a sheet or a dialog lies over the screens. */
+export const useIsCovered = () => useContext(OpenOverlays).length > 0;
+
 export function OverlayHost({ children }) {
   const [open, setOpen] = useState([]);
+  const isCovered = open.length > 0;
+  const focusProps = useFocusReturn(isCovered);
   return (
     <SetOpenOverlays value={setOpen}>
       <OpenOverlays value={open}>
         <Portal.Host>
-          <View collapsable={false} style={styles.fill} {...coveredProps(open.length > 0)}>
+          <View
+            collapsable={false}
+            style={styles.fill}
+            {...focusProps}
+            {...coveredProps(isCovered)}
+          >
             {children}
           </View>
         </Portal.Host>
@@ -34,18 +45,38 @@ export function OverlayHost({ children }) {
   );
 }
 
-/** Lifts a dialog or sheet over the app, clear of the keyboard, for as long as it is rendered. */
-export function Overlay({ title, step = title, children }) {
-  const id = useId();
+function DialogFrame({ id, title, step, onClose, children }) {
   const open = useContext(OpenOverlays);
+  const isCovered = open.includes(id) && open.at(-1) !== id;
+  const focusProps = useDialogFocus({ isOnTop: !isCovered, step, onClose });
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      collapsable={false}
+      style={styles.dialog}
+      {...focusProps}
+      {...coveredProps(isCovered)}
+    >
+      {children}
+    </View>
+  );
+}
+
+/**
+ * Lifts a dialog or sheet over the app, clear of the keyboard, for as long as it is rendered. A new
+ * `step` means that it has turned into another one, which a double tap must not reach either.
+ */
+export function Overlay({ title, step = title, onClose, children }) {
+  const id = useId();
   const setOpen = useContext(SetOpenOverlays);
-  useEffect(() => {
+  useLayoutEffect(() => {
     Keyboard.dismiss();
     setOpen((ids) => [...ids, id]);
     return () => setOpen((ids) => ids.filter((other) => other !== id));
   }, [id, setOpen]);
   const guardDoubleTap = useDoubleTapGuard();
-  // One sheet may turn into another, which its step tells.
   useLayoutEffect(() => {
     guardDoubleTap();
     return guardDoubleTap;
@@ -54,19 +85,13 @@ export function Overlay({ title, step = title, children }) {
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          collapsable={false}
-          style={styles.fill}
-          {...coveredProps(open.includes(id) && open.at(-1) !== id)}
-        >
-          {children}
-        </View>
+        <DialogFrame {...{ id, title, step, onClose }}>{children}</DialogFrame>
       </KeyboardAvoidingView>
     </Portal>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: { flex: 1, ...Platform.select({ web: { outlineStyle: 'none' } }) },
+});

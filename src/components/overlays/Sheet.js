@@ -34,7 +34,7 @@ export function Sheet({
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   return (
-    <Overlay title={title} step={step}>
+    <Overlay title={title} step={step} onClose={onClose}>
       <Modal
         visible
         onDismiss={onClose}
