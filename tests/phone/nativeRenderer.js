@@ -5,6 +5,11 @@ import { Platform } from 'react-native';
 export const mockBoxes = {};
 /** What was last set on a view without a render, by test id. */
 export const mockOpacities = {};
+/** How far right the screen began a slide that is under way, and how late measurements answer. */
+export const mockLayout = { slideStart: 0, lateByMs: 0 };
+
+const mockAnswer = (report, ...values) =>
+  mockLayout.lateByMs ? setTimeout(report, mockLayout.lateByMs, ...values) : report(...values);
 
 jest.mock('react-native/Libraries/ReactPrivate/ReactNativePrivateInterface', () => ({
   BatchedBridge: { registerCallableModule() {} },
@@ -34,8 +39,10 @@ jest.mock('react-native/Libraries/ReactPrivate/ReactNativePrivateInterface', () 
     setNativeProps: ({ opacity }) => (mockOpacities[testID] = opacity),
     measure(report) {
       const [left, top, width, height] = mockBoxes[testID];
-      report(0, 0, width, height, left, top);
+      mockAnswer(report, 0, 0, width, height, left + mockLayout.slideStart, top);
     },
+    // Unlike `measure`, this leaves transforms out (DOM.cpp).
+    measureLayout: (ancestor, report) => mockAnswer(report, ...mockBoxes[testID]),
   }),
 }));
 // Jest's own View is a class whose `measure` never answers.
@@ -64,14 +71,14 @@ export const renderNatively = (element) =>
     .requireActual('react-native/Libraries/Renderer/implementations/ReactFabric-dev')
     .render(element, 1, null, true, {});
 
-/** Fingers on the screen, each named for the view that it landed on. */
-export function createHand() {
+/** Fingers on the screen, each named for the view that it landed on. `now` stamps their touches. */
+export function createHand(now = () => performance.now()) {
   const down = new Map();
   let firstName;
   function send(phase, name, touch) {
     // Android sends every finger to the first one's view (JSTouchDispatcher.kt).
     const { tag, fiber } = views[Platform.OS === 'android' ? firstName : name];
-    const changed = { ...touch, target: tag, timestamp: 1 };
+    const changed = { ...touch, target: tag, timestamp: now() };
     sendEvent(fiber, `topTouch${phase}`, {
       ...changed,
       changedTouches: [changed],
@@ -84,12 +91,13 @@ export function createHand() {
     send(phase, name, touch);
   };
   return {
-    land(name) {
+    /** In the view's middle, unless a `pageX` is given. */
+    land(name, spot) {
       const [left, top, width, height] = mockBoxes[name];
       const taken = [...down.values()].map(({ identifier }) => identifier);
       const identifier = [0, 1, 2].find((id) => !taken.includes(id));
       if (down.size === 0) firstName = name;
-      down.set(name, { identifier, pageX: left + width / 2, pageY: top + height / 2 });
+      down.set(name, { identifier, pageX: left + width / 2, pageY: top + height / 2, ...spot });
       send('Start', name, down.get(name));
     },
     slide(name, by) {

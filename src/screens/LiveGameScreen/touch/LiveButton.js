@@ -1,8 +1,8 @@
-import { useContext, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { useContext, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../../theme';
-import { boxOf, setOpacity } from './hostView';
-import { Fingers } from './TouchSurface';
+import { setOpacity } from './hostView';
+import { Surface } from './TouchSurface';
 
 const PRESSED_OPACITY = 0.65;
 
@@ -11,23 +11,22 @@ const PRESSED_OPACITY = 0.65;
  * A mouse, a keyboard and TalkBack click it, and VoiceOver taps it.
  */
 export function LiveButton({ label, onPress, disabled, style, ...props }) {
-  const fingers = useContext(Fingers);
+  const surface = useContext(Surface);
   const view = useRef(null);
-  const activate = () => disabled || onPress();
+  const button = useRef({});
+  const press = () => disabled || onPress();
+  useLayoutEffect(() => {
+    // A finger keeps hold of this one object while the button is drawn again, or removed.
+    Object.assign(button.current, {
+      press,
+      measure: (report) => surface.measure(view.current, report),
+      showPressed: (isPressed) =>
+        view.current && setOpacity(view.current, isPressed && !disabled ? PRESSED_OPACITY : 1),
+    });
+  });
+  useLayoutEffect(() => surface.add(button.current), [surface]);
   // With pointer events on, a phone also reports each touch as a click, with its own `pointerType`.
-  const click = ({ nativeEvent }) => Object.hasOwn(nativeEvent, 'pointerType') || activate();
-  const press = useEffectEvent(activate);
-  useLayoutEffect(
-    () =>
-      fingers.add({
-        box: () => boxOf(view.current),
-        // A button may go from under a finger.
-        showPressed: (isPressed) =>
-          view.current && setOpacity(view.current, isPressed ? PRESSED_OPACITY : 1),
-        press: () => press(),
-      }),
-    [fingers],
-  );
+  const click = ({ nativeEvent }) => Object.hasOwn(nativeEvent, 'pointerType') || press();
   return (
     <View
       ref={view}
@@ -36,8 +35,9 @@ export function LiveButton({ label, onPress, disabled, style, ...props }) {
       role="button"
       aria-label={label}
       aria-disabled={disabled}
+      onTouchStart={(event) => surface.landOn(button.current, event)}
       onClick={click}
-      onAccessibilityTap={activate}
+      onAccessibilityTap={press}
       {...props}
       style={[styles.button, style]}
     />

@@ -1,44 +1,52 @@
-const RESTING_MS = 500;
+import { distance } from '../../../components/doubleTaps/touches';
 
-const contains = ({ left, top, width, height }, { pageX, pageY }) =>
-  pageX >= left && pageX <= left + width && pageY >= top && pageY <= top + height;
+// A finger that is held this long while another one taps is resting, and presses nothing.
+const RESTING_MS = 500;
+// A finger that lifts this near to where it landed has not slid off its button.
+const STEADY_POINTS = 10;
+
+const contains = ({ left, top, width, height }, { x, y }) =>
+  x >= left && x < left + width && y >= top && y < top + height;
 
 /**
- * Turns touches into presses, each finger by itself. Pressable can't: it follows one finger for the
- * whole screen, and Android sends every finger to the first one's view. So a touch is matched to a
- * button by where it lands. A button is `{ box(), showPressed(isPressed), press() }`.
+ * Turns touches into presses, each finger by itself. Pressable can't, because it follows one finger
+ * for the whole screen. A button is `{ measure(report), showPressed(isPressed), press() }`.
  */
 export function createFingers() {
   const buttons = new Set();
-  const fingers = new Map();
+  const down = new Map();
 
-  function forget(identifier) {
-    const finger = fingers.get(identifier);
-    fingers.delete(identifier);
-    finger?.button.showPressed(false);
+  const ifOnButton = (button, touch, then) =>
+    button.measure((box) => contains(box, touch) && then());
+
+  function overtakeOthers(finger) {
+    for (const other of down.values()) if (other !== finger) other.isOvertaken = true;
+  }
+
+  function release(finger) {
+    const { button, landed, lifted, isOvertaken } = finger;
+    if (!buttons.has(button) || (isOvertaken && lifted.at - landed.at > RESTING_MS)) return;
+    const press = () => {
+      overtakeOthers(finger);
+      button.press();
+    };
+    if (distance(landed, lifted) <= STEADY_POINTS) press();
+    else ifOnButton(button, lifted, press);
+  }
+
+  function putOn(button, finger) {
+    finger.button = button;
+    overtakeOthers(finger);
+    // The finger may have left by the time that a measurement answers.
+    if (finger.lifted) release(finger);
+    else if (down.get(finger.landed.id) === finger) button.showPressed(true);
+  }
+
+  function cancel({ id }) {
+    const finger = down.get(id);
+    down.delete(id);
+    finger?.button?.showPressed(false);
     return finger;
-  }
-
-  // The fingers that are still down have now been held while another tapped.
-  const overtakeAll = () => fingers.forEach((finger) => (finger.isOvertaken = true));
-
-  function land(touch) {
-    for (const button of buttons) {
-      const box = button.box();
-      if (!contains(box, touch)) continue;
-      overtakeAll();
-      fingers.set(touch.identifier, { button, box, since: performance.now() });
-      button.showPressed(true);
-      return;
-    }
-  }
-
-  function lift(touch) {
-    const finger = forget(touch.identifier);
-    if (!finger || !buttons.has(finger.button) || !contains(finger.box, touch)) return;
-    if (finger.isOvertaken && performance.now() - finger.since > RESTING_MS) return;
-    overtakeAll();
-    finger.button.press();
   }
 
   return {
@@ -47,19 +55,24 @@ export function createFingers() {
       buttons.add(button);
       return () => void buttons.delete(button);
     },
-    cancelAll: () => [...fingers.keys()].forEach(forget),
-    onTouchStart({ nativeEvent: { changedTouches } }) {
-      // Identifiers are reused, and iOS reports two fingers that land together to both their views.
-      for (const touch of changedTouches) forget(touch.identifier);
-      for (const touch of changedTouches) land(touch);
+
+    /** With no `button`, the finger is on whichever one lies where it landed. */
+    land(touch, button) {
+      cancel(touch);
+      const finger = { landed: touch };
+      down.set(touch.id, finger);
+      if (button) putOn(button, finger);
+      else buttons.forEach((each) => ifOnButton(each, touch, () => putOn(each, finger)));
     },
-    onTouchEnd(event) {
-      // Or a browser's click would press the button again. A smear can't be canceled, but brings none.
-      if (event.cancelable) event.preventDefault();
-      for (const touch of event.nativeEvent.changedTouches) lift(touch);
+
+    lift(touch) {
+      const finger = cancel(touch);
+      if (!finger) return;
+      finger.lifted = touch;
+      if (finger.button) release(finger);
     },
-    onTouchCancel({ nativeEvent: { changedTouches } }) {
-      for (const touch of changedTouches) forget(touch.identifier);
-    },
+
+    cancel,
+    cancelAll: () => down.forEach(({ landed }) => cancel(landed)),
   };
 }

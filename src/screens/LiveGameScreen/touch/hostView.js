@@ -1,9 +1,9 @@
-/** Where a view is, in the coordinates of a touch. On phones `measure` answers at once. */
-export function boxOf(view) {
-  let box = {};
-  view.measure((x, y, width, height, left, top) => (box = { left, top, width, height }));
-  return box;
-}
+/**
+ * Reports where `view` lies within `surface`. It leaves out transforms, because `measure` gives a
+ * screen that is sliding in the position that it started from, until the slide ends.
+ */
+export const measureWithin = (surface, view, report) =>
+  view.measureLayout(surface, (left, top, width, height) => report({ left, top, width, height }));
 
-/** Without a render, which a tap would otherwise need both as it lands and as it lifts. */
+/** Dims a view without a render, which a tap would otherwise need as it lands and as it lifts. */
 export const setOpacity = (view, opacity) => view.setNativeProps({ opacity });
