@@ -4,25 +4,44 @@ import {
   ActionButton,
   CagePicker,
   Caption,
+  ChipsField,
   PlayBadge,
   Row,
   Sheet,
   SheetButtons,
+  useDoubleTapGuard,
 } from '../../components';
-import { eventsOf, findPlay, formatTime, periodLabel, unplacedShots } from '../../lacrosse';
+import { eventsOf, findPlay, formatTime, periodLabel, shotOf, unplacedShots } from '../../lacrosse';
 import { placeShot, selectGoalieName } from '../../redux';
 import { strings } from '../../strings';
 
-/** The title changes with each shot, so a double tap does not place the next one too. */
+const WHICH_SHOTS = [
+  { value: 'all', label: strings.placeShots.all },
+  { value: 'goals', label: strings.placeShots.goalsOnly },
+];
+
 function PlaceShotsSheet({ game, onClose }) {
   const dispatch = useDispatch();
-  const [ids] = useState(() => unplacedShots(eventsOf(game)).map(({ id }) => id));
+  const guardDoubleTap = useDoubleTapGuard();
+  // The list is fixed as the sheet opens, so that Previous can return to a shot just placed.
+  const [all] = useState(() => unplacedShots(eventsOf(game)));
+  const lists = { all, goals: all.filter((each) => shotOf(each) === 'goal') };
+  const [which, setWhich] = useState('all');
   const [index, setIndex] = useState(0);
-  const shot = findPlay(game, ids[index]);
+  const shots = lists[which];
+  const shot = findPlay(game, shots[index].id);
   const goalie = useSelector((state) => selectGoalieName(state, shot?.goalieId));
-  const next = () => (index + 1 < ids.length ? setIndex(index + 1) : onClose());
+
+  const choose = (list) => {
+    const firstUnplaced = lists[list].findIndex(({ id }) => !findPlay(game, id)?.placement);
+    setWhich(list);
+    setIndex(Math.max(firstUnplaced, 0));
+  };
+  const next = () => (index + 1 < shots.length ? setIndex(index + 1) : onClose());
   const place = (placement) => {
-    dispatch(placeShot(game.id, ids[index], placement));
+    // A double tap would place the next shot too. Skip has no guard, as it is tapped in quick runs.
+    guardDoubleTap();
+    dispatch(placeShot(game.id, shot.id, placement));
     next();
   };
   const footer = (
@@ -36,7 +55,20 @@ function PlaceShotsSheet({ game, onClose }) {
     />
   );
   return (
-    <Sheet title={strings.placement.stepTitle(index + 1, ids.length)} {...{ footer, onClose }}>
+    <Sheet
+      title={strings.placement.stepTitle(index + 1, shots.length)}
+      step="placing"
+      {...{ footer, onClose }}
+    >
+      {lists.goals.length > 0 && lists.goals.length < all.length && (
+        <ChipsField
+          hideLabel
+          label={strings.placeShots.which}
+          options={WHICH_SHOTS}
+          value={which}
+          onChange={choose}
+        />
+      )}
       {shot && (
         <>
           <Row>
