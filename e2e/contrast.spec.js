@@ -27,6 +27,11 @@ function luminance(color) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
+function contrastOf(colors) {
+  const [darker, lighter] = colors.map(luminance).sort((a, b) => a - b);
+  return (lighter + 0.05) / (darker + 0.05);
+}
+
 for (const colorScheme of ['light', 'dark']) {
   test.describe(colorScheme, () => {
     test.use({ colorScheme });
@@ -41,11 +46,23 @@ for (const colorScheme of ['light', 'dark']) {
         return [getComputedStyle(button).borderTopColor, getComputedStyle(ground).backgroundColor];
       };
       for (const { label } of Object.values(EVENT_TYPES)) {
-        const [darker, lighter] = (await user.button(label).evaluate(colorsOf))
-          .map(luminance)
-          .sort((a, b) => a - b);
-        expect((lighter + 0.05) / (darker + 0.05), label).toBeGreaterThanOrEqual(3);
+        const colors = await user.button(label).evaluate(colorsOf);
+        expect(contrastOf(colors), label).toBeGreaterThanOrEqual(3);
       }
+    });
+
+    test("a save's toast and a goal's differ by 4.5:1, and so in grayscale too", async ({
+      user,
+    }) => {
+      await user.setUp();
+      await user.startGame();
+      const fills = [];
+      for (const label of ['Save', 'Should-Save Goal']) {
+        await user.press(label);
+        const toast = user.id('toast').getByText(label, { exact: true }).locator('../..');
+        fills.push(await toast.evaluate((element) => getComputedStyle(element).backgroundColor));
+      }
+      expect(contrastOf(fills)).toBeGreaterThanOrEqual(4.5);
     });
 
     test("Live Game's figures and large buttons keep 7:1, and the rest 4.5:1", async ({
@@ -56,7 +73,7 @@ for (const colorScheme of ['light', 'dark']) {
       await user.startGame();
       // The toast after an Undo does not fade.
       await user.press(...Array(11).fill('Save'), 'Team Goal', 'Clear', 'Undo Clear');
-      await expect(user.button('Put back')).toBeVisible();
+      await expect(user.button('Put back Clear')).toBeVisible();
       for (const [selector, least] of [...IN_SUNLIGHT.map((each) => [each, 7]), ['body', 4.5]]) {
         const contrasts = await contrastsIn(page, selector);
         expect(contrasts.length, selector).toBeGreaterThan(0);

@@ -22,6 +22,12 @@ export function CageGrid({ renderZone, style, ...view }) {
   );
 }
 
+/** Tells a screen reader which zone is chosen. A browser reads the first, and a phone the second. */
+export const chosenZoneProps = (isChosen) => ({
+  'aria-current': isChosen,
+  accessibilityState: { selected: isChosen },
+});
+
 /** A cage in which one tap chooses a zone. */
 export function CagePicker({ value, onChange }) {
   const styles = useStyles();
@@ -31,7 +37,7 @@ export function CagePicker({ value, onChange }) {
     return (
       <TouchableRipple
         role="button"
-        aria-current={placement === value}
+        {...chosenZoneProps(placement === value)}
         onPress={() => onChange(placement)}
         style={[styles.zone, { backgroundColor: fill }]}
       >

@@ -6,26 +6,26 @@ import { changesStored, recordsLoaded, stepQueued, stepsStored } from './actions
 /** What Live Game remembers of a game until the app closes. Each step replaces it whole. */
 export const FRESH_SESSION = {
   undosInARow: 0,
-  /** Newest last, each `{ game, undosInARow, isRemoval, toast }` as it was before a step. */
+  /** Newest last, each `{ game, undosInARow, label, removedType }` from before a step. */
   waysBack: [],
-  /** `{ type, at, repeats }`. */
-  lastTap: null,
-  /** The shot just recorded, which Where? places. */
-  shotId: null,
+  /** Where? gives its place to the way back from an undo or a fix. */
+  offersWhere: true,
   isCageOpen: false,
+  /** The play that the latest tap may have recorded a second time. */
+  twinId: null,
   /** The goalie whom a break offers to put in. */
   swapId: null,
+  /** The goalie line that the last step offers to give a time. */
+  untimedId: null,
 };
 
 export const toastCleared = createAction('live/toastCleared');
 
-const cageToggled = createAction('live/cageToggled');
+export const toggleCage = createAction('live/cageToggled', (gameId, isCageOpen) => ({
+  payload: { gameId, isCageOpen },
+}));
 
-/** Does nothing unless the last play was a shot. */
-export const toggleCage = (gameId, isCageOpen) => (dispatch, getState) =>
-  selectSession(getState(), gameId).shotId && dispatch(cageToggled({ gameId, isCageOpen }));
-
-/** With the game's id. What was offered on an earlier visit no longer has its toast to explain it. */
+/** Takes the game's id. It ends the offers of an earlier visit, since their toast is gone. */
 export const liveGameOpened = createAction('live/opened');
 
 const withSession = (state, gameId, session) => ({
@@ -33,7 +33,7 @@ const withSession = (state, gameId, session) => ({
   sessions: { ...state.sessions, [gameId]: session },
 });
 
-/** A way back to a state from before someone else's change would undo that change too. */
+/** A way back restores the whole game, so it would also undo a later edit, merge or import. */
 const withoutOffers = (state, gameIds) =>
   gameIds
     .filter((id) => state.sessions[id])
@@ -51,9 +51,13 @@ export function liveSessionReducer(state = { sessions: {}, toast: null }, { type
       const { toast, gameId } = payload.at(-1);
       return gameId ? { ...state, toast: toast ? { ...toast, gameId } : null } : state;
     }
-    case cageToggled.type: {
+    case toggleCage.type: {
       const { gameId, isCageOpen } = payload;
-      return withSession(state, gameId, { ...state.sessions[gameId], isCageOpen });
+      return withSession(state, gameId, {
+        ...FRESH_SESSION,
+        ...state.sessions[gameId],
+        isCageOpen,
+      });
     }
     case toastCleared.type:
       return { ...state, toast: null };

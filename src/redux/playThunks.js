@@ -1,56 +1,95 @@
 import {
+  activeGoalieOf,
+  currentPeriodOf,
   eventsOf,
   findPlay,
+  isGoaliePlay,
   isShot,
+  periodLabel,
   PLACEMENT_PROMPTS,
   playLabel,
   shotOf,
   withCorrectedPlay,
   withoutPlay,
 } from '../lacrosse';
+import { kindOfPlay, repeatsEndingWith } from '../lacrosse/stats/repeats';
 import { putChange } from '../storage';
 import { strings } from '../strings';
 import { FRESH_SESSION, selectIsAtUndoLimit } from './liveSessionSlice';
 import { inAnyStatus, liveStep } from './liveStep';
 import { newPlay } from './newPlay';
-import { selectPreferences } from './selectors';
+import { selectGoalieName, selectPreferences } from './selectors';
 import { reversible } from './waysBack';
 
-// The steps that add, change and remove plays.
+// The steps that record, place and remove plays.
 
-const REPEAT_MS = 500;
+const presentOf = (game) => ({ goalieId: activeGoalieOf(game), period: currentPeriodOf(game) });
+
+/** A play's goalie and period, such as "Sam · Q3". A Team Goal has only its period. */
+export function selectWhoAndWhen(state, game, play) {
+  const period = periodLabel(play.period, game);
+  return isGoaliePlay(play) ? `${selectGoalieName(state, play.goalieId)} · ${period}` : period;
+}
+
+export const latestShotOf = (game) => eventsOf(game).findLast(isShot);
+
+function repeatWords({ taps, seconds }) {
+  const play = taps.at(-1);
+  const label = playLabel(play.type);
+  const isOneButton = taps.every(({ type }) => type === play.type);
+  return {
+    text: isOneButton ? strings.live.toast.repeated(label, taps.length) : label,
+    detail: strings.live.toast.inARow(taps.length, kindOfPlay(play), seconds),
+  };
+}
 
 export const recordPlay = liveStep((context, type) => {
   const play = newPlay(context, type);
   if (!play) return null;
-  const { session, state } = context;
-  const at = performance.now();
-  const isRepeat = session.lastTap?.type === type && at - session.lastTap.at <= REPEAT_MS;
-  const repeats = isRepeat ? session.lastTap.repeats + 1 : 1;
+  const { game, state } = context;
+  const tapped = { ...play, ...presentOf(game) };
+  const repeats = repeatsEndingWith(eventsOf(game), tapped);
+  const shotsToAskAbout = PLACEMENT_PROMPTS[selectPreferences(state).placementPrompt];
   return {
     changes: [putChange('events', play)],
-    toast: { type, text: strings.live.toast.recorded(playLabel(type), repeats) },
+    toast: repeats
+      ? { type, ...repeatWords(repeats), stays: true }
+      : { type, text: playLabel(type), caption: selectWhoAndWhen(state, game, tapped) },
     session: {
       ...FRESH_SESSION,
-      lastTap: { type, at, repeats },
-      shotId: isShot(play) ? play.id : null,
-      isCageOpen: PLACEMENT_PROMPTS[selectPreferences(state).placementPrompt].includes(
-        shotOf(play),
-      ),
+      twinId: repeats && repeats.taps.at(-2).id,
+      isCageOpen: shotsToAskAbout.includes(shotOf(play)),
     },
   };
+});
+
+/** Says that the last two taps were one play. The later one stays, with either one's placement. */
+export const keepLaterTap = liveStep((context) => {
+  const { game, session } = context;
+  const twin = session.twinId && findPlay(game, session.twinId);
+  if (!twin) return null;
+  const kept = eventsOf(game).at(-1);
+  const placement = kept.placement ?? twin.placement;
+  const without = withoutPlay(game, twin.id);
+  return reversible(context, {
+    next: placement ? withCorrectedPlay(without, kept.id, { placement }) : without,
+    toast: {
+      type: kept.type,
+      text: playLabel(kept.type),
+      detail: strings.live.toast.countedOnce(kindOfPlay(kept)),
+    },
+    backLabel: strings.live.countBoth,
+    offersWhere: true,
+    isCageOpen: session.isCageOpen && !placement,
+  });
 });
 
 const removal = (context, play, describe, more) =>
   play &&
   reversible(context, {
     next: withoutPlay(context.game, play.id),
-    toast: {
-      icon: 'undo-variant',
-      text: describe(playLabel(play.type)),
-      restored: { type: play.type, text: strings.live.toast.putBack(playLabel(play.type)) },
-    },
-    isRemoval: true,
+    toast: { icon: 'undo-variant', text: describe(playLabel(play.type)) },
+    removedType: play.type,
     ...more,
   });
 
@@ -65,35 +104,44 @@ export const deletePlay = liveStep((context, id) =>
   removal(context, findPlay(context.game, id), strings.live.toast.deleted),
 );
 
-/** Put back after a removal, and Take back after any other step that offers it. */
-export const stepBack = liveStep(({ session }) => {
+/** Takes the way back that the last step offered. */
+export const stepBack = liveStep(({ session, state }) => {
   const way = session.waysBack.at(-1);
   if (!way) return null;
+  const { game, undosInARow, removedType } = way;
   const waysBack = session.waysBack.slice(0, -1);
-  const takenBack = {
-    icon: 'undo-variant',
-    text: strings.live.toast.takenBack,
-    detail: way.toast.text,
-  };
+  const toast = removedType
+    ? { type: removedType, text: strings.live.toast.putBack(playLabel(removedType)) }
+    : {
+        icon: 'undo-variant',
+        text: strings.live.toast.takenBack,
+        detail: selectWhoAndWhen(state, game, presentOf(game)),
+      };
+  const hasMore = waysBack.length > 0;
   return {
-    next: way.game,
-    toast: { ...(way.toast.restored ?? takenBack), stays: waysBack.length > 0 },
-    session: { ...FRESH_SESSION, undosInARow: way.undosInARow, waysBack },
+    next: game,
+    toast: { ...toast, stays: hasMore },
+    session: { ...FRESH_SESSION, undosInARow, waysBack, offersWhere: !hasMore },
   };
 });
 
-/** A placement is no play and no fix, so it also works on a final game, and Where? stays. */
-export const placeShot = liveStep(({ game, session }, id, placement) => {
-  const shot = findPlay(game, id);
-  return (
-    shot && {
-      next: withCorrectedPlay(game, id, { placement }),
-      toast: {
-        type: shot.type,
-        text: playLabel(shot.type),
-        detail: strings.placement.zones[placement],
-      },
-      session: { ...session, waysBack: [], isCageOpen: false },
-    }
-  );
-}, inAnyStatus);
+const placing = ({ game, session }, shot, placement) =>
+  shot && {
+    next: withCorrectedPlay(game, shot.id, { placement }),
+    toast: {
+      type: shot.type,
+      text: playLabel(shot.type),
+      detail: strings.placement.zones[placement],
+    },
+    session: { ...FRESH_SESSION, undosInARow: session.undosInARow, twinId: session.twinId },
+  };
+
+/** A placement changes no stat, so it can also be given in a final game. */
+export const placeShot = liveStep(
+  (context, id, placement) => placing(context, findPlay(context.game, id), placement),
+  inAnyStatus,
+);
+
+export const placeLatestShot = liveStep((context, placement) =>
+  placing(context, latestShotOf(context.game), placement),
+);

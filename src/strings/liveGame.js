@@ -6,18 +6,22 @@ export const live = {
   switchGoalie: 'Switch goalie',
   nextPeriod: 'Period +',
   weScored: 'We scored',
-  gameTotal: 'Game',
   changePeriod: (period) => `${period}. Change period`,
   undo: 'Undo',
-  undoWhat: (label, goalie) => (goalie ? `${label} · ${goalie}` : label),
   nothingToUndo: 'nothing left',
   undoLimit: (limit) => `limit: ${limit} in a row`,
   putBack: 'Put back',
+  same: { goal: 'Same goal', save: 'Same save', play: 'Same play' },
+  countBoth: 'Count both',
+  addTime: 'Add time',
+  whereWas: { goal: 'Where was the goal?', save: 'Where was the save?' },
   allPlays: 'All plays',
   takeBack: 'Take back',
-  putIn: (name) => `Put in ${name}`,
+  putIn: 'Put in',
 
   noPlays: 'No plays yet',
+  firstHint: 'Tap a button once for each play',
+  lastPlay: (whoAndWhen) => `Last play · ${whoAndWhen}`,
   announcement: (toast, savePct) =>
     `${toast}. ${savePct === null ? 'No shots yet' : `Save percentage ${savePct}`}.`,
   gameFull: 'This play was not recorded',
@@ -31,14 +35,16 @@ export const live = {
   firstPeriod: 'This is the first period. Period + moves to the next.',
 
   toast: {
-    recorded: (label, repeats) => (repeats > 1 ? `${label} ×${repeats}` : label),
+    repeated: (label, times) => `${label} ×${times}`,
+    inARow: (plays, kind, seconds) => `${count(plays, kind)} in ${count(seconds, 'second')}`,
+    countedOnce: (kind) => `Counted as one ${kind}`,
     undone: (label) => `Undid ${label}`,
     deleted: (label) => `Deleted ${label}`,
     putBack: (label) => `Restored ${label}`,
     corrected: (label) => `Changed to ${label}`,
     edited: (label) => `Edited ${label}`,
     added: (label) => `Added ${label}`,
-    takenBack: 'Taken back',
+    takenBack: 'Back as it was',
     switched: (name) => `Now in goal: ${name}`,
     inGoal: (name) => `In goal: ${name}`,
     wentIn: (name) => `${name} went in`,
@@ -48,4 +54,10 @@ export const live = {
     periodMoved: (period) => `Start of ${period} moved`,
     moved: (plays) => `${count(plays, 'play')} moved`,
   },
+};
+
+export const placeShots = {
+  which: 'Shots to place',
+  all: 'All shots',
+  goalsOnly: 'Goals only',
 };

@@ -4,6 +4,8 @@ const { white, blue, gray, mint, red, amber } = tones;
 
 export const lightRoles = {
   bar: blue[40],
+  barControl: blue[30],
+  strong: gray[25],
   onBar: white,
   primary: blue[40],
   onPrimary: white,
@@ -19,6 +21,7 @@ export const lightRoles = {
   goodTint: mint[90],
   onGoodTint: mint[20],
   bad: red[35],
+  onBad: white,
   badTint: red[92],
   onBadTint: red[25],
   cautionTint: amber[90],
@@ -27,6 +30,8 @@ export const lightRoles = {
 
 export const darkRoles = {
   bar: blue[15],
+  barControl: gray[25],
+  strong: gray[40],
   onBar: white,
   primary: blue[80],
   onPrimary: blue[5],
@@ -42,6 +47,7 @@ export const darkRoles = {
   goodTint: mint[15],
   onGoodTint: mint[85],
   bad: red[75],
+  onBad: blue[5],
   badTint: red[15],
   onBadTint: red[85],
   cautionTint: amber[15],

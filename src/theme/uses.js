@@ -18,9 +18,9 @@ export const usesOf = (roles) => ({
   benchmarkLine: roles.good,
 
   // Pairs of a fill and the ink that is readable on it.
-  header: { fill: roles.bar, ink: roles.onBar },
+  header: { fill: roles.bar, ink: roles.onBar, control: roles.barControl },
   control: { fill: roles.surface, ink: roles.ink, edge: roles.outline },
-  notice: { fill: roles.ink, ink: roles.surface, edge: roles.ink },
+  undo: { fill: roles.strong, ink: tones.white },
   chosen: { fill: roles.primary, ink: roles.onPrimary },
   hint: { fill: roles.primaryTint, ink: roles.onPrimaryTint },
   running: { fill: roles.goodTint, ink: roles.onGoodTint },
@@ -48,5 +48,13 @@ export const usesOf = (roles) => ({
     won: { fill: roles.primaryTint, ink: roles.onPrimaryTint, edge: roles.primary },
     lost: { fill: roles.cautionTint, ink: roles.onCautionTint, edge: roles.onCautionTint },
     team: { fill: roles.primary, ink: roles.onPrimary, edge: roles.primary },
+  },
+  // A goal's toast is solid and every other play's is a tint, so a glance tells them apart even
+  // without color.
+  toasts: {
+    goal: { fill: roles.bad, ink: roles.onBad, edge: roles.onBad },
+    notice: { fill: roles.hairline, ink: roles.ink, edge: roles.softInk },
+    failure: { fill: tones.amber[80], ink: tones.gray[10], edge: tones.gray[10] },
+    idle: { fill: roles.surface, ink: roles.softInk, edge: roles.ground },
   },
 });

@@ -1,5 +1,11 @@
 import * as fc from 'fast-check';
-import { activeGoalieOf, currentPeriodOf, EVENT_TYPE_IDS, eventsOf } from '../../src/lacrosse';
+import {
+  activeGoalieOf,
+  currentPeriodOf,
+  EVENT_TYPE_IDS,
+  eventsOf,
+  formatScore,
+} from '../../src/lacrosse';
 import {
   deletePlay,
   nextPeriod,
@@ -11,7 +17,7 @@ import {
   switchGoalie,
   undoPlay,
 } from '../../src/redux';
-import { activeStats, scoreText } from '../../src/screens/LiveGameScreen/figures';
+import { activeStats } from '../../src/screens/LiveGameScreen/activeStats';
 import { createDatabase } from '../../src/storage';
 import { madeUpBackup } from '../support/madeUpBackup';
 import { createMemoryStore } from '../support/memoryStore';
@@ -108,7 +114,7 @@ async function startGame() {
     shown: () => summaryOf(selectGame(app.getState(), game.id)),
     header() {
       const shown = selectGame(app.getState(), game.id);
-      return { ...activeStats(shown), score: scoreText(shown) };
+      return { ...activeStats(shown), score: formatScore(shown) };
     },
     stored: async () => summaryOf((await createDatabase(keyValues).load()).games[0]),
     trouble: () => selectWriteFailure(app.getState()),

@@ -2,7 +2,7 @@ import { describeOn, settle, startGame, tap, tapAll } from './app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import nativeKeepAwake from '../../node_modules/expo-keep-awake/src/ExpoKeepAwake';
-import { AccessibilityInfo, AppState, DeviceEventEmitter } from 'react-native';
+import { AccessibilityInfo, AppState, DeviceEventEmitter, StyleSheet } from 'react-native';
 
 const announced = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
 
@@ -51,9 +51,25 @@ test('a screen reader hears of a failed write before it hears the play', async (
 
 test('large system text grows no label past what its row can hold', async () => {
   await tap('Save');
-  const scales = screen.getAllByText(/./).map((text) => text.props.maxFontSizeMultiplier);
-  expect(scales.length).toBeGreaterThan(20);
-  expect(scales.filter((scale) => !(scale >= 1 && scale <= 1.15))).toEqual([]);
+  await tap('Where?');
+  const texts = screen.getAllByText(/./).map((text) => text.props);
+  await tap('Skip');
+  texts.push(...screen.getAllByText(/./).map((text) => text.props));
+  const growing = texts.filter((text) => text.allowFontScaling !== false);
+  expect(growing.length).toBeGreaterThan(20);
+  for (const { maxFontSizeMultiplier, style } of growing) {
+    expect(maxFontSizeMultiplier).toBeLessThanOrEqual(1.15);
+    // Android applies that limit to the font's size but not to a line's height.
+    expect(StyleSheet.flatten(style)).not.toHaveProperty('lineHeight');
+  }
+});
+
+test('a screen reader hears who is in goal, which shot Where? is for, and its zone', async () => {
+  await tapAll('Man-Up Save', 'Clear');
+  expect(screen.getByLabelText('Switch goalie')).toHaveAccessibilityValue({ text: 'Sam' });
+  expect(screen.getByLabelText('Where?')).toHaveAccessibilityValue({ text: 'Man-Up Save' });
+  await tapAll('Where?', 'Low left', 'Where?');
+  expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName('Low left');
 });
 
 describeOn('android', 'the back button', () => {

@@ -27,14 +27,22 @@ async function openCageAfter(choice) {
 
 beforeEach(startGame);
 
-test('Where? follows each shot and no other play, and one tap places it', async () => {
+test('Where? places the latest shot in one tap, also after the clear that follows it', async () => {
   await tap('Clear');
   expect(screen.queryByLabelText('Where?')).toBeNull();
-  await tap('Should-Save Goal');
+  await tapAll('Goal Against', 'Save', 'Clear');
   expect(isCageOpen()).toBe(false);
-  await tapAll('Where?', 'Low right');
+  expect(screen.getByLabelText('Where?')).toHaveTextContent('Where?Save');
+  await tap('Where?');
+  expectText('Where was the save?');
+  await tap('Low right');
   expect(isCageOpen()).toBe(false);
-  expect(await storedPlays()).toEqual(['clear', 'should_save_goal low_right']);
+  expect(await storedPlays()).toEqual(['clear', 'goal_against', 'save low_right', 'clear']);
+});
+
+test('Same goal keeps the placement that the first tap was given', async () => {
+  await tapAll('Goal Against', 'Where?', 'High left', 'Should-Save Goal', 'Same goal');
+  expect(await storedPlays()).toEqual(['should_save_goal high_left']);
 });
 
 test('a rebound with the cage open is recorded, and closes it', async () => {
@@ -54,7 +62,7 @@ test('after goals it opens by itself, for the newest shot', async () => {
 test('Undo takes the play with its placement, and Put back returns both', async () => {
   await tapAll('Save', 'Where?', 'High left', 'Undo Save');
   expect(screen.getByTestId('live-sog')).toHaveTextContent('0');
-  await tap('Put back');
+  await tap('Put back Save');
   expect(await storedPlays()).toEqual(['save high_left']);
 });
 
@@ -103,4 +111,19 @@ test("Game Detail places a final game's shots, and maps them for a left-handed g
   expectText(/^6 of 7 shots placed/);
   // With the save unplaced, no zone may read 0%.
   expect(screen.getByLabelText('stick side high: 1 goal, 0 saves')).toBeOnTheScreen();
+});
+
+test('Place shots can take the goals only, and says which zone a placed one has', async () => {
+  await tapAll('Save', 'Goal Against', 'Save', 'Should-Save Goal');
+  await endGame();
+  await tapAll('Place 4 shots', 'Goals only', 'Low left', 'Previous');
+  expectText('Where? Shot 1 of 2');
+  expect(screen.getByRole('button', { selected: true })).toHaveTextContent('Low left');
+  await tapAll('Skip', 'High right');
+  expect(await storedPlays()).toEqual([
+    'save',
+    'goal_against low_left',
+    'save',
+    'should_save_goal high_right',
+  ]);
 });

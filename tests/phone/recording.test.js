@@ -1,4 +1,4 @@
-import { restartApp, settle, startGame, tap, tapAll, wait } from './app';
+import { expectText, restartApp, settle, startGame, tap, tapAll, wait } from './app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -71,7 +71,7 @@ test('the figures do not wait for a slow write, and the toast does', async () =>
   expect(screen.getByTestId('toast')).toHaveTextContent('Goal Against');
 });
 
-test('a repeated play gets a toast of its own, for the full time', async () => {
+test('a repeated play gets a toast for the full time, and then stays as the last play', async () => {
   await tap('Save');
   await settle();
   await tap('Save');
@@ -82,4 +82,6 @@ test('a repeated play gets a toast of its own, for the full time', async () => {
   await settle();
   await settle();
   expect(screen.queryByTestId('toast')).toBeNull();
+  expect(screen.getByTestId('last-play')).toHaveTextContent('Save');
+  expectText('Last play · Sam · Q1');
 });

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, Text } from 'react-native';
 import { selectHasUnsavedSteps, selectToast, selectWriteFailure } from '../../redux';
 import { strings } from '../../strings';
-import { activeStats } from './figures';
+import { activeStats } from './activeStats';
 import { useLiveGame } from './liveGame';
 import { SELF_CONTAINED } from './liveStyles';
 import { Value } from './LiveText';

@@ -5,16 +5,12 @@ import { useDispatch, useSelector } from 'react-redux';
 import { liveGameOpened, noteShown, selectGame } from '../../redux';
 import { themedStyles } from '../../theme';
 import { Announcer } from './Announcer';
-import { GameControls } from './GameControls';
-import { GoalieLine } from './GoalieLine';
-import { LiveCage } from './LiveCage';
+import { LastPlayCard } from './card/LastPlayCard';
+import { GameHeader } from './header/GameHeader';
 import { GameId } from './liveGame';
 import { Size } from './liveStyles';
-import { PlayGrid } from './PlayGrid';
-import { PlaysRow } from './PlaysRow';
-import { Scoreboard } from './Scoreboard';
-import { HEADER_PADDING, LEAST_HEIGHT, MARGIN, sizeFor, SPACE } from './sizes';
-import { ToastRow } from './ToastRow';
+import { PlayRow } from './PlayRow';
+import { LEAST_HEIGHT, MARGIN, sizeFor, SPACE } from './sizes';
 import { TouchSurface } from './touch/TouchSurface';
 import { useLeaveGame } from './useLeaveGame';
 import { useScreenAwake } from './useScreenAwake';
@@ -43,17 +39,14 @@ export function LiveGameScreen({ route }) {
       <Size value={sizeFor(frame.width, usable)}>
         {/* A scroll view can take a hurried tap for a swipe, so it is used only where nothing else fits. */}
         <TouchSurface scrolls={usable < LEAST_HEIGHT} style={styles.screen}>
-          <View style={[styles.header, { paddingTop: insets.top + HEADER_PADDING.top }]}>
-            <Scoreboard onLeave={leave} />
-            <GoalieLine />
-          </View>
+          <GameHeader onLeave={leave} />
           <View style={[styles.controls, { paddingBottom: insets.bottom + SPACE }]}>
-            <ToastRow />
-            <PlaysRow />
-            <GameControls />
-            <PlayGrid />
+            <PlayRow row={0} />
+            <PlayRow row={1} />
+            <LastPlayCard />
+            <PlayRow row={2} />
+            <PlayRow row={3} />
           </View>
-          <LiveCage top={insets.top} />
           <Announcer />
         </TouchSurface>
       </Size>
@@ -63,10 +56,5 @@ export function LiveGameScreen({ route }) {
 
 const useStyles = themedStyles((colors) => ({
   screen: { backgroundColor: colors.page },
-  header: {
-    paddingHorizontal: MARGIN,
-    paddingBottom: HEADER_PADDING.bottom,
-    backgroundColor: colors.header.fill,
-  },
   controls: { flexGrow: 1, paddingHorizontal: MARGIN, paddingTop: SPACE, gap: SPACE },
 }));

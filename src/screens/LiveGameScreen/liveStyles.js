@@ -19,13 +19,6 @@ export function liveStyles(describe) {
   };
 }
 
-/** A fill with an edge that stands out from the page. */
-export const tile = ({ fill, edge }) => ({
-  backgroundColor: fill,
-  borderColor: edge,
-  borderWidth: 2,
-});
-
 export const playColors = (colors, type) => colors.plays[EVENT_TYPES[type].tone];
 
 /** Fills a parent of fixed size, so that a change inside it lays out nothing else. */

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { OptionsSheet, pickable } from '../../components';
-import { activeGoalieOf, formatStatLine, goalieStats, nameWithJersey } from '../../lacrosse';
-import { selectGoalies, switchGoalie } from '../../redux';
-import { strings } from '../../strings';
-import { useLiveAction, useLiveGame } from './liveGame';
+import { OptionsSheet, pickable } from '../../../components';
+import { activeGoalieOf, formatStatLine, goalieStats, nameWithJersey } from '../../../lacrosse';
+import { selectGoalies, switchGoalie } from '../../../redux';
+import { strings } from '../../../strings';
+import { useLiveAction, useLiveGame } from '../liveGame';
 
 export function SwitchGoalieSheet({ onClose }) {
   const act = useLiveAction();

@@ -1,0 +1,36 @@
+import { isGoaliePlay, shotOf } from './eventTypes';
+
+const SECOND_THOUGHT_MS = 10_000;
+const DOUBLE_TAP_MS = 1000;
+
+const msBetween = (earlier, later) => Date.parse(later.createdAt) - Date.parse(earlier.createdAt);
+
+/**
+ * Whether two taps in a row look like one play. A face-off follows every goal, so two in ten seconds
+ * are rare. A rebound makes two saves common, so those count only if the second is of another kind.
+ */
+function lookLikeOne(earlier, later) {
+  const ms = msBetween(earlier, later);
+  if (ms < 0 || earlier.goalieId !== later.goalieId || earlier.period !== later.period)
+    return false;
+  const shot = shotOf(earlier) === shotOf(later) && shotOf(later);
+  const isSameButton = earlier.type === later.type;
+  if (shot === 'goal' || (shot === 'save' && !isSameButton)) return ms <= SECOND_THOUGHT_MS;
+  return isSameButton && ms <= DOUBLE_TAP_MS;
+}
+
+/** What a scorer calls a play: a 'goal', a 'save' or just a 'play'. */
+export const kindOfPlay = (play) => shotOf(play) ?? (isGoaliePlay(play) ? 'play' : 'goal');
+
+/**
+ * The `taps` in a row, ending with the new `play`, that may all be one play, and the `seconds` that
+ * they took. Null if `play` looks like none of the `earlier` ones.
+ */
+export function repeatsEndingWith(earlier, play) {
+  const taps = [play];
+  while (taps.length <= earlier.length && lookLikeOne(earlier.at(-taps.length), taps[0])) {
+    taps.unshift(earlier.at(-taps.length));
+  }
+  if (taps.length === 1) return null;
+  return { taps, seconds: Math.max(1, Math.round(msBetween(taps[0], play) / 1000)) };
+}

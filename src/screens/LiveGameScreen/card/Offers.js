@@ -1,0 +1,106 @@
+import { memo } from 'react';
+import { useDispatch } from 'react-redux';
+import { remedyFor } from '../../../components';
+import { eventsOf, playLabel } from '../../../lacrosse';
+import { kindOfPlay } from '../../../lacrosse/stats/repeats';
+import {
+  keepLaterTap,
+  latestShotOf,
+  selectGoalieName,
+  selectSession,
+  selectWriteFailure,
+  stepBack,
+  swapAtBreak,
+  toggleCage,
+} from '../../../redux';
+import { strings } from '../../../strings';
+import { useLiveAction, useLiveGame } from '../liveGame';
+import { OfferButton } from './OfferButton';
+
+// An offer hears of the step that ends it before it is removed, so each selector allows for that.
+
+const useSession = (pick) =>
+  useLiveGame((game, state) => pick(selectSession(state, game.id), state));
+
+function Remedy(slot) {
+  const dispatch = useDispatch();
+  const isDamaged = useLiveGame((game, state) => selectWriteFailure(state)?.isDamaged);
+  const { label, thunk } = remedyFor({ isDamaged });
+  return <OfferButton {...slot} label={label} onPress={() => dispatch(thunk())} />;
+}
+
+function SamePlay(slot) {
+  const act = useLiveAction();
+  const label = useLiveGame((game) => strings.live.same[kindOfPlay(eventsOf(game).at(-1) ?? {})]);
+  return (
+    <OfferButton {...slot} icon="call-merge" label={label} onPress={() => act(keepLaterTap)} />
+  );
+}
+
+function PutIn(slot) {
+  const act = useLiveAction();
+  const name = useSession(({ swapId }, state) => swapId && selectGoalieName(state, swapId));
+  return (
+    <OfferButton
+      {...slot}
+      label={strings.live.putIn}
+      object={name}
+      onPress={() => act(swapAtBreak)}
+    />
+  );
+}
+
+function WayBack(slot) {
+  const act = useLiveAction();
+  const { label, removedType } = useSession(({ waysBack }) => waysBack.at(-1)) ?? {};
+  const words = removedType
+    ? { icon: 'redo-variant', label: strings.live.putBack, object: playLabel(removedType) }
+    : { label };
+  return (
+    <OfferButton
+      {...slot}
+      {...words}
+      repeats={Boolean(removedType)}
+      onPress={() => act(stepBack)}
+    />
+  );
+}
+
+function Where(slot) {
+  const act = useLiveAction();
+  const type = useLiveGame((game) => latestShotOf(game)?.type);
+  return (
+    <OfferButton
+      {...slot}
+      icon="grid"
+      label={strings.placement.where}
+      about={type && playLabel(type)}
+      onPress={() => act(toggleCage, true)}
+    />
+  );
+}
+
+const OFFERS = { remedy: Remedy, same: SamePlay, putIn: PutIn, back: WayBack, where: Where };
+const MOST_OFFERS = 2;
+
+/** The names of what the last step offers, from left to right. */
+export function offersOf(game, state) {
+  const failure = selectWriteFailure(state);
+  if (failure && !failure.isRetrying) return ['remedy'];
+  const session = selectSession(state, game.id);
+  return [
+    session.twinId && 'same',
+    session.swapId && 'putIn',
+    session.waysBack.length > 0 && 'back',
+    session.offersWhere && !session.isCageOpen && latestShotOf(game) && 'where',
+  ]
+    .filter(Boolean)
+    .slice(-MOST_OFFERS);
+}
+
+export const Offers = memo(function Offers({ names }) {
+  return names.map((name) => {
+    const Offer = OFFERS[name];
+    return <Offer key={name} isAlone={names.length === 1} />;
+  });
+});

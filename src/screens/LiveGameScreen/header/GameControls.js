@@ -1,0 +1,131 @@
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useId, useState } from 'react';
+import { View } from 'react-native';
+import { Icon, LongName, useDoubleTapGuard } from '../../../components';
+import { activeGoalieOf, currentPeriodOf, OVERTIME, periodLabel } from '../../../lacrosse';
+import { nextPeriod, selectGoalieName } from '../../../redux';
+import { strings } from '../../../strings';
+import { RADIUS, TARGET, themedStyles, useColors } from '../../../theme';
+import { PeriodSheet } from '../fixing/PeriodSheet';
+import { playHaptic } from '../haptics';
+import { GameId, useLiveAction, useLiveGame } from '../liveGame';
+import { FixedText, font, LiveText } from '../LiveText';
+import { SPACE } from '../sizes';
+import { LiveButton } from '../touch/LiveButton';
+import { UnderCage } from './LiveCage';
+import { SwitchGoalieSheet } from './SwitchGoalieSheet';
+
+function GoalieButton() {
+  const styles = useStyles();
+  const { ink } = useColors().header;
+  const nameId = useId();
+  const [isOpen, setOpen] = useState(false);
+  const name = useLiveGame((game, state) => selectGoalieName(state, activeGoalieOf(game)));
+  return (
+    <>
+      <LiveButton
+        label={strings.live.switchGoalie}
+        accessibilityValue={{ text: name }}
+        aria-describedby={nameId}
+        onPress={() => setOpen(true)}
+        style={styles.goalie}
+      >
+        <Icon name="swap-horizontal" size={20} color={ink} />
+        <View style={styles.goalieLines}>
+          <View id={nameId} testID="live-goalie">
+            <LongName as={FixedText} name={name} style={styles.name} />
+          </View>
+          <LiveText numberOfLines={1} style={styles.small}>
+            {strings.live.switchGoalie}
+          </LiveText>
+        </View>
+      </LiveButton>
+      {isOpen && <SwitchGoalieSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+function PeriodButtons() {
+  const styles = useStyles();
+  const act = useLiveAction();
+  const guardDoubleTap = useDoubleTapGuard();
+  const [isOpen, setOpen] = useState(false);
+  const period = useLiveGame((game) => periodLabel(currentPeriodOf(game), game));
+  const isOvertime = useLiveGame((game) => currentPeriodOf(game) === OVERTIME);
+  const advance = () => {
+    guardDoubleTap();
+    if (act(nextPeriod)) playHaptic('other');
+  };
+  return (
+    <View style={styles.periods}>
+      <LiveButton
+        label={strings.live.changePeriod(period)}
+        onPress={() => setOpen(true)}
+        style={styles.period}
+      >
+        <FixedText testID="live-period" style={styles.periodLabel}>
+          {period}
+        </FixedText>
+      </LiveButton>
+      <View style={styles.divider} />
+      <LiveButton
+        label={strings.live.nextPeriod}
+        disabled={isOvertime}
+        onPress={advance}
+        style={styles.next}
+      >
+        <LiveText style={[styles.nextLabel, isOvertime && styles.off]}>
+          {strings.live.nextPeriod}
+        </LiveText>
+      </LiveButton>
+      {isOpen && <PeriodSheet onClose={() => setOpen(false)} />}
+    </View>
+  );
+}
+
+function GuideButton() {
+  const styles = useStyles();
+  const { ink } = useColors().header;
+  const navigation = useNavigation();
+  const gameId = useContext(GameId);
+  return (
+    <LiveButton
+      label={strings.common.guide}
+      onPress={() => navigation.navigate('Guide', { entry: 'whichButton', gameId })}
+      style={styles.guide}
+    >
+      <Icon name="help-circle-outline" size={20} color={ink} />
+      <LiveText style={styles.small}>{strings.common.guide}</LiveText>
+    </LiveButton>
+  );
+}
+
+export function GameControls() {
+  const styles = useStyles();
+  return (
+    <UnderCage style={styles.row}>
+      <GoalieButton />
+      <PeriodButtons />
+      <GuideButton />
+    </UnderCage>
+  );
+}
+
+const useStyles = themedStyles(({ header: { ink, control } }) => {
+  const pill = { height: TARGET, borderRadius: RADIUS, backgroundColor: control };
+  return {
+    row: { height: TARGET },
+    goalie: { ...pill, flex: 1, flexDirection: 'row', gap: SPACE, paddingHorizontal: 8 },
+    goalieLines: { flex: 1, overflow: 'hidden' },
+    name: font(17, ink),
+    small: font(12, ink, { plain: true }),
+    periods: { ...pill, flexDirection: 'row' },
+    period: { width: TARGET },
+    periodLabel: font(20, ink),
+    divider: { width: 1, marginVertical: 12, backgroundColor: ink, opacity: 0.35 },
+    next: { width: 76 },
+    nextLabel: font(14, ink),
+    off: { opacity: 0.5 },
+    guide: { ...pill, width: TARGET },
+  };
+});
