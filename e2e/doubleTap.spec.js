@@ -8,6 +8,7 @@ import { expect, test } from './support/fixtures';
 const tab = (name) => (user) => user.page.getByRole('tab', { name });
 const first = (testId) => (user) => user.id(testId).first();
 const menuItem = (name) => (user) => user.page.getByRole('menuitem', { name });
+const gameMenu = (name) => ['More for this game', menuItem(name)];
 const confirm = first('confirm');
 const typing = (label, text) => (user) => user.field(label).fill(text);
 // Plays are not debounced, so these are tapped once in both apps.
@@ -42,7 +43,7 @@ const WAYS = {
       typing('Goalie name', 'Goalie D'),
       'Save goalie',
       /Change period$/,
-      'Return to Q1',
+      /^It is still Q1/,
       'Guide',
       'Back',
     ],
@@ -55,24 +56,11 @@ const WAYS = {
       'Start game',
       playing('Save', 'Clear', 'Save', 'Save'),
     ],
-    ...['All plays', first('timeline-play'), 'Where?', 'High left', 'Change play'],
+    ...['All plays', first('timeline-play'), /^Where it went/, 'High left'],
     ...['All plays', first('timeline-play'), 'Close', first('timeline-play'), 'Delete play'],
-    ...[
-      'All plays',
-      first('timeline-play'),
-      /^Goalie B went in/,
-      'All plays',
-      first('timeline-change'),
-      'Done',
-    ],
-    ...[
-      'All plays',
-      first('timeline-change'),
-      'Remove change',
-      'All plays',
-      /^Add a missed play to/,
-      'Turnover',
-    ],
+    ...['All plays', first('timeline-play'), /^Another goalie/, /^Goalie B.* from here on/],
+    ...['All plays', first('timeline-change'), /^Remove change/, 'Put it back'],
+    ...['All plays', /^Add a missed play to/, 'Turnover'],
     ...['All plays', 'Close'],
   ],
   'Game Detail': [
@@ -87,17 +75,9 @@ const WAYS = {
       'Close',
     ],
     ...['Why this GGS?', 'GGS in the Guide', 'Back', /^Place \d+ shot/, 'Mid center', 'Close'],
-    ...[
-      'Edit game',
-      'Save changes',
-      'Delete game',
-      'Cancel',
-      'Reopen game',
-      confirm,
-      'End game',
-      confirm,
-    ],
-    ...['Delete game', confirm],
+    ...[...gameMenu('Edit game'), 'Save changes', ...gameMenu('Delete game'), 'Cancel'],
+    ...[...gameMenu('Reopen game'), confirm, 'End game', confirm],
+    ...[...gameMenu('Delete game'), confirm],
   ],
   'Roster and Settings': [
     ...[

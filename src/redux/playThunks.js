@@ -2,7 +2,7 @@ import {
   activeGoalieOf,
   currentPeriodOf,
   eventsOf,
-  findPlay,
+  findEntry,
   isGoaliePlay,
   isShot,
   periodLabel,
@@ -12,7 +12,7 @@ import {
   withCorrectedPlay,
   withoutPlay,
 } from '../lacrosse';
-import { kindOfPlay, repeatsEndingWith } from '../lacrosse/stats/repeats';
+import { kindOfPlay, repeatsEndingWith } from '../lacrosse/repeats';
 import { putChange } from '../storage';
 import { strings } from '../strings';
 import { FRESH_SESSION, selectIsAtUndoLimit } from './liveSessionSlice';
@@ -31,7 +31,7 @@ export function selectWhoAndWhen(state, game, play) {
   return isGoaliePlay(play) ? `${selectGoalieName(state, play.goalieId)} · ${period}` : period;
 }
 
-export const latestShotOf = (game) => eventsOf(game).findLast(isShot);
+export const latestShotOf = (game) => game.timeline.findLast(isShot);
 
 function repeatWords({ taps, seconds }) {
   const play = taps.at(-1);
@@ -47,14 +47,14 @@ export const recordPlay = liveStep((context, type) => {
   const play = newPlay(context, type);
   if (!play) return null;
   const { game, state } = context;
-  const tapped = { ...play, ...presentOf(game) };
-  const repeats = repeatsEndingWith(eventsOf(game), tapped);
+  const caption = selectWhoAndWhen(state, game, { type, ...presentOf(game) });
+  const repeats = repeatsEndingWith(game.timeline, play);
   const shotsToAskAbout = PLACEMENT_PROMPTS[selectPreferences(state).placementPrompt];
   return {
     changes: [putChange('events', play)],
     toast: repeats
       ? { type, ...repeatWords(repeats), stays: true }
-      : { type, text: playLabel(type), caption: selectWhoAndWhen(state, game, tapped) },
+      : { type, text: playLabel(type), caption },
     session: {
       ...FRESH_SESSION,
       twinId: repeats && repeats.taps.at(-2).id,
@@ -66,7 +66,7 @@ export const recordPlay = liveStep((context, type) => {
 /** Says that the last two taps were one play. The later one stays, with either one's placement. */
 export const keepLaterTap = liveStep((context) => {
   const { game, session } = context;
-  const twin = session.twinId && findPlay(game, session.twinId);
+  const twin = session.twinId && findEntry(game, session.twinId);
   if (!twin) return null;
   const kept = eventsOf(game).at(-1);
   const placement = kept.placement ?? twin.placement;
@@ -101,7 +101,7 @@ export const undoPlay = liveStep((context) => {
 });
 
 export const deletePlay = liveStep((context, id) =>
-  removal(context, findPlay(context.game, id), strings.live.toast.deleted),
+  removal(context, findEntry(context.game, id), strings.live.toast.deleted),
 );
 
 /** Takes the way back that the last step offered. */
@@ -131,14 +131,14 @@ const placing = ({ game, session }, shot, placement) =>
     toast: {
       type: shot.type,
       text: playLabel(shot.type),
-      detail: strings.placement.zones[placement],
+      detail: strings.placement.zones[placement] ?? strings.placement.clear,
     },
     session: { ...FRESH_SESSION, undosInARow: session.undosInARow, twinId: session.twinId },
   };
 
 /** A placement changes no stat, so it can also be given in a final game. */
 export const placeShot = liveStep(
-  (context, id, placement) => placing(context, findPlay(context.game, id), placement),
+  (context, id, placement) => placing(context, findEntry(context.game, id), placement),
   inAnyStatus,
 );
 

@@ -1,4 +1,3 @@
-import { strings } from '../strings';
 import { FRESH_SESSION } from './liveSessionSlice';
 
 /**
@@ -6,10 +5,7 @@ import { FRESH_SESSION } from './liveSessionSlice';
  * gives its `removedType` instead, and such steps in a row can all be put back. Any other field goes
  * into the session.
  */
-export function reversible(
-  { game, session },
-  { next, toast, backLabel = strings.live.takeBack, removedType, ...offers },
-) {
+export function reversible({ game, session }, { next, toast, backLabel, removedType, ...offers }) {
   const { undosInARow, waysBack } = session;
   const earlier = removedType ? waysBack.filter((way) => way.removedType) : [];
   return {

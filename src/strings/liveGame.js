@@ -13,10 +13,8 @@ export const live = {
   putBack: 'Put back',
   same: { goal: 'Same goal', save: 'Same save', play: 'Same play' },
   countBoth: 'Count both',
-  addTime: 'Add time',
   whereWas: { goal: 'Where was the goal?', save: 'Where was the save?' },
   allPlays: 'All plays',
-  takeBack: 'Take back',
   putIn: 'Put in',
 
   noPlays: 'No plays yet',
@@ -25,14 +23,7 @@ export const live = {
   announcement: (toast, savePct) =>
     `${toast}. ${savePct === null ? 'No shots yet' : `Save percentage ${savePct}`}.`,
   gameFull: 'This play was not recorded',
-  endTitle: 'End this game?',
-  endBody: (team, score, opponent) => `${team} ${score} ${opponent}\n\nYou can reopen it later.`,
-  keepRecording: 'Keep recording',
   fromRoster: 'Add from the roster',
-  periodTitle: (period) => `Now in ${period}`,
-  goBackTo: (period) => `Return to ${period}`,
-  periodHelp: 'Plays keep the period they were tapped in. To move some, open All plays.',
-  firstPeriod: 'This is the first period. Period + moves to the next.',
 
   toast: {
     repeated: (label, times) => `${label} ×${times}`,
@@ -41,18 +32,7 @@ export const live = {
     undone: (label) => `Undid ${label}`,
     deleted: (label) => `Deleted ${label}`,
     putBack: (label) => `Restored ${label}`,
-    corrected: (label) => `Changed to ${label}`,
-    edited: (label) => `Edited ${label}`,
-    added: (label) => `Added ${label}`,
     takenBack: 'Back as it was',
-    switched: (name) => `Now in goal: ${name}`,
-    inGoal: (name) => `In goal: ${name}`,
-    wentIn: (name) => `${name} went in`,
-    changeRemoved: 'Change removed',
-    noClock: 'Time cleared',
-    period: (period) => `Now in ${period}`,
-    periodMoved: (period) => `Start of ${period} moved`,
-    moved: (plays) => `${count(plays, 'play')} moved`,
   },
 };
 

@@ -8,6 +8,8 @@ import {
 } from '../../src/lacrosse';
 import {
   deletePlay,
+  editGame,
+  mergeRecords,
   nextPeriod,
   stepBack,
   recordPlay,
@@ -109,6 +111,7 @@ async function startGame() {
     },
   };
   return {
+    app,
     steps,
     model,
     shown: () => summaryOf(selectGame(app.getState(), game.id)),
@@ -179,4 +182,26 @@ test('a failed write is shown, and tried again after 600 ms', async () => {
   await steps.wait(1);
   expect(trouble()).toBeNull();
   expect((await stored()).plays).toHaveLength(1);
+});
+
+const laterCopy = { ...game, notes: 'From the coach', updatedAt: '2099-01-01T00:00:00.000Z' };
+
+test.each([
+  ['an edit in its form', (app) => app.run(editGame(game.id, { notes: 'Windy' }))],
+  [
+    'an import',
+    (app) => app.importText(JSON.stringify({ ...sample, games: [laterCopy], events: [] })),
+  ],
+  ['a merge of its goalie', (app) => app.run(mergeRecords('goalies', goalieIds[0], goalieIds[1]))],
+])("a game's way back does not survive %s", async (_, change) => {
+  const { app, steps } = await startGame();
+  const current = () => selectGame(app.getState(), game.id);
+  steps.tap('save');
+  steps.undo();
+  const undone = current();
+  await change(app);
+  const changed = current();
+  expect({ ...changed, updatedAt: undone.updatedAt }).not.toEqual(undone);
+  await app.run(stepBack(game.id));
+  expect(current()).toBe(changed);
 });

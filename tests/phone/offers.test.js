@@ -1,4 +1,4 @@
-import { settle, startGame, tap, tapAll, wait } from './app';
+import { startGame, tap, tapAll, wait } from './app';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const toast = () => screen.getByTestId('toast');
@@ -62,7 +62,13 @@ test('Same goal takes one goal out of three, and Count both returns it', async (
 
 test('Put back names each undone play in turn', async () => {
   await tapAll('Save', 'Clear', 'Undo Clear', 'Undo Save', 'Put back Save', 'Put back Clear');
-  await settle();
   expect(latestPlays()).toBe(2);
   expect(screen.queryByLabelText(/^Put back/)).toBeNull();
+});
+
+test('the way back from Period + names the period, and leaves the last play', async () => {
+  await tapAll('Save', 'Period +', 'Back to Q1');
+  expect(toast()).toHaveTextContent('Back as it wasSam · Q1');
+  expect(screen.getByTestId('live-period')).toHaveTextContent('Q1');
+  expect(latestPlays()).toBe(1);
 });

@@ -66,16 +66,16 @@ test('Undo takes the play with its placement, and Put back returns both', async 
   expect(await storedPlays()).toEqual(['save high_left']);
 });
 
-test('the editor sets and clears a placement, and a non-shot loses it', async () => {
+test("a play's sheet sets and clears a placement, and a non-shot loses it", async () => {
   const edit = async (index, ...labels) => {
     await tap('All plays');
     await tapId('timeline-play', index);
-    await tapAll(...labels, 'Change play');
+    await tapAll(...labels);
   };
   await tapAll('Save', 'Where?', 'High left', 'Save', 'Where?', 'High left', 'Save');
-  await edit(0, 'Where?', 'Low left');
-  await edit(1, 'Where? High left', 'No placement');
-  await edit(2, 'Ground Ball');
+  await edit(0, /^Where it went/, 'Low left');
+  await edit(1, /^Where it went/, 'No placement');
+  await edit(2, /^It was another play/, 'Ground Ball');
   expect(await storedPlays()).toEqual(['ground_ball', 'save', 'save low_left']);
 });
 

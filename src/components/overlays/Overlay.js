@@ -3,7 +3,7 @@ import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useDoubleTapGuard } from '../DoubleTapGuard';
-import { useDialogFocus, useFocusReturn } from './dialogFocus';
+import { useDialogFocus, useFocusReturn } from '../dialogFocus';
 
 const OpenOverlays = createContext([]);
 const SetOpenOverlays = createContext(null);

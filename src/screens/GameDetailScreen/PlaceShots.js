@@ -11,7 +11,7 @@ import {
   SheetButtons,
   useDoubleTapGuard,
 } from '../../components';
-import { eventsOf, findPlay, formatTime, periodLabel, shotOf, unplacedShots } from '../../lacrosse';
+import { findEntry, formatTime, periodLabel, shotOf, unplacedShots } from '../../lacrosse';
 import { placeShot, selectGoalieName } from '../../redux';
 import { strings } from '../../strings';
 
@@ -24,16 +24,16 @@ function PlaceShotsSheet({ game, onClose }) {
   const dispatch = useDispatch();
   const guardDoubleTap = useDoubleTapGuard();
   // The list is fixed as the sheet opens, so that Previous can return to a shot just placed.
-  const [all] = useState(() => unplacedShots(eventsOf(game)));
+  const [all] = useState(() => unplacedShots(game.timeline));
   const lists = { all, goals: all.filter((each) => shotOf(each) === 'goal') };
   const [which, setWhich] = useState('all');
   const [index, setIndex] = useState(0);
   const shots = lists[which];
-  const shot = findPlay(game, shots[index].id);
+  const shot = findEntry(game, shots[index].id);
   const goalie = useSelector((state) => selectGoalieName(state, shot?.goalieId));
 
   const choose = (list) => {
-    const firstUnplaced = lists[list].findIndex(({ id }) => !findPlay(game, id)?.placement);
+    const firstUnplaced = lists[list].findIndex(({ id }) => !findEntry(game, id)?.placement);
     setWhich(list);
     setIndex(Math.max(firstUnplaced, 0));
   };
@@ -87,7 +87,7 @@ function PlaceShotsSheet({ game, onClose }) {
 /** Steps through a game's unplaced shots, one tap each, without reopening it. */
 export function PlaceShots({ game }) {
   const [isOpen, setOpen] = useState(false);
-  const unplaced = unplacedShots(eventsOf(game)).length;
+  const unplaced = unplacedShots(game.timeline).length;
   return (
     <>
       {unplaced > 0 && (

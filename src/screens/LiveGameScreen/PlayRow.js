@@ -1,7 +1,7 @@
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components';
-import { EVENT_TYPE_IDS, EVENT_TYPES } from '../../lacrosse';
+import { EVENT_TYPES, GRID_ROWS } from '../../lacrosse';
 import { recordPlay } from '../../redux';
 import { strings } from '../../strings';
 import { TARGET, useColors } from '../../theme';
@@ -20,11 +20,6 @@ const RARE = {
 };
 const COMMON = { basis: 68, grow: 2, text: 20, icon: 26, Label: FixedText };
 const COMMONEST = { basis: 92, grow: 4, text: 24, icon: 40, Label: FixedText };
-
-const typesInRow = (row) =>
-  EVENT_TYPE_IDS.filter((type) => EVENT_TYPES[type].grid[0] === row).sort(
-    (a, b) => EVENT_TYPES[a].grid[1] - EVENT_TYPES[b].grid[1],
-  );
 
 function PlayButton({ type, look: { Label, ...look } }) {
   const act = useLiveAction();
@@ -51,7 +46,7 @@ export function PlayRow({ row }) {
   const look = [rare, rare, COMMON, COMMONEST][row];
   return (
     <View style={[styles.row, { flexBasis: look.basis, flexGrow: look.grow }]}>
-      {typesInRow(row).map((type) => (
+      {GRID_ROWS[row].map((type) => (
         <PlayButton key={type} type={type} look={look} />
       ))}
     </View>

@@ -1,8 +1,8 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { remedyFor } from '../../../components';
 import { eventsOf, playLabel } from '../../../lacrosse';
-import { kindOfPlay } from '../../../lacrosse/stats/repeats';
+import { kindOfPlay } from '../../../lacrosse/repeats';
 import {
   keepLaterTap,
   latestShotOf,
@@ -14,6 +14,7 @@ import {
   toggleCage,
 } from '../../../redux';
 import { strings } from '../../../strings';
+import { AddTimeSheet } from '../fixing/AddTimeSheet';
 import { useLiveAction, useLiveGame } from '../liveGame';
 import { OfferButton } from './OfferButton';
 
@@ -50,6 +51,17 @@ function PutIn(slot) {
   );
 }
 
+function AddTime(slot) {
+  const [isOpen, setOpen] = useState(false);
+  const lineId = useSession(({ untimedId }) => untimedId);
+  return (
+    <>
+      <OfferButton {...slot} label={strings.times.add} onPress={() => setOpen(true)} />
+      {isOpen && <AddTimeSheet lineId={lineId} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
 function WayBack(slot) {
   const act = useLiveAction();
   const { label, removedType } = useSession(({ waysBack }) => waysBack.at(-1)) ?? {};
@@ -80,10 +92,16 @@ function Where(slot) {
   );
 }
 
-const OFFERS = { remedy: Remedy, same: SamePlay, putIn: PutIn, back: WayBack, where: Where };
-const MOST_OFFERS = 2;
+const OFFERS = {
+  remedy: Remedy,
+  same: SamePlay,
+  putIn: PutIn,
+  addTime: AddTime,
+  back: WayBack,
+  where: Where,
+};
 
-/** The names of what the last step offers, from left to right. */
+/** The names of what the last step offers, from left to right. No step offers more than two. */
 export function offersOf(game, state) {
   const failure = selectWriteFailure(state);
   if (failure && !failure.isRetrying) return ['remedy'];
@@ -91,11 +109,10 @@ export function offersOf(game, state) {
   return [
     session.twinId && 'same',
     session.swapId && 'putIn',
+    session.untimedId && 'addTime',
     session.waysBack.length > 0 && 'back',
     session.offersWhere && !session.isCageOpen && latestShotOf(game) && 'where',
-  ]
-    .filter(Boolean)
-    .slice(-MOST_OFFERS);
+  ].filter(Boolean);
 }
 
 export const Offers = memo(function Offers({ names }) {

@@ -1,4 +1,5 @@
-import { isGoaliePlay, shotOf } from './eventTypes';
+import { isGoaliePlay, shotOf } from './stats/eventTypes';
+import { isPlay } from './game/timeline';
 
 const SECOND_THOUGHT_MS = 10_000;
 const DOUBLE_TAP_MS = 1000;
@@ -11,8 +12,7 @@ const msBetween = (earlier, later) => Date.parse(later.createdAt) - Date.parse(e
  */
 function lookLikeOne(earlier, later) {
   const ms = msBetween(earlier, later);
-  if (ms < 0 || earlier.goalieId !== later.goalieId || earlier.period !== later.period)
-    return false;
+  if (!isPlay(earlier) || ms < 0) return false;
   const shot = shotOf(earlier) === shotOf(later) && shotOf(later);
   const isSameButton = earlier.type === later.type;
   if (shot === 'goal' || (shot === 'save' && !isSameButton)) return ms <= SECOND_THOUGHT_MS;
@@ -24,12 +24,12 @@ export const kindOfPlay = (play) => shotOf(play) ?? (isGoaliePlay(play) ? 'play'
 
 /**
  * The `taps` in a row, ending with the new `play`, that may all be one play, and the `seconds` that
- * they took. Null if `play` looks like none of the `earlier` ones.
+ * they took. It is null if `play` does not look like the last entry of the `timeline`.
  */
-export function repeatsEndingWith(earlier, play) {
+export function repeatsEndingWith(timeline, play) {
   const taps = [play];
-  while (taps.length <= earlier.length && lookLikeOne(earlier.at(-taps.length), taps[0])) {
-    taps.unshift(earlier.at(-taps.length));
+  while (lookLikeOne(timeline.at(-taps.length), taps[0])) {
+    taps.unshift(timeline.at(-taps.length));
   }
   if (taps.length === 1) return null;
   return { taps, seconds: Math.max(1, Math.round(msBetween(taps[0], play) / 1000)) };
