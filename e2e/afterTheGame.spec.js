@@ -26,6 +26,7 @@ test("a two-goalie box score fits one screen, and the game's actions have words"
   await user.press('More for this game');
   await expect(page.getByRole('menuitem')).toContainText([
     'Edit game',
+    'Score and times',
     'Reopen game',
     'Delete game',
   ]);

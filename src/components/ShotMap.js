@@ -1,13 +1,13 @@
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatPercent, shotMapOf, sideFor, SIDES } from '../lacrosse';
 import { selectGoalieName, selectRecord } from '../redux';
 import { strings } from '../strings';
-import { themedStyles, useColors } from '../theme';
+import { BOLD, REGULAR, themedStyles, useColors } from '../theme';
 import { CageGrid } from './CageGrid';
 import { Row } from './layout';
 import { Panel } from './surfaces';
-import { Body, Caption, Heading, Strong } from './Typography';
+import { Body, Caption, Heading } from './Typography';
 
 const areaInWords = ({ height, side }, hand) =>
   strings.placement.areaInWords(height, side && sideFor(side, hand));
@@ -29,8 +29,8 @@ function Zone({ zone: { placement, goalsAgainst, saves, savePct }, mostGoals, ha
       aria-label={`${areaInWords({ height, side }, hand)}: ${lines.join(', ')}`}
       style={[styles.zone, { backgroundColor: fill }]}
     >
-      <Strong style={{ color: ink }}>{lines[0]}</Strong>
-      <Caption style={[styles.centered, { color: ink }]}>{lines.slice(1).join('\n')}</Caption>
+      <Text style={[styles.goals, { color: ink }]}>{lines[0]}</Text>
+      <Text style={[styles.saves, { color: ink }]}>{lines.slice(1).join('\n')}</Text>
     </View>
   );
 }
@@ -82,6 +82,8 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.fieldBorder,
   },
+  goals: { ...BOLD, fontSize: 16, textAlign: 'center' },
+  saves: { ...REGULAR, fontSize: 14, textAlign: 'center' },
   side: { flex: 1 },
   centered: { textAlign: 'center' },
 }));

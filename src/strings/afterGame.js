@@ -122,7 +122,7 @@ export const totals = {
   title: 'Season totals',
   table: 'Totals',
   savePctIn: (period) => `Save % in ${period}`,
-  started: (starts) => `${starts.count}${starts.isExact ? '' : '+'} started`,
+  started: (starts) => `${starts} started`,
   record: ({ won, lost, tied }) => `${won}–${lost}${tied ? `–${tied}` : ''}`,
   untimed: (games) => `${count(games, 'game lacks', 'games lack')} a time`,
   share: 'Share season line',
@@ -149,10 +149,9 @@ export const detail = {
   otherPlays: 'Other plays',
   clears: 'Clears',
   manDownSaves: 'Man-down saves',
-  minutesLack: {
-    periodLength: 'For minutes and GAA, enter the minutes in a period under Edit game.',
-    time: 'For minutes and GAA, add the missing time under Score and times.',
-  },
+  lacksResult: 'No result yet. Add our goals, or confirm that we had none.',
+  lacksTime: 'Add the missing time to get minutes and GAA.',
+  lacksPeriodLength: 'For minutes and GAA, enter the minutes in a period under Edit game.',
   whyGgs: 'Why this GGS?',
   ggsIntro: 'Each good play adds to the score and each bad one takes away.',
   ggsMark: ({ ggsGood, whose }) =>
@@ -239,8 +238,7 @@ export const summary = {
   profile: {
     who: (name, teams, gradYear) =>
       `${name}, goalie for ${listed(teams)}${gradYear ? `, class of ${gradYear}` : ''}`,
-    games: (games, starts) =>
-      `Played ${count(games, 'game')}${starts ? ` and started ${starts.isExact ? '' : 'at least '}${grouped(starts.count)}` : ''}`,
+    games: (games, starts) => `Played ${count(games, 'game')} and started ${grouped(starts)}`,
     record({ won, lost, tied, gameCount }, games) {
       const results = listed([`won ${won}`, `lost ${lost}`, ...(tied ? [`tied ${tied}`] : [])]);
       const among = `the ${count(gameCount, 'game')} whose score was kept`;

@@ -1,7 +1,9 @@
 import {
+  confirm,
   endGame,
   expectText,
   exported,
+  fillIn,
   importFile,
   openApp,
   startGame,
@@ -77,6 +79,60 @@ test('a game of only saves and goals has no result, and its empty rows fold into
   expect([textsOf('stat-games'), textsOf('stat-record')]).toEqual([['1'], []]);
 });
 
+test('a game with no result leads to its score, which may hold goals that are no play', async () => {
+  await startGame();
+  await tapAll('Save', 'Goal Against');
+  await endGame();
+  await tapId('what-is-missing');
+  await tapAll('Add a goal for them', ...Array(3).fill('Add a goal for us'));
+  await confirm();
+  expect([textsOf('detail-score'), textsOf('saves-of-shots')]).toEqual([['3–2'], ['1/2']]);
+  expectText(/^Final · Won/);
+  expectText(
+    '1 goal against is charged to no goalie. Our score includes 3 goals that were not tapped.',
+  );
+  expect(screen.queryByTestId('what-is-missing')).toBeNull();
+});
+
+test('Game Detail says when our score is lower than what was tapped', async () => {
+  await startGame();
+  await tapAll('Team Goal', 'Save', 'Team Goal');
+  await endGame();
+  await tapAll('More for this game', 'Score and times', 'Take a goal from us');
+  await confirm();
+  expect(textsOf('detail-score')).toEqual(['1–0']);
+  expectText('Our score leaves out 1 tapped Team Goal.');
+});
+
+test('Season totals leads to a game that lacks a time, and counts it once it has one', async () => {
+  const backup = fullSeason(2);
+  const [, shared] = backup.games;
+  const [starter] = shared.goalieChanges;
+  // The starter keeps the third quarter's first play, so the change is no longer at the break.
+  const play = backup.events.find(({ gameId, period }) => gameId === shared.id && period === 3);
+  Object.assign(play, { goalieId: starter.goalieId, type: 'clear', placement: null });
+  shared.goalieChanges = [starter];
+  await openWith(backup);
+  await tapAll('Trends', 'Season totals');
+  expect(textsOf('stat-minutes')).toEqual([]);
+
+  await tapAll('1 game lacks a time', /^at Northgate/);
+  await tapId('what-is-missing');
+  await tapId('end-change');
+  await fillIn('Minutes', '2');
+  await fillIn('Seconds', '30');
+  await confirm();
+  await confirm();
+  expect(textsOf('stat-minutes')).toEqual(['27:30', '12:30']);
+  const gaas = textsOf('stat-goalsAgainst').map((goals, index) =>
+    ((goals * 40) / [27.5, 12.5][index]).toFixed(2),
+  );
+  expect(textsOf('stat-gaa')).toEqual(gaas);
+  await tap('Back');
+  expect([textsOf('stat-minutes'), textsOf('stat-gaa')]).toEqual([['27:30', '12:30'], gaas]);
+  expect(screen.queryByText(/lacks a time/)).toBeNull();
+});
+
 describe('with one team', () => {
   beforeEach(() => openWith(fullSeason(5)));
 
@@ -149,8 +205,26 @@ describe('with a school and a club', () => {
     expect(textsOf('stat-games')).toEqual(['6', '1', '1']);
   });
 
-  test('Season totals leads to the games that lack a time', async () => {
-    await tapAll('Trends', 'Season totals', '1 game lacks a time', /^at Northgate, Jun 10/);
-    expect(textsOf('goalie-line')).toEqual(GOALIES.map((name) => expect.stringContaining(name)));
+  test("a goalie's page has her seasons and career, and shares or edits her", async () => {
+    await tapAll('Roster', new RegExp(`^${GOALIES[0]}`));
+    expect([...textsOf('season-column'), ...textsOf('career-column')]).toEqual(
+      [/^Spring 2026/, /^Fall 2025/, /^No season/, /^Career/].map(expect.stringMatching),
+    );
+    expect(textsOf('stat-games')).toEqual(['13', '6', '1', '20']);
+    await tapAll('Share season line', 'Fall 2025', 'Send', 'Close');
+    expect(share.mock.lastCall[0].message).toContain(
+      `${GOALIES[0]}, goalie for ${CLUB}, class of 2028\n\nFall 2025\nPlayed 6 games and started 6`,
+    );
+    await tap('Edit goalie');
+    await fillIn('Goalie name', 'Alex');
+    await tap('Save goalie');
+    expectText('Alex #1');
   });
+});
+
+test('the page of a goalie with no finished game says so, and has nothing to share', async () => {
+  await startGame();
+  await tapAll('Save', 'Leave', 'Roster', /^Sam/);
+  expectText('No finished games yet');
+  expect(screen.queryByLabelText('Share season line')).toBeNull();
 });

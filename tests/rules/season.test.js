@@ -259,7 +259,7 @@ describe('a career', () => {
 
   const countsIn = ({ gameCount, starts, record, minutes, stats, byPeriod, untimedGames }) =>
     [
-      ...[gameCount, starts?.count, record?.won, record?.lost, record?.tied],
+      ...[gameCount, starts, record?.won, record?.lost, record?.tied],
       ...[minutes?.gameCount, minutes?.seconds, untimedGames.length, stats.ggs],
       ...Object.values(stats.counts),
       ...Object.values(byPeriod).flatMap(({ saves, shots }) => [saves, shots]),

@@ -25,7 +25,7 @@ const RECORD_ROW = knownRow('record', 'record', strings.totals.record);
 
 const GAMES_ROW = statRow('games', ({ gameCount, starts }) => ({
   value: gameCount,
-  detail: starts ? strings.totals.started(starts) : undefined,
+  detail: strings.totals.started(starts),
 }));
 
 const periodRows = (columns) =>

@@ -41,16 +41,6 @@ function recordOf(games) {
   };
 }
 
-/** How often she started, and whether every game says who did. Null if no game says. */
-function startsOf(games, goalieId) {
-  const starters = games.map(starterOf).filter(Boolean);
-  if (starters.length === 0) return null;
-  return {
-    count: starters.filter((id) => id === goalieId).length,
-    isExact: starters.length === games.length,
-  };
-}
-
 /** A goalie's figures over `games`, all of which she played in. Shots are pooled, never averaged. */
 function goalieTotals(games, goalieId, format) {
   const eventsOfEach = games.map((game) => eventsOfGoalie(game, goalieId));
@@ -61,7 +51,7 @@ function goalieTotals(games, goalieId, format) {
     teamId: mainTeamOf(games),
     teamIds: [...new Set(games.map((game) => game.teamId))],
     gameCount: games.length,
-    starts: startsOf(games, goalieId),
+    starts: games.filter((game) => starterOf(game) === goalieId).length,
     record: recordOf(games),
     stats,
     // This rounds to a tenth, with halves going away from zero.

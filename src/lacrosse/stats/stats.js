@@ -1,7 +1,7 @@
 import { strings } from '../../strings';
 import { EVENT_TYPES, EVENT_TYPE_IDS, typesOfShot } from './eventTypes';
 import { oncePerRecord } from '../records';
-import { eventsOf } from '../game/timeline';
+import { eventsOf, isPlay } from '../game/timeline';
 
 const SAVE_TYPES = typesOfShot('save');
 const GOAL_TYPES = typesOfShot('goal');
@@ -71,4 +71,4 @@ export const eventsOfGoalie = (game, goalieId) =>
 
 export const goalieStats = (game, goalieId) => statsOf(eventsOfGoalie(game, goalieId));
 
-export const gameStats = oncePerRecord((game) => statsOf(eventsOf(game)));
+export const gameStats = oncePerRecord((game) => statsOf(game.timeline.filter(isPlay)));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { ConfirmDialog, useWhenFocused, withBlank } from '../../components';
+import { ConfirmDialog, ScoreAndTimesSheet, useWhenFocused, withBlank } from '../../components';
 import { useShareAction } from '../../components/useShareAction';
 import {
   buildSummary,
@@ -32,6 +32,7 @@ export function useGameActions(game) {
   const whenFocused = useWhenFocused();
   const names = useSelector(selectNames);
   const [asking, setAsking] = useState(null);
+  const [isCheckingScore, setCheckingScore] = useState(false);
   const share = useShareSummary(game, names);
   if (!game) return {};
 
@@ -54,8 +55,14 @@ export function useGameActions(game) {
     },
   };
   const edit = () => navigation.navigate('GameForm', { gameId: game.id });
+  const openScoreAndTimes = () => setCheckingScore(true);
   const options = [
     { icon: 'pencil', label: strings.detail.edit, onPress: edit },
+    isFinal(game) && {
+      icon: 'scoreboard-outline',
+      label: strings.scoreboard.title,
+      onPress: openScoreAndTimes,
+    },
     isFinal(game) && {
       icon: 'restore',
       label: strings.detail.reopen,
@@ -69,9 +76,13 @@ export function useGameActions(game) {
       label: strings.common.moreFor(strings.detail.thisGame),
       options: options.filter(Boolean),
     },
+    openScoreAndTimes,
     overlays: (
       <>
         {share.sheet}
+        {isCheckingScore && (
+          <ScoreAndTimesSheet gameId={game.id} onClose={() => setCheckingScore(false)} />
+        )}
         {asking && <ConfirmDialog {...asking} onClose={() => setAsking(null)} />}
       </>
     ),

@@ -10,7 +10,7 @@ import {
   StatTable,
   Timeline,
 } from '../../components';
-import { isFinal, lacksTime } from '../../lacrosse';
+import { isFinal } from '../../lacrosse';
 import { selectGame, selectNames } from '../../redux';
 import { strings } from '../../strings';
 import { GUTTER } from '../../theme';
@@ -21,15 +21,13 @@ import { GoalieLines } from './GoalieLines';
 import { PeriodTable } from './PeriodTable';
 import { PlaceShots } from './PlaceShots';
 import { Result } from './Result';
+import { WhatIsMissing } from './WhatIsMissing';
 import { WhyThisGgs } from './WhyThisGgs';
 
-function BoxScore({ game, navigation }) {
+function BoxScore({ game, navigation, openScoreAndTimes }) {
   const columns = columnsOf(game, useSelector(selectNames));
   const goalies = columns.filter(({ goalieId }) => goalieId);
-  const lacks = game.periodMinutes
-    ? goalies.some(({ goalieId }) => lacksTime(game, goalieId)) && 'time'
-    : isFinal(game) && 'periodLength';
-  // With no goalie, the Guide shows the whole game's figure.
+  // The total's column has no goalie, which tells the Guide to show the whole game's figure.
   const onExplain = (entry, column = columns.at(-1)) =>
     navigation.navigate('Guide', { entry, gameId: game.id, goalieId: column.goalieId });
   const resume = () => navigation.replace('LiveGame', { gameId: game.id });
@@ -40,18 +38,17 @@ function BoxScore({ game, navigation }) {
         <ActionButton mode="contained" icon="play" label={strings.home.resume} onPress={resume} />
       )}
       <GoalieLines {...{ game, columns, onExplain }} />
-      {goalies.length > 0 && (
-        <>
-          <PeriodTable game={game} onPress={() => onExplain('saves')} />
-          <StatTable
-            title={strings.detail.otherPlays}
-            across="goalies"
-            rows={OTHER_PLAY_ROWS}
-            {...{ columns, onExplain }}
-          />
-          <WhyThisGgs teamId={game.teamId} {...{ goalies, onExplain }} />
-          {lacks && <Caption>{strings.detail.minutesLack[lacks]}</Caption>}
-        </>
+      <WhatIsMissing game={game} onPress={openScoreAndTimes} />
+      <PeriodTable game={game} onPress={() => onExplain('saves')} />
+      <StatTable
+        title={strings.detail.otherPlays}
+        across="goalies"
+        rows={OTHER_PLAY_ROWS}
+        {...{ columns, onExplain }}
+      />
+      <WhyThisGgs teamId={game.teamId} {...{ goalies, onExplain }} />
+      {isFinal(game) && !game.periodMinutes && (
+        <Caption>{strings.detail.lacksPeriodLength}</Caption>
       )}
       <GameNotes game={game} />
       {goalies.map(({ goalieId, events }) => (
@@ -65,11 +62,17 @@ function BoxScore({ game, navigation }) {
 
 export function GameDetailScreen({ navigation, route }) {
   const game = useSelector((state) => selectGame(state, route.params.gameId));
-  const { actions, menu, overlays } = useGameActions(game);
+  const { actions, menu, overlays, openScoreAndTimes } = useGameActions(game);
   return (
     <Page title={strings.detail.title} actions={actions} menu={menu}>
       {game ? (
-        <Timeline game={game} ListHeaderComponent={<BoxScore {...{ game, navigation }} />} />
+        <Timeline
+          game={game}
+          ListHeaderComponent={<BoxScore {...{ game, navigation, openScoreAndTimes }} />}
+          // The box score leaves room for only a few lines on the first screen.
+          initialNumToRender={4}
+          windowSize={3}
+        />
       ) : (
         <Caption style={styles.gone}>{strings.detail.gone}</Caption>
       )}

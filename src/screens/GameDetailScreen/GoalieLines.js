@@ -107,9 +107,7 @@ export function GoalieLines({ game, columns, onExplain }) {
         />
       ))}
       {notes.length > 0 && (
-        <Caption style={[styles.line, columns.length > 0 && styles.divided]}>
-          {notes.join('\n')}
-        </Caption>
+        <Caption style={[styles.line, styles.divided]}>{notes.join('\n')}</Caption>
       )}
     </TablePanel>
   );
