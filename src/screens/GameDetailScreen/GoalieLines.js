@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { Text, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useSelector } from 'react-redux';
@@ -17,18 +16,34 @@ import { selectChosenBenchmark, selectNames } from '../../redux';
 import { strings } from '../../strings';
 import { BOLD, TARGET, themedStyles } from '../../theme';
 
-/** One line of small figures, each `[testID, value, label]`. A figure and its label never part. */
-function Facts({ facts }) {
+/** A line of small figures. Each one's target reaches up over the plain text above it. */
+function SmallFigures({ name, column, onExplain }) {
+  const styles = useStyles();
+  const { stats, minutes } = column;
+  const figures = [
+    ['goalsAgainst', strings.stats.goalsAgainst, stats.goalsAgainst],
+    minutes && ['gaa', strings.stats.names.gaa, formatGaa(minutes.gaa)],
+    ['ggs', strings.stats.ggs, formatNumber(stats.ggs)],
+  ].filter(Boolean);
   return (
-    <Caption>
-      {facts.filter(Boolean).map(([testID, value, label], index) => (
-        <Fragment key={testID}>
-          {index > 0 && ' · '}
-          {label && `${label}\u00A0`}
-          <Text testID={testID}>{value}</Text>
-        </Fragment>
+    <View style={styles.smallFigures}>
+      {figures.map(([entry, label, value]) => (
+        <TouchableRipple
+          key={entry}
+          role="button"
+          aria-label={strings.table.aboutStat(`${name}, ${label}`, value)}
+          onPress={() => onExplain(entry, column)}
+          style={styles.smallFigure}
+        >
+          <Caption>
+            {`${label} `}
+            <Text testID={`stat-${entry}`} style={styles.smallValue}>
+              {value}
+            </Text>
+          </Caption>
+        </TouchableRipple>
       ))}
-    </Caption>
+    </View>
   );
 }
 
@@ -44,20 +59,13 @@ function Line({ game, column, verdict, onExplain, style }) {
         <Grow>
           <Strong style={styles.name}>{name}</Strong>
           {periods && (
-            <Facts
-              facts={[
-                ['periods-in-cage', formatPeriods(periods, game)],
-                minutes && ['stat-minutes', formatClock(minutes.seconds)],
-              ]}
-            />
+            <Caption>
+              <Text testID="periods-in-cage">{formatPeriods(periods, game)}</Text>
+              {minutes && ' · '}
+              {minutes && <Text testID="stat-minutes">{formatClock(minutes.seconds)}</Text>}
+            </Caption>
           )}
-          <Facts
-            facts={[
-              ['stat-goalsAgainst', stats.goalsAgainst, strings.stats.goalsAgainst],
-              minutes && ['stat-gaa', formatGaa(minutes.gaa), strings.stats.names.gaa],
-              ['stat-ggs', formatNumber(stats.ggs), strings.stats.ggs],
-            ]}
-          />
+          <SmallFigures {...{ name, column, onExplain }} />
         </Grow>
         <TouchableRipple
           role="button"
@@ -113,11 +121,16 @@ export function GoalieLines({ game, columns, onExplain }) {
   );
 }
 
+const CAPTION_HEIGHT = 20;
+
 const useStyles = themedStyles((colors) => ({
   line: { paddingVertical: 6 },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
-  name: { lineHeight: 20 },
+  name: { lineHeight: 20, textAlign: 'left' },
   figure: { minWidth: TARGET, minHeight: TARGET, alignItems: 'flex-end', justifyContent: 'center' },
+  smallFigures: { flexDirection: 'row', flexWrap: 'wrap', marginTop: CAPTION_HEIGHT - TARGET },
+  smallFigure: { minWidth: TARGET, paddingTop: TARGET - CAPTION_HEIGHT, paddingRight: 14 },
+  smallValue: { color: colors.text },
   savePct: { fontSize: 30, lineHeight: 34 },
   totalSavePct: { fontSize: 16, lineHeight: 20 },
   praise: { ...BOLD, color: colors.plays.softSave.edge },
