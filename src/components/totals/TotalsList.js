@@ -15,8 +15,11 @@ import { UntimedGames } from './UntimedGames';
  */
 export function TotalsList({ across, columns, mapped, empty, testID, children }) {
   const navigation = useNavigation();
-  const onExplain = (entry, { goalieId, teamId, stats }) =>
-    navigation.navigate('Guide', { entry, teamId, goalieId, savePct: stats.savePct });
+  const onExplain = (entry, { goalieId, teamIds, stats: { savePct, shots } }) => {
+    // With no team named, the Guide asks whose benchmark to show.
+    const teamId = teamIds.length === 1 ? teamIds[0] : undefined;
+    navigation.navigate('Guide', { entry, teamId, goalieId, savePct, shots });
+  };
   const header = (
     <Column style={styles.header}>
       {children}

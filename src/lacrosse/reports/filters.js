@@ -1,6 +1,5 @@
 import { strings } from '../../strings';
 import { formatDay, isLater, withinDays } from '../dates';
-import { groupBy } from '../records';
 import { isolated, nameKey } from '../roster/names';
 import { goalieName, seasonLabel, teamName } from '../roster/roster';
 import { isFinal } from '../game/status';
@@ -60,15 +59,6 @@ const compareStarts = ({ startedAt: a }, { startedAt: b }) =>
 
 export const oldestFirst = (games) =>
   [...games].sort((a, b) => compareStarts(a, b) || compareText(a.id, b.id));
-
-/**
- * The team whose benchmark stands for these games: the one that played the most of them, so that a
- * guest game does not change it. Of equals it is the one that played last, given games oldest first.
- */
-export function mainTeamOf(games) {
-  const byTeam = [...groupBy([...games].reverse(), (game) => game.teamId)];
-  return byTeam.sort(([, a], [, b]) => b.length - a.length)[0]?.[0];
-}
 
 export function distinctLocations(games) {
   const locations = games.map((game) => game.location).filter(Boolean);

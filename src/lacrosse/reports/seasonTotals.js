@@ -4,7 +4,7 @@ import { isScoreKept, outcomeOf } from '../game/score';
 import { goaliesWhoPlayed, starterOf } from '../game/stints';
 import { groupBy } from '../records';
 import { eventsOfGoalie, statsOf } from '../stats/stats';
-import { finalGames, mainTeamOf } from './filters';
+import { finalGames } from './filters';
 
 /**
  * A game whose periods can stand for those of all `games`. Two quarters make a half but a half can't
@@ -48,7 +48,6 @@ function goalieTotals(games, goalieId, format) {
   const stats = statsOf(events);
   return {
     goalieId,
-    teamId: mainTeamOf(games),
     teamIds: [...new Set(games.map((game) => game.teamId))],
     gameCount: games.length,
     starts: games.filter((game) => starterOf(game) === goalieId).length,

@@ -1,5 +1,6 @@
 import { formatNumericDay, formatShortDay, yearOf } from '../dates';
-import { finalGames, mainTeamOf } from './filters';
+import { groupBy } from '../records';
+import { finalGames } from './filters';
 import { eventsOfGoalie, formatNumber, formatPercent, goalieStats, statsOf } from '../stats/stats';
 
 export const MIN_TREND_POINTS = 2;
@@ -11,6 +12,15 @@ export const METRICS = {
   goalsAgainst: { format: String, unit: '' },
   saves: { format: String, unit: '' },
 };
+
+/**
+ * The team whose benchmark a trend is drawn against. It is the one that played the most of its
+ * games, so that a guest game does not change it, and in a tie the one that played last.
+ */
+function mainTeamOf(games) {
+  const byTeam = [...groupBy([...games].reverse(), (game) => game.teamId)];
+  return byTeam.sort(([, a], [, b]) => b.length - a.length)[0]?.[0];
+}
 
 /** One point per final game that the goalie played in, oldest first, and those games pooled. */
 export function trendOf(allGames, filters, metric) {

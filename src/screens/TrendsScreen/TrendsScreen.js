@@ -46,7 +46,7 @@ export function TrendsScreen({ navigation }) {
     [games, goalieId, span.filters, metric],
   );
   const hasTrend = trend.points.length >= MIN_TREND_POINTS;
-  const { teamId } = trend;
+  const { teamId, pooled } = trend;
 
   const controls = (
     <Column style={styles.controls}>
@@ -87,7 +87,12 @@ export function TrendsScreen({ navigation }) {
     icon: 'help-circle-outline',
     label: strings.common.guide,
     onPress: () =>
-      navigation.navigate('Guide', { teamId, goalieId, savePct: trend.pooled.savePct }),
+      navigation.navigate('Guide', {
+        teamId,
+        goalieId,
+        savePct: pooled.savePct,
+        shots: pooled.shots,
+      }),
   };
 
   return (
