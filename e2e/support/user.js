@@ -47,7 +47,10 @@ export function userOf(page) {
     /** Opens a picker field and chooses an option from its sheet. */
     pick: (label, option) => user.press(new RegExp(`^${label}:`), option),
 
-    /** Adds a team, opponent or goalie from the tab that is showing. */
+    /** Shows the optional fields of a form for a new team, goalie or game. */
+    unfold: () => user.press(/^More options/),
+
+    /** Adds a team, opponent or goalie from Roster, which must be showing. */
     async add(what, name) {
       const kind = what === 'goalie' ? 'Goalie' : 'Team';
       await user.press(`Add ${what}`);
@@ -67,7 +70,10 @@ export function userOf(page) {
       await user.field('Opponent').fill(opponent);
       for (const name of goalies) await user.checkbox(name).check();
       if (starter) await user.radio(starter).click();
-      if (startedAt) await user.field('Date and time').fill(startedAt);
+      if (startedAt) {
+        await user.unfold();
+        await user.field('Date and time').fill(startedAt);
+      }
       await user.press('Start game');
       await expect(user.id('live-score')).toHaveText('0–0');
     },

@@ -6,65 +6,58 @@ import {
   ChipsField,
   Field,
   FormPage,
-  labelOptions,
   NameField,
   withBlank,
 } from '../components';
+import { MainField } from '../components/forms/FormPage';
+import { MoreOptions } from '../components/forms/MoreOptions';
 import { isOwnTeam, teamForm } from '../lacrosse';
 import { saveRecord, selectRecord, selectTeams } from '../redux';
 import { strings } from '../strings';
+import { useLeaveSavedForm } from './firstSteps';
 
 const NO_BENCHMARK = { benchmarkGame: '', benchmarkLevel: '' };
 
-function TeamFields({ id }) {
-  const kind = useWatch({ name: 'kind' });
-  const peers = useSelector(selectTeams).filter((team) => team.kind === kind);
+function BenchmarkFields({ isEditing }) {
+  const { benchmarkGame, benchmarkLevel } = useWatch();
+  const summary = {
+    benchmarkGame: strings.benchmarks.games[benchmarkGame],
+    benchmarkLevel: strings.benchmarks.levels[benchmarkLevel] ?? strings.teamForm.noLevel,
+  };
   return (
-    <>
-      <Field as={NameField} name="name" label={strings.teamForm.name} records={peers} id={id} />
-      {/* Games and goalies rely on a saved team's side. */}
-      {!id && (
+    <MoreOptions summary={summary} isEditing={isEditing}>
+      {BENCHMARK_FIELDS.map(({ options, ...field }) => (
         <Field
+          key={field.name}
           as={ChipsField}
-          name="kind"
-          label={strings.teamForm.kind}
-          options={labelOptions(strings.teamForm.kinds)}
+          {...field}
+          rechecks={Object.keys(NO_BENCHMARK)}
+          options={withBlank(strings.common.notSet, options)}
         />
-      )}
-      {isOwnTeam({ kind }) && (
-        <>
-          <Caption>{strings.teamForm.benchmarkHint}</Caption>
-          {BENCHMARK_FIELDS.map(({ options, ...field }) => (
-            <Field
-              key={field.name}
-              as={ChipsField}
-              {...field}
-              rechecks={Object.keys(NO_BENCHMARK)}
-              options={withBlank(strings.common.notSet, options)}
-            />
-          ))}
-        </>
-      )}
-    </>
+      ))}
+      <Caption>{strings.teamForm.benchmarkHint}</Caption>
+    </MoreOptions>
   );
 }
 
+/** Edits the team `id`, or adds one of `kind`, which the button that opened the form decides. */
 export function TeamFormScreen({ route: { params: { id, kind = 'own' } = {} } }) {
   const dispatch = useDispatch();
-  const team = useSelector((state) => selectRecord(state, 'teams', id));
-  const save = (values, edited) => {
-    const created = isOwnTeam(values) ? values : { ...values, ...NO_BENCHMARK };
-    return dispatch(saveRecord('teams', id ? edited : created, id));
-  };
+  const leave = useLeaveSavedForm();
+  const saved = useSelector((state) => selectRecord(state, 'teams', id));
+  const team = { name: '', kind, ...NO_BENCHMARK, ...saved };
+  const peers = useSelector(selectTeams).filter((other) => other.kind === team.kind);
   return (
     <FormPage
-      title={id ? strings.teamForm.editTitle : strings.teamForm.newTitle}
+      title={id ? strings.teamForm.editTitle : strings.teamForm.newTitles[kind]}
       schema={teamForm}
-      defaultValues={{ name: '', kind, ...NO_BENCHMARK, ...team }}
+      defaultValues={team}
       saveLabel={strings.teamForm.save}
-      onSave={save}
+      onSave={(values, edited) => dispatch(saveRecord('teams', id ? edited : values, id))}
+      onSaved={leave}
     >
-      <TeamFields id={id} />
+      <MainField as={NameField} name="name" label={strings.teamForm.name} records={peers} id={id} />
+      {isOwnTeam(team) && <BenchmarkFields isEditing={Boolean(id)} />}
     </FormPage>
   );
 }

@@ -12,7 +12,7 @@ export const rules = {
   endBeforeStart: 'The end date is before the start date.',
   clock: 'Use whole minutes up to 99, and seconds up to 59.',
   withinPeriod: (minutes) => `A period in this game is ${count(minutes, 'minute')}.`,
-  gameAndLevel: 'Choose both the game and the level, or neither.',
+  gameAndLevel: 'Choose this too, or leave both not set.',
   shotsOnly: 'Only a save or a goal against can have one.',
   chooseTeam: 'Choose your team.',
   chooseGoalie: 'Choose at least one goalie.',

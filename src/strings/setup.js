@@ -20,6 +20,7 @@ export const forms = {
   discard: 'Discard',
   keepEditing: 'Keep editing',
   fixFields: 'Check the marked fields above.',
+  moreOptions: 'More options',
   minutes: 'Minutes',
   seconds: 'Seconds',
   duplicate: (name, isArchived) =>
@@ -40,6 +41,7 @@ export const gameForm = {
   quarters: 'Quarters',
   halves: 'Halves',
   periodMinutes: 'Minutes in a period',
+  minutesEach: (minutes) => `${minutes} min`,
   outsideSeason: {
     after: (season, day) => `${season} ended on ${day}. Check the season.`,
     before: (season, day) => `${season} starts on ${day}. Check the season.`,
@@ -50,13 +52,11 @@ export const gameForm = {
 };
 
 export const teamForm = {
-  newTitle: 'New team',
+  newTitles: { own: 'New team', opponent: 'New opponent' },
   editTitle: 'Edit team',
   name: 'Team name',
-  kind: 'Kind',
-  kinds: { own: 'Your team', opponent: 'Opponent' },
-  benchmarkHint:
-    "Your team's game and level choose the benchmark that its goalies are compared with.",
+  noLevel: 'No level chosen for benchmarks',
+  benchmarkHint: "These two choose the benchmark that the team's goalies are compared with.",
   save: 'Save team',
 };
 
@@ -65,9 +65,12 @@ export const goalieForm = {
   editTitle: 'Edit goalie',
   name: 'Goalie name',
   jersey: 'Jersey number',
+  jerseyInWords: (jersey) => (jersey ? `#${jersey}` : 'No jersey number'),
   gradYear: 'Graduation year',
+  classOf: (year) => `Class of ${year}`,
   team: 'Team',
   hand: 'Top hand',
   hands: { right: 'Right', left: 'Left' },
+  handsInWords: { right: 'Right-handed', left: 'Left-handed' },
   save: 'Save goalie',
 };

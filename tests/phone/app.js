@@ -62,6 +62,9 @@ export async function fillIn(label, text) {
   await settle();
 }
 
+/** Shows the optional fields of a form for a new team, goalie or game. */
+export const unfold = () => tap(/^More options/);
+
 export async function tapAll(...labels) {
   for (const label of labels) await tap(label);
 }
@@ -113,9 +116,9 @@ export async function prepareGame() {
   await openApp();
   await tap('Add team');
   await fillIn('Team name', 'Riverside');
-  await tapAll('Save team', 'Add goalie');
+  await tap('Save team');
   await fillIn('Goalie name', 'Sam');
-  await tapAll('Save goalie', 'New game');
+  await tap('Save goalie');
   await fillIn('Opponent', 'Hilltop');
 }
 

@@ -1,4 +1,4 @@
-import { describeOn, prepareGame, settle, tap, tapAll } from './app';
+import { describeOn, prepareGame, settle, tap, tapAll, unfold } from './app';
 import nativeDatePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import nativeTimePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
 import { act, screen } from '@testing-library/react-native';
@@ -13,7 +13,10 @@ async function expectGameAtEvening() {
 
 const fieldLabel = () => screen.getByLabelText(FIELD).props.accessibilityLabel;
 
-beforeEach(prepareGame);
+beforeEach(async () => {
+  await prepareGame();
+  await unfold();
+});
 
 describeOn('android', "Android's dialogs", () => {
   const noon = new Date(2026, 3, 11, 12).getTime();

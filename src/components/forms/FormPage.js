@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { dequal } from 'dequal/lite';
-import { useRef, useState } from 'react';
-import { FormProvider, useController, useForm } from 'react-hook-form';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { FormProvider, useController, useForm, useFormContext } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { strings } from '../../strings';
 import { ActionButton } from '../buttons';
@@ -11,16 +11,54 @@ import { ScrollPage } from '../Page';
 import { useWhenFocused } from '../useWhenFocused';
 import { FieldNote } from './FieldNote';
 
-/** Connects a field component, given as `as`, to the value `name` of the FormPage around it. */
+const Submit = createContext(null);
+
+/**
+ * Connects a field component, given as `as`, to the value `name` of the FormPage around it.
+ * `rechecks` names the fields whose errors may depend on this one.
+ */
 export function Field({ as: Component, name, onChange, rechecks, ...props }) {
-  // `rechecks` names a field whose error may depend on this one.
   const { field, fieldState } = useController({ name, rules: { deps: rechecks } });
   const change = (value) => {
     field.onChange(value);
     onChange?.(value);
   };
   return (
-    <Component {...props} value={field.value} onChange={change} error={fieldState.error?.message} />
+    <Component
+      {...props}
+      inputRef={field.ref}
+      value={field.value}
+      onChange={change}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+/**
+ * The Field for the one name that a form needs. It takes the focus if it starts empty, and the
+ * keyboard's key saves the form.
+ */
+export function MainField({ name, ...props }) {
+  const submit = useContext(Submit);
+  const { getValues, setFocus, formState } = useFormContext();
+  const startsEmpty = !formState.defaultValues[name];
+  useEffect(() => {
+    // A browser refuses `autoFocus` while the sheet that opened this form still covers the app.
+    if (startsEmpty) setFocus(name);
+  }, [startsEmpty, setFocus, name]);
+  return (
+    <Field
+      name={name}
+      autoFocus={startsEmpty}
+      enterKeyHint="done"
+      enablesReturnKeyAutomatically
+      // A phone reads the first of these and a browser the second.
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      // A double press of the key in one form ends in the next one's empty name, and does nothing.
+      onSubmitEditing={() => getValues(name) && submit()}
+      {...props}
+    />
   );
 }
 
@@ -62,23 +100,20 @@ export function FormPage({
     if (id) whenFocused(() => (onSaved ? onSaved(id) : navigation.goBack()));
     else isSaving.current = false;
   };
+  // The keyboard may hide an error. If that is in a typed field, the form then gives it the focus.
+  const submit = () => form.handleSubmit(save, Keyboard.dismiss)();
 
   const footer = (
     <>
       {notice}
       <FieldNote error={Object.keys(errors).length > 0 && strings.forms.fixFields} />
-      <ActionButton
-        mode="contained"
-        label={saveLabel}
-        loading={isSubmitting}
-        onPress={() => form.handleSubmit(save)()}
-      />
+      <ActionButton mode="contained" label={saveLabel} loading={isSubmitting} onPress={submit} />
     </>
   );
   return (
     <FormProvider {...form}>
       <ScrollPage title={title} footer={footer}>
-        {children}
+        <Submit value={submit}>{children}</Submit>
       </ScrollPage>
       {blockedExit && (
         <ConfirmDialog

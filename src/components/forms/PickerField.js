@@ -5,12 +5,12 @@ import { OptionsSheet } from '../overlays/OptionsSheet';
 import { FieldBox, FieldButton } from './FieldBox';
 
 /** One of many `options`, each `{ value, label }`, chosen from a sheet. */
-export function PickerField({ label, options, value = '', onChange, ...field }) {
+export function PickerField({ label, options, value = '', onChange, error }) {
   const [isOpen, setOpen] = useState(false);
   const text = options.find((option) => option.value === value)?.label ?? strings.common.none;
   return (
     <View>
-      <FieldBox label={label} {...field}>
+      <FieldBox label={label} error={error}>
         <FieldButton label={label} text={text} icon="menu-down" onPress={() => setOpen(true)} />
       </FieldBox>
       {isOpen && (

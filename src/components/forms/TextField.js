@@ -2,10 +2,11 @@ import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { FieldNote } from './FieldNote';
 
-export function TextField({ label, error, hint, onChange, ...input }) {
+export function TextField({ label, error, hint, onChange, inputRef, ...input }) {
   return (
     <View>
       <TextInput
+        ref={inputRef}
         mode="outlined"
         label={label}
         accessibilityLabel={label}

@@ -7,10 +7,10 @@ import { strings } from '../../strings';
 import { editsOf } from './editsOf';
 import { GoalieFields } from './GoalieFields';
 import { OpponentField } from './OpponentField';
-import { PeriodFields } from './PeriodFields';
+import { OptionalFields } from './OptionalFields';
 import { startingValues } from './startingValues';
 import { TeamField } from './TeamField';
-import { SeasonWarning, WhenAndWhereFields } from './WhenAndWhereFields';
+import { SeasonWarning } from './WhenAndWhereFields';
 
 /** New Game, or with `gameId` that game's details. `addedGoalieId` comes back from the goalie form. */
 export function GameFormScreen({ navigation, route: { params: { gameId, addedGoalieId } = {} } }) {
@@ -35,11 +35,10 @@ export function GameFormScreen({ navigation, route: { params: { gameId, addedGoa
       onSaved={gameId ? undefined : (id) => navigation.replace('LiveGame', { gameId: id })}
       notice={<SeasonWarning />}
     >
-      <OpponentField />
+      <OpponentField isNewGame={!gameId} />
       <TeamField isNewGame={!gameId} startingId={start.teamId} />
       <GoalieFields gameId={gameId} addedGoalieId={addedGoalieId} />
-      <PeriodFields gameId={gameId} />
-      <WhenAndWhereFields isNewGame={!gameId} />
+      <OptionalFields gameId={gameId} />
       {gameId && (
         <Field
           as={TextField}

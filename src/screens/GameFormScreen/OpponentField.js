@@ -1,7 +1,8 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Keyboard, ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ChoiceChip, Column, Field, pickable, Row, TextField } from '../../components';
+import { ChoiceChip, Column, pickable, Row, TextField } from '../../components';
+import { MainField } from '../../components/forms/FormPage';
 import { nameKey } from '../../lacrosse';
 import { selectOpponents } from '../../redux';
 import { strings } from '../../strings';
@@ -9,7 +10,7 @@ import { strings } from '../../strings';
 const MAX_SUGGESTIONS = 20;
 
 /** A typed name, with the saved opponents that match it one tap away. */
-export function OpponentField() {
+export function OpponentField({ isNewGame }) {
   const { setValue } = useFormContext();
   const [typed, chosenId] = useWatch({ name: ['opponentName', 'opponentId'] });
   const suggestions = pickable(useSelector(selectOpponents))
@@ -22,11 +23,12 @@ export function OpponentField() {
   };
   return (
     <Column>
-      <Field
+      <MainField
         as={TextField}
         name="opponentName"
         label={strings.common.opponent}
         autoCapitalize="words"
+        enterKeyHint={isNewGame ? 'go' : 'done'}
         onChange={() => setValue('opponentId', '')}
       />
       {suggestions.length > 0 && (

@@ -1,4 +1,4 @@
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import {
   ActionButton,
   Column,
@@ -6,13 +6,13 @@ import {
   GuideButton,
   Heading,
   ImportButton,
-  pickable,
   EmptyState,
   ScrollPage,
 } from '../../components';
 import { isFinal, isInProgress } from '../../lacrosse';
-import { selectGames, selectGoalies, selectOwnTeams } from '../../redux';
+import { selectGames } from '../../redux';
 import { strings } from '../../strings';
+import { routeTo, selectStepsLeft } from '../firstSteps';
 import { BackupReminder } from './BackupReminder';
 import { HeldCopyNotice, UnreadableNotice } from './DamageNotices';
 import { ResumeCard } from './ResumeCard';
@@ -21,9 +21,8 @@ const RECENT_GAMES = 5;
 
 export function HomeScreen({ navigation }) {
   const games = useSelector(selectGames);
-  const hasTeam = pickable(useSelector(selectOwnTeams)).length > 0;
-  const hasGoalie = pickable(useSelector(selectGoalies)).length > 0;
-  const isReady = hasTeam && hasGoalie;
+  const stepsLeft = useSelector(selectStepsLeft, shallowEqual);
+  const isReady = stepsLeft.length === 0;
   const recent = games.filter(isFinal).slice(0, RECENT_GAMES);
   const cog = {
     icon: 'cog',
@@ -49,20 +48,14 @@ export function HomeScreen({ navigation }) {
       ))}
       {!isReady && (
         <EmptyState icon="shield-account" title={strings.home.emptyPrompt}>
-          {!hasTeam && (
+          {stepsLeft.map((step, index) => (
             <ActionButton
-              mode="contained"
-              label={strings.home.addTeam}
-              onPress={() => navigation.navigate('TeamForm')}
+              key={step.screen}
+              mode={index === 0 ? 'contained' : 'contained-tonal'}
+              label={step.label}
+              onPress={() => navigation.navigate(...routeTo(step))}
             />
-          )}
-          {!hasGoalie && (
-            <ActionButton
-              mode="contained"
-              label={strings.home.addGoalie}
-              onPress={() => navigation.navigate('GoalieForm')}
-            />
-          )}
+          ))}
           <ImportButton mode="text" />
         </EmptyState>
       )}
