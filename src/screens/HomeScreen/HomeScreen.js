@@ -9,6 +9,7 @@ import {
   EmptyState,
   ScrollPage,
 } from '../../components';
+import { ImportedNamesakes } from '../../components/ImportedNamesakes';
 import { isFinal, isInProgress } from '../../lacrosse';
 import { selectGames } from '../../redux';
 import { strings } from '../../strings';
@@ -43,6 +44,7 @@ export function HomeScreen({ navigation }) {
     <ScrollPage isTab title={strings.home.title} actions={[cog]} footer={newGame}>
       <HeldCopyNotice />
       <UnreadableNotice />
+      <ImportedNamesakes />
       {games.filter(isInProgress).map((game) => (
         <ResumeCard key={game.id} game={game} />
       ))}
