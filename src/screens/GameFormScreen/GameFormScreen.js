@@ -8,6 +8,7 @@ import { editsOf } from './editsOf';
 import { GoalieFields } from './GoalieFields';
 import { OpponentField } from './OpponentField';
 import { OptionalFields } from './OptionalFields';
+import { ScoreAndTimesButton } from './ScoreAndTimesButton';
 import { startingValues } from './startingValues';
 import { TeamField } from './TeamField';
 import { SeasonWarning } from './WhenAndWhereFields';
@@ -35,6 +36,7 @@ export function GameFormScreen({ navigation, route: { params: { gameId, addedGoa
       onSaved={gameId ? undefined : (id) => navigation.replace('LiveGame', { gameId: id })}
       notice={<SeasonWarning />}
     >
+      {gameId && <ScoreAndTimesButton gameId={gameId} />}
       <OpponentField isNewGame={!gameId} />
       <TeamField isNewGame={!gameId} startingId={start.teamId} />
       <GoalieFields gameId={gameId} addedGoalieId={addedGoalieId} />

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { ChipsField, Field, TextField } from '../../components';
-import { fitsHalves, HALVES } from '../../lacrosse';
+import { canChangeFormat, HALVES } from '../../lacrosse';
 import { selectGame } from '../../redux';
 import { strings } from '../../strings';
 
@@ -13,7 +13,7 @@ export function PeriodFields({ gameId }) {
   const game = useSelector((state) => selectGame(state, gameId));
   return (
     <>
-      {(!game || fitsHalves(game)) && (
+      {(!game || canChangeFormat(game)) && (
         <Field
           as={ChipsField}
           name="periodFormat"
