@@ -44,7 +44,7 @@ export function SheetRow({ icon, label, note, value, action, leadsOn, danger, ..
 const useStyles = themedStyles((colors) => ({
   row: {
     minHeight: 52,
-    paddingVertical: 4,
+    paddingVertical: 6,
     gap: 12,
     borderTopWidth: 1,
     borderTopColor: colors.divider,

@@ -114,7 +114,7 @@ export const scoreboard = {
   add: { team: 'Add a goal for us', opponent: 'Add a goal for them' },
   remove: { team: 'Take a goal from us', opponent: 'Take a goal from them' },
   noGoals: 'We really scored no goals',
-  noResult: 'Add our goals or tick this, or the game gets no result.',
+  noResult: 'Unticked, a score of 0 gives no result.',
   uncharged: (goals) => `${count(goals, 'goal is', 'goals are')} charged to no goalie.`,
   goalieIn: (name) => `${name} in`,
   ended: 'Ended',

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
 import { strings } from '../../strings';
-import { Grow, Row } from '../layout';
+import { Column, Grow, Row } from '../layout';
 import { Caption } from '../Typography';
 import { FieldNote } from './FieldNote';
 import { TextField } from './TextField';
@@ -8,7 +7,7 @@ import { TextField } from './TextField';
 /** `{ minutes, seconds }` as typed. It is two inputs because a number pad has no colon. */
 export function ClockField({ label, value, onChange, error, hint }) {
   return (
-    <View role="group" aria-label={label}>
+    <Column role="group" aria-label={label}>
       <Caption>{label}</Caption>
       <Row>
         {['minutes', 'seconds'].map((part) => (
@@ -24,6 +23,6 @@ export function ClockField({ label, value, onChange, error, hint }) {
         ))}
       </Row>
       <FieldNote error={error} hint={hint} />
-    </View>
+    </Column>
   );
 }

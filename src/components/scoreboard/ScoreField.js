@@ -63,8 +63,7 @@ export function ScoreField({ game, score, onChange }) {
           label={strings.scoreboard.noGoals}
           note={strings.scoreboard.noResult}
           disabled={!isZero}
-          aria-hidden={!isZero}
-          style={!isZero && styles.unseen}
+          style={!isZero && styles.off}
           onPress={() => onChange({ ...score, isConfirmed: !score.isConfirmed })}
         />
       )}
@@ -77,5 +76,5 @@ const styles = StyleSheet.create({
   side: { alignItems: 'center' },
   stepper: { gap: 0 },
   goals: { minWidth: 52, fontSize: 40, lineHeight: 48, textAlign: 'center' },
-  unseen: { opacity: 0 },
+  off: { opacity: 0.38 },
 });

@@ -1,5 +1,6 @@
 export * from './game';
 export * from './goalieEdits';
+export * from './inWords';
 export * from './minutes';
 export * from './moves';
 export * from './olderGames';

@@ -1,10 +1,8 @@
-import { strings } from '../../strings';
 import { isGoaliePlay } from '../stats/eventTypes';
 import { goalieStats, sum } from '../stats/stats';
-import { OVERTIME, periodLabel, periodsOf, regulationPeriodsOf } from './periods';
+import { OVERTIME, periodsOf, regulationPeriodsOf } from './periods';
 import { isFinal } from './status';
-import { endOfGame, playedIn, stintsOf } from './stints';
-import { currentPeriodOf } from './timeline';
+import { playedIn, stintsOf } from './stints';
 
 // In this file, a time that is not known is NaN, so that every sum with it is not known either.
 
@@ -74,15 +72,3 @@ export const lacksTime = (game, goalieId) =>
   isFinal(game) &&
   playedIn(game, goalieId) &&
   Number.isNaN(secondsInCage(game, goalieId));
-
-/** "Start of Q3", "Q3 · 5:30 left", "Full time", or "During Q3" for a moment with no time. */
-export function describeMoment(game, moment) {
-  const { period, isAtBreak, clock } = moment;
-  const label = periodLabel(period, game);
-  const { times } = strings;
-  if (isAtBreak && period === OVERTIME && moment === endOfGame(game)) return times.fullTime;
-  if (period > currentPeriodOf(game)) return times.endOf(periodLabel(currentPeriodOf(game), game));
-  if (isAtBreak) return times.startOf(label);
-  if (clock === undefined) return game.periodMinutes ? times.untimed(label) : times.during(label);
-  return (period === OVERTIME ? times.played : times.left)(label, formatClock(clock));
-}

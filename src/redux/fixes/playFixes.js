@@ -1,8 +1,7 @@
 import {
+  describePlace,
   findEntry,
   indexOfPlace,
-  isGoaliePlay,
-  periodLabel,
   playLabel,
   withCorrectedPlay,
   withPlayAt,
@@ -11,21 +10,17 @@ import {
 import { strings } from '../../strings';
 import { liveStep } from '../liveStep';
 import { newPlay } from '../newPlay';
-import { selectGoalieName } from '../selectors';
+import { selectNames } from '../selectors';
 import { reversible } from '../waysBack';
 import { entryFix } from './entryFix';
 
 /** The toast names the play's goalie and period, since its place in the timeline decides both. */
 function toastFor({ state }, next, id, describe) {
   const play = findEntry(next, id);
-  const facts = [
-    isGoaliePlay(play) && selectGoalieName(state, play.goalieId),
-    periodLabel(play.period, next),
-  ];
   return {
     type: play.type,
     text: describe(playLabel(play.type)),
-    detail: facts.filter(Boolean).join(' · '),
+    detail: describePlace(next, play, selectNames(state)),
   };
 }
 

@@ -1,4 +1,4 @@
-import { goalieName, indexOfPlace, periodLabel, timelineOf } from '../../../lacrosse';
+import { describePlace, indexOfPlace, timelineOf } from '../../../lacrosse';
 import { addMissedPlay } from '../../../redux';
 import { strings } from '../../../strings';
 import { PlayTypeSheet } from './PlayTypeSheet';
@@ -11,7 +11,7 @@ export function AddPlaySheet({ place, onDone, onClose }) {
   return (
     <PlayTypeSheet
       title={strings.fixes.whichMissed}
-      subtitle={`${goalieName(names, goalieId)} · ${periodLabel(period, game)}`}
+      subtitle={describePlace(game, { goalieId, period }, names)}
       onPick={(type) => finishWith(addMissedPlay, place, type)}
       onClose={onClose}
     />

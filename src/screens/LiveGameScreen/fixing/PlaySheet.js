@@ -7,14 +7,7 @@ import {
   SHEET_ROWS,
   SheetRow,
 } from '../../../components';
-import {
-  goalieName,
-  isGoaliePlay,
-  isShot,
-  periodLabel,
-  playLabel,
-  runningScores,
-} from '../../../lacrosse';
+import { describePlace, isShot, playLabel, runningScores } from '../../../lacrosse';
 import { correctPlay, deletePlay, placeShot } from '../../../redux';
 import { strings } from '../../../strings';
 import { AddPlaySheet } from './AddPlaySheet';
@@ -70,13 +63,7 @@ export function PlaySheet({ play, onDone, onClose }) {
   const { game, names, finishWith } = useFix(onDone);
   const [{ Question: OpenQuestion }, setOpen] = useState({});
   const score = runningScores(game).get(play.id);
-  const facts = [
-    isGoaliePlay(play) && goalieName(names, play.goalieId),
-    periodLabel(play.period, game),
-    score && strings.timeline.madeIt(score),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const whoAndWhen = describePlace(game, play, names);
   const label = playLabel(play.type);
   const badge = <PlayBadge type={play.type} />;
 
@@ -84,13 +71,18 @@ export function PlaySheet({ play, onDone, onClose }) {
     return (
       <OpenQuestion
         {...{ play, badge, onDone }}
-        subtitle={`${label} · ${facts}`}
+        subtitle={`${label} · ${whoAndWhen}`}
         onClose={() => setOpen({})}
       />
     );
   }
   return (
-    <Sheet title={label} subtitle={facts} contentStyle={SHEET_ROWS} {...{ badge, onClose }}>
+    <Sheet
+      title={label}
+      subtitle={score ? `${whoAndWhen} · ${strings.timeline.madeIt(score)}` : whoAndWhen}
+      contentStyle={SHEET_ROWS}
+      {...{ badge, onClose }}
+    >
       {questionsAbout(play).map(({ Question, ...row }) => (
         <SheetRow key={row.label} leadsOn {...row} onPress={() => setOpen({ Question })} />
       ))}
