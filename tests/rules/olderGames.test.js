@@ -1,4 +1,13 @@
-import { eventsOf, minutesOf, upgradedGame } from '../../src/lacrosse';
+import {
+  eventsOf,
+  goalieStats,
+  minutesOf,
+  periodsInCage,
+  scoreOf,
+  upgradedGame,
+} from '../../src/lacrosse';
+import usedOne from '../fixtures/version-1/randomUse.json';
+import usedTwo from '../fixtures/version-2/randomUse.json';
 import { gameOf, linesOf } from '../support/scriptedGame';
 
 const TYPES = { goal: 'goal_against', ours: 'team_goal' };
@@ -134,3 +143,19 @@ test.each([
 ])('a version 1 game of "%s" with the switches %s becomes "%s"', (words, switches, lines) =>
   expect(linesOf(upgradedGame(versionOne(words, switches)))).toBe(lines),
 );
+
+// Each release made these games from seeded random taps and fixes, and gave the figures beside them.
+test.each([
+  [1, usedOne],
+  [2, usedTwo],
+])('games made by random use of version %i have the figures that it showed', (_, samples) => {
+  for (const { game: older, shown, score } of samples) {
+    const game = upgradedGame(older);
+    const figuresOf = (id) => ({
+      ...goalieStats(game, id),
+      periods: periodsInCage(game, id),
+      minutes: minutesOf([game], id),
+    });
+    expect([scoreOf(game), game.goalieIds.map(figuresOf)]).toMatchObject([score, shown]);
+  }
+});

@@ -18,7 +18,6 @@ export const nextChangeTime = (game) =>
 
 /** Quarters and halves agree only on two periods. Past those, the other format would move plays. */
 export const canChangeFormat = (game) => game.timeline.filter(isPeriodLine).length < 2;
-export const fitsHalves = canChangeFormat;
 
 export function patchGame(game, fields) {
   const updatedAt = latestOf(game.updatedAt, fields.updatedAt ?? game.updatedAt);
