@@ -47,7 +47,7 @@ const line = record({
   goalieId: id.nullish(),
   clock,
 })
-  .refine((entry) => isGoalieLine(entry) === Boolean(entry.goalieId))
+  .refine((entry) => isGoalieLine(entry) === Boolean(entry.goalieId), strings.timeline.notAnEntry)
   .transform(withoutBlanks);
 
 export const GAME_SCHEMAS = {
