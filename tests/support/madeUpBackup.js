@@ -131,3 +131,32 @@ export function fullSeason(gameCount = 20, seed = 1) {
     events: backup.events.map(placed),
   };
 }
+
+/**
+ * A backup of one game with no play yet, in 12-minute quarters unless its `fields` differ. Goalies A
+ * to D are on the roster, and the first `onGame` of them on the game.
+ */
+export function gameAboutToStart({ onGame = 3, ...fields } = {}) {
+  const backup = madeUpBackup(1);
+  const goalies = [...'ABCD'].map((id) => ({
+    id,
+    name: `Goalie ${id}`,
+    createdAt: backup.exportedAt,
+  }));
+  const { switches, ...game } = backup.games[0];
+  const start = {
+    status: 'in_progress',
+    currentPeriod: 1,
+    activeGoalieId: 'A',
+    teamGoals: 0,
+    periodMinutes: 12,
+  };
+  const goalieIds = goalies.slice(0, onGame).map(({ id }) => id);
+  return {
+    ...backup,
+    version: 2,
+    goalies,
+    games: [{ ...game, ...start, goalieIds, ...fields }],
+    events: [],
+  };
+}
