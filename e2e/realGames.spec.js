@@ -1,9 +1,11 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
+import { formatClock } from '../src/lacrosse/game/minutes';
 import { EVENT_TYPES } from '../src/lacrosse/stats/eventTypes';
 import { statsFromCounts, sum } from '../src/lacrosse/stats/stats';
 import { madeUpBackup } from '../tests/support/madeUpBackup';
 import { expect, test } from './support/fixtures';
+import { giveTime, openGame } from './support/scorer';
 
 // Published games are not ours to redistribute, so these run only where the folder exists.
 const FOLDER = process.env.REAL_GAMES ?? '../shared/real-games';
@@ -11,7 +13,7 @@ const files = existsSync(FOLDER) ? readdirSync(FOLDER) : [];
 const read = (name) => readFileSync(`${FOLDER}/${name}`, 'utf8');
 
 const PUBLISHED_AS = {
-  saves: 'stat-saves',
+  saves: /^(stat-saves|saves-of-shots)$/,
   goalsAgainst: 'stat-goalsAgainst',
   groundBalls: 'count-ground_ball',
   turnovers: 'count-turnover',
@@ -24,6 +26,8 @@ const games = files
 // A late switch is noticed this many plays on, or before the next one.
 const LATE_BY = 5;
 
+const skipCage = async (user) => (await user.button('Skip').isVisible()) && user.press('Skip');
+
 /** Taps a game in. With `isLate`, each switch is made late and then moved to its place. */
 async function tapIn(user, { goalies, taps }, { isLate }) {
   await user.startGame('Opponent', { goalies, starter: goalies.length > 1 && taps[0].goalie });
@@ -31,6 +35,8 @@ async function tapIn(user, { goalies, taps }, { isLate }) {
   let period = 1;
   let missedAt = null;
   for (const [index, tap] of taps.entries()) {
+    // An open cage covers the header's buttons, though no play's.
+    if (tap.period > period || tap.goalie !== goalie) await skipCage(user);
     for (; period < tap.period; period += 1) await user.press('Period +');
     if (tap.goalie !== goalie) {
       goalie = tap.goalie;
@@ -43,24 +49,32 @@ async function tapIn(user, { goalies, taps }, { isLate }) {
       (index + 1 - missedAt === LATE_BY || taps[index + 1]?.goalie !== goalie)
     ) {
       await user.switchTo(goalie);
-      await user.press('All plays');
+      await user.press(/^All plays/);
       await user
         .id('timeline-play')
         .nth(index - missedAt)
         .click();
-      await user.press(`${goalie} went in before this play`);
+      await user.press('Another goalie was in', `${goalie} from here on`);
       missedAt = null;
     }
   }
+  await skipCage(user);
   await user.endGame();
 }
 
+/** A figure that is 0 for every goalie has no row, and on Game Detail saves read as "6/11". */
 async function expectLines(columns, lines) {
-  for (const line of lines) {
-    const column = columns.filter({ hasText: line.name });
+  await expect(columns.first()).toBeVisible();
+  for (const { name, ...published } of lines) {
+    const shown = {};
     for (const [stat, testId] of Object.entries(PUBLISHED_AS)) {
-      await expect(column.getByTestId(testId)).toHaveText(String(line[stat]));
+      const [text = '0'] = await columns
+        .filter({ hasText: name })
+        .getByTestId(testId)
+        .allTextContents();
+      shown[stat] = parseInt(text, 10);
     }
+    expect(shown, name).toEqual(published);
   }
 }
 
@@ -80,9 +94,37 @@ for (const [name, game] of games) {
       await tapIn(user, game, { isLate });
       const { teamGoals, opponentGoals, goalies } = game.published;
       await expect(user.id('detail-score')).toHaveText(`${teamGoals}–${opponentGoals}`);
-      await expectLines(user.id('goalie-totals'), goalies);
+      await expectLines(user.page.getByTestId(/^goalie-(line|totals)$/), goalies);
     });
   }
+}
+
+const timedGames = files.includes('minutes') ? JSON.parse(read('minutes/games.json')) : [];
+
+for (const [index, { periodMinutes, overtimeSeconds, steps, published }] of timedGames.entries()) {
+  test(`timed game ${index + 1} gives each goalie her official minutes`, async ({ user }) => {
+    await openGame(user, { periodMinutes, onGame: Object.keys(published).length });
+    for (const step of steps) {
+      if (step.switch) await user.switchTo(step.switch);
+      else await user.press(step.period ? 'Period +' : EVENT_TYPES[step.tap].label);
+    }
+    await user.press('End game');
+    for (const [change, { clock }] of steps.filter((step) => step.switch).entries()) {
+      if (!clock) continue;
+      await user.id('end-change').nth(change).click();
+      await giveTime(user, clock);
+    }
+    if (overtimeSeconds) {
+      await user.id('end-time').click();
+      await giveTime(user, formatClock(overtimeSeconds));
+    }
+    await user.confirm();
+    for (const [name, { minutes, saves, ga }] of Object.entries(published)) {
+      const line = user.id('goalie-line').filter({ hasText: name });
+      await expect(line.getByTestId('stat-minutes')).toHaveText(minutes);
+      await expect(line.getByTestId('saves-of-shots')).toHaveText(`${saves}/${saves + ga}`);
+    }
+  });
 }
 
 test("as one season, each goalie's totals are the sums of the published lines", async ({
@@ -122,7 +164,7 @@ test("as one season, each goalie's totals are the sums of the published lines", 
     ]);
     return { name, ...Object.fromEntries(totals) };
   });
-  await expectLines(user.id('season-line'), summed);
+  await expectLines(user.page.getByTestId('season-line'), summed);
 });
 
 test('save % equals every published season line', () => {
