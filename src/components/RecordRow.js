@@ -11,8 +11,8 @@ import { ListRow } from './surfaces';
 import { Strong } from './Typography';
 
 /**
- * A team, goalie or season in a list, with some `facts` under its name. Its menu has Edit, its
- * own `actions`, Merge into… one of its `peers`, and Delete, whose dialog has the props `deletion`.
+ * A team, goalie or season in a list, with some `facts` under its name. Its menu has Edit, any
+ * `action` of its own, Merge into… one of its `peers`, and Delete, whose dialog has the props `deletion`.
  */
 export function RecordRow({
   kind,
@@ -22,7 +22,7 @@ export function RecordRow({
   facts,
   onEdit,
   onPress = onEdit,
-  actions,
+  action,
   deletion,
 }) {
   const styles = useStyles();
@@ -36,7 +36,7 @@ export function RecordRow({
   );
   const options = [
     { icon: 'pencil', label: strings.common.edit, onPress: onEdit },
-    ...actions,
+    action,
     peers.length > 1 && {
       icon: 'call-merge',
       label: strings.roster.mergeInto,

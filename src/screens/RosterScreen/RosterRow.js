@@ -35,23 +35,18 @@ export function RosterRow({ group, kind, record, peers }) {
     team,
     record.gradYear && strings.roster.classOf(record.gradYear),
   ];
-  const actions = [
-    kind === 'goalies' && {
-      icon: 'table',
-      label: strings.totals.title,
-      onPress: () => navigation.navigate('SeasonTotals', { goalieId: record.id }),
-    },
-    record.archived && {
-      icon: 'restore',
-      label: strings.roster.restore,
-      onPress: () => dispatch(saveRecord(kind, { archived: false }, record.id)),
-    },
-  ];
+  const action = record.archived && {
+    icon: 'restore',
+    label: strings.roster.restore,
+    onPress: () => dispatch(saveRecord(kind, { archived: false }, record.id)),
+  };
   const deletion = !(record.archived && isInAGame) && {
     ...retiring(name, isInAGame),
     onConfirm: () => dispatch(retireRecord(kind, record.id)),
   };
   const onEdit = () => navigation.navigate(FORMS[kind], { id: record.id });
+  const onPress =
+    kind === 'goalies' ? () => navigation.navigate('Goalie', { goalieId: record.id }) : onEdit;
 
-  return <RecordRow {...{ kind, record, peers, name, facts, actions, deletion, onEdit }} />;
+  return <RecordRow {...{ kind, record, peers, name, facts, action, deletion, onEdit, onPress }} />;
 }

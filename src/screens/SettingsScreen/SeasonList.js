@@ -17,13 +17,11 @@ function SeasonRow({ season, seasons }) {
       name={active ? strings.settings.active(label) : label}
       facts={[`${formatDay(startDate)} – ${formatDay(endDate)}`]}
       onEdit={() => navigation.navigate('SeasonForm', { id })}
-      actions={[
-        {
-          icon: active ? 'close-circle-outline' : 'check-circle-outline',
-          label: active ? strings.settings.setInactive : strings.settings.setActive,
-          onPress: () => dispatch(setActiveSeason(active ? '' : id)),
-        },
-      ]}
+      action={{
+        icon: active ? 'close-circle-outline' : 'check-circle-outline',
+        label: active ? strings.settings.setInactive : strings.settings.setActive,
+        onPress: () => dispatch(setActiveSeason(active ? '' : id)),
+      }}
       deletion={{
         danger: true,
         title: strings.roster.deleteTitle(label),
