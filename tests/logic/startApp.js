@@ -1,8 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import { parseBackup, previewImport } from '../../src/lacrosse';
+import { buildBackup, byId, mergeBackup, parseBackup, previewImport } from '../../src/lacrosse';
 import { createAppStore, importBackup, selectAllRecords } from '../../src/redux';
 import { createDatabase } from '../../src/storage';
 import { createMemoryStore } from '../support/memoryStore';
+
+const NO_RECORDS = { teams: [], goalies: [], seasons: [], games: [] };
+let lastRecords = null;
+
+// An import drops any field that the backup's schema does not list. So every test ends by checking
+// that whatever it stored comes back from a backup, and a new field can't be forgotten there.
+afterEach(() => {
+  const stored = lastRecords?.();
+  lastRecords = null;
+  if (!stored) return;
+  const { cause, records } = parseBackup(buildBackup(stored));
+  expect(cause).toBeUndefined();
+  const restored = mergeBackup(records, { ...NO_RECORDS, preferences: {} });
+  for (const kind of Object.keys(NO_RECORDS)) {
+    expect(byId(restored[kind])).toMatchObject(byId(stored[kind]));
+  }
+});
 
 /** The app without its screens, loaded from `keyValues`. Needs fake timers. */
 export async function startApp(keyValues = createMemoryStore(), newId = randomUUID) {
@@ -17,6 +34,7 @@ export async function startApp(keyValues = createMemoryStore(), newId = randomUU
     return result;
   }
   const records = () => selectAllRecords(store.getState());
+  lastRecords = records;
 
   function read(text) {
     const parsed = parseBackup(text, records());
