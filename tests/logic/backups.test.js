@@ -89,6 +89,7 @@ describe('any backup', () => {
       const exported = await app.exportText(exportBackup());
       expect(JSON.parse(exported)).toMatchObject({
         ...backup,
+        games: backup.games.map(({ goalieChanges, ...game }) => game),
         version: 3,
         exportedAt: expect.any(String),
       });

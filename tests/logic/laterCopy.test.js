@@ -27,6 +27,11 @@ test.each([
   ['merges its goalie', () => mergeRecords('goalies', ava.id, bea.id)],
   ['merges its opponent', () => mergeRecords('teams', game.opponentId, sample.teams.at(-1).id)],
   ['deletes its season', () => deleteSeason(season.id)],
+  ['reopens it', () => reopenGame(game.id)],
+  [
+    'reopens and ends it',
+    () => (dispatch) => [reopenGame, endGame].map((step) => dispatch(step(game.id))),
+  ],
 ])('a corrected game outlasts the copy on a phone that then %s', async (_, tidy) => {
   const [first, second] = await twoPhonesWith(sample);
   const scoreOn = (phone) => formatScore(phone.find('games', game.id));
@@ -41,6 +46,20 @@ test.each([
   await swapBackups(first, second);
   expect([first, second].map(scoreOn)).toEqual([corrected, corrected]);
   expect(sharedRecords(first)).toEqual(sharedRecords(second));
+});
+
+test('a game that one phone has only reopened stays finished on the other', async () => {
+  const [first, second] = await twoPhonesWith(sample);
+  await second.run(reopenGame(game.id));
+  await swapBackups(first, second);
+  for (const phone of [first, second]) expect(phone.find('games', game.id).status).toBe('final');
+});
+
+test('a version 1 game was last changed by its latest play', async () => {
+  const play = { ...sample.events[0], id: 'late', period: 4, createdAt: '2026-08-01T00:00:00Z' };
+  const phone = await phoneWith({ ...sample, events: [...sample.events, play] });
+  await phone.importText(JSON.stringify(sample));
+  expect(eventsOf(phone.find('games', game.id)).at(-1).id).toBe('late');
 });
 
 describe('after the roster is edited, an earlier backup', () => {

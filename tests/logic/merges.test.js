@@ -115,6 +115,26 @@ describe('while one phone merges a goalie, the other', () => {
     expect(sharedRecords(first)).toEqual(sharedRecords(second));
   });
 
+  test('archives the survivor afterward: she stays archived', async () => {
+    await first.run(mergeRecords('goalies', duplicate, ava));
+    await second.run(saveRecord('goalies', { archived: true }, ava));
+    await swapBackups(first, second);
+    expect(first.find('goalies', ava).archived).toBe(true);
+    expect(sharedRecords(first)).toEqual(sharedRecords(second));
+  });
+
+  test('has archived the survivor: she is in use on both, as the duplicate was', async () => {
+    await second.run(saveRecord('goalies', { archived: true }, ava));
+    await first.run(mergeRecords('goalies', duplicate, ava));
+    await first.importText(await second.backUp());
+    await second.importText(await first.backUp());
+    for (const phone of [first, second])
+      expect(phone.find('goalies', ava)).toMatchObject({
+        archived: false,
+        mergedAt: expect.any(String),
+      });
+  });
+
   test.each([0, 1])('merges the other way: the one that phone %i renames stays', async (index) => {
     await first.run(mergeRecords('goalies', duplicate, ava));
     await second.run(mergeRecords('goalies', ava, duplicate));

@@ -1,111 +1,151 @@
 import * as fc from 'fast-check';
-import { EVENT_TYPE_IDS, eventsOf } from '../../src/lacrosse';
+import { EVENT_TYPE_IDS, eventsOf, idsMeaning, ROSTER_KINDS } from '../../src/lacrosse';
 import {
+  deleteSeason,
   editGame,
   endGame,
-  exportBackup,
+  mergeRecords,
   nextPeriod,
   recordPlay,
   reopenGame,
+  saveRecord,
   selectGame,
   switchGoalie,
   undoPlay,
 } from '../../src/redux';
 import { madeUpBackup } from '../support/madeUpBackup';
-import { createMemoryStore, PHONES } from '../support/memoryStore';
+import { modeledPhone } from './modeledPhone';
+import { phoneWith, sharedRecords, twoPhonesWith } from './phones';
 import { startApp } from './startApp';
 
-jest.useFakeTimers();
+jest.useFakeTimers({ now: Date.UTC(2026, 8) });
 
-const sample = madeUpBackup(2);
-const games = sample.games.map((game) => ({ ...game, status: 'in_progress' }));
-const gameIds = games.map(({ id }) => id);
+// One short game is in progress and in no season, and the other is finished.
+const madeUp = madeUpBackup(2, 1, { goalieCount: 3 });
+const [{ seasonId, ...game }, finished] = madeUp.games;
+const sample = {
+  ...madeUp,
+  teams: madeUp.teams.slice(0, 4),
+  games: [{ ...game, status: 'in_progress' }, finished],
+  events: madeUp.events.filter((_, index) => index % 20 === 0),
+};
+const YEAR = { label: '2026 season', startDate: '2026-01-01', endDate: '2026-12-31' };
 
-const action = (thunk, ...args) => fc.tuple(fc.constant(thunk), ...args);
+const pick = (items, index) => items[index % items.length];
+
+/** A step that edits one of a phone's records, by the thunk that `thunkFor(record, n, phone)` gives. */
+const edit =
+  (kind, thunkFor) =>
+  async (phone, { step, index, n }) => {
+    const record = pick(phone.records()[kind], index);
+    if (!record) return;
+    await phone.run(thunkFor(record, n, phone));
+    if (phone.find(kind, record.id) !== record) phone.noteEdit(`${kind}/${record.id}`, step);
+  };
+const save = (kind, fieldsFor) =>
+  edit(kind, (record, n) => saveRecord(kind, fieldsFor(n, record), record.id));
+const end = edit('games', ({ id }) => endGame(id));
+
+const STEPS = {
+  tap: edit('games', ({ id }, n) => recordPlay(id, pick(EVENT_TYPE_IDS, n))),
+  undo: edit('games', ({ id }) => undoPlay(id)),
+  switch: edit('games', ({ id }, n, phone) =>
+    switchGoalie(id, pick(phone.records().goalies, n).id),
+  ),
+  period: edit('games', ({ id }) => nextPeriod(id)),
+  note: edit('games', ({ id }, n) => editGame(id, { notes: `Note ${n}` })),
+  reopen: (phone, { index }) => phone.run(reopenGame(pick(phone.records().games, index).id)),
+  end(phone, choice) {
+    const { id, isOnlyReopened } = pick(phone.records().games, choice.index);
+    return isOnlyReopened ? phone.run(endGame(id)) : end(phone, choice);
+  },
+  renameTeam: save('teams', (n) => ({ name: `Team ${n}` })),
+  renameGoalie: save('goalies', (n) => ({ name: `Sam ${n}` })),
+  renameSeason: save('seasons', (n) => ({ label: `Year ${n}` })),
+  setGradYear: save('goalies', (n) => ({ gradYear: 2030 + n })),
+  archiveTeam: save('teams', (_, team) => ({ archived: !team.archived })),
+  archiveGoalie: save('goalies', (_, goalie) => ({ archived: !goalie.archived })),
+  async addSeason(phone, { step }) {
+    phone.noteEdit(`seasons/${await phone.run(saveRecord('seasons', YEAR))}`, step);
+  },
+  async deleteSeason(phone, { index }) {
+    const season = pick(phone.records().seasons, index);
+    if (!season) return;
+    await phone.run(deleteSeason(season.id));
+    phone.noteDeletion(idsMeaning(season).map((id) => `seasons/${id}`));
+  },
+  async merge(phone, { kind, index, n }, story) {
+    const peers = phone.records()[kind].filter((record) => record.kind !== 'own');
+    if (peers.length < 2) return;
+    const [from] = peers.splice(index % peers.length, 1);
+    const into = pick(peers, n);
+    await phone.run(mergeRecords(kind, from.id, into.id));
+    phone.noteMerge(`${kind}/${from.id}`, `${kind}/${into.id}`);
+    story.mergedIds.push(from.id);
+  },
+  export: async (phone, _, { files }) => files.push(await phone.exportFile()),
+  import: (phone, { n }, { files }) => files.length > 0 && phone.importFile(pick(files, n)),
+};
+
 const anyStep = fc.record({
   device: fc.nat(1),
-  gameId: fc.constantFrom(...gameIds),
-  does: fc.oneof(
-    { weight: 3, arbitrary: action(recordPlay, fc.constantFrom(...EVENT_TYPE_IDS)) },
-    { weight: 2, arbitrary: action(undoPlay) },
-    action(switchGoalie, fc.constantFrom(...sample.goalies.map(({ id }) => id))),
-    action(nextPeriod),
-    action(editGame, fc.record({ notes: fc.constantFrom('', 'Windy', 'Wet') })),
-    action(endGame),
-    action(reopenGame),
-    { weight: 2, arbitrary: action('export') },
-    { weight: 2, arbitrary: action('import', fc.nat()) },
-  ),
+  does: fc.constantFrom(...Object.keys(STEPS), 'merge', 'export', 'export', 'import', 'import'),
+  kind: fc.constantFrom(...ROSTER_KINDS),
+  index: fc.nat(11),
+  n: fc.nat(11),
 });
 
-test('after any swap of backups each game is one whole copy, and the later one', () =>
+/** Each phone imports the other's backup. In turn, the second exports after it has imported. */
+async function swap([first, second], { inTurn }) {
+  const early = await second.exportFile();
+  await second.importFile(await first.exportFile());
+  second.expectAsModeled();
+  await first.importFile(inTurn ? await second.exportFile() : early);
+  first.expectAsModeled();
+}
+
+test('whatever two phones do, no later edit is dropped, and two swaps make them the same', () =>
   fc.assert(
-    fc.asyncProperty(fc.array(anyStep, { maxLength: 40, size: 'max' }), async (script) => {
-      // Each copy is numbered by the step that last changed it.
-      const devices = [];
-      for (const platform of PHONES) {
-        const app = await startApp(createMemoryStore([], platform));
-        await app.importText(JSON.stringify({ ...sample, games }));
-        const copies = gameIds.map((id) => [
-          id,
-          { game: selectGame(app.getState(), id), step: -1 },
-        ]);
-        devices.push({ app, copies: Object.fromEntries(copies) });
-      }
-      const files = [];
-
-      for (const [step, { device, gameId, does }] of script.entries()) {
-        const { app, copies } = devices[device];
-        const [what, ...args] = does;
-        await jest.advanceTimersByTimeAsync(1000);
-        if (what === 'export') {
-          files.push({ text: await app.exportText(exportBackup()), copies: { ...copies } });
-        } else if (what !== 'import') {
-          const before = selectGame(app.getState(), gameId);
-          await app.run(what(gameId, ...args));
-          const game = selectGame(app.getState(), gameId);
-          if (game !== before) copies[gameId] = { game, step };
-        } else if (files.length > 0) {
-          const file = files[args[0] % files.length];
-          expect(await app.importText(file.text)).toBe(true);
-          for (const id of gameIds) {
-            if (file.copies[id].step > copies[id].step) copies[id] = file.copies[id];
-          }
-        }
-        for (const id of gameIds) expect(selectGame(app.getState(), id)).toEqual(copies[id].game);
+    fc.asyncProperty(fc.array(anyStep, { maxLength: 50, size: 'max' }), async (script) => {
+      const phones = (await twoPhonesWith(sample)).map(modeledPhone);
+      const story = { files: [], mergedIds: [] };
+      for (const [step, { device, does, ...choice }] of script.entries()) {
+        await STEPS[does](phones[device], { step, ...choice }, story);
+        phones[device].expectAsModeled();
       }
 
-      for (const { app, copies } of devices) {
-        const restarted = await startApp(app.keyValues.restart());
-        for (const id of gameIds) {
-          expect(selectGame(restarted.getState(), id)).toEqual(copies[id].game);
-        }
+      await swap(phones, { inTurn: false });
+      // Where both merged one record, its games may differ with neither copy the later. Each phone
+      // then takes the file's, so they agree only once they take turns.
+      if (new Set(story.mergedIds).size === story.mergedIds.length) {
+        expect(sharedRecords(phones[0])).toEqual(sharedRecords(phones[1]));
+      }
+      await swap(phones, { inTurn: true });
+      for (const { keyValues } of phones) {
+        expect(sharedRecords(await startApp(keyValues.restart()))).toEqual(
+          sharedRecords(phones[0]),
+        );
       }
     }),
-    { seed: 2027, numRuns: 40 },
+    { seed: 2027, numRuns: 50 },
   ));
 
 test('a step counts as later than the copy it began from, even if the clock went back', async () => {
-  const app = await startApp();
-  await app.importText(JSON.stringify({ ...sample, games }));
-  const earlier = await app.exportText(exportBackup());
+  const phone = await phoneWith(sample);
+  const earlier = await phone.backUp();
   jest.setSystemTime(0);
-  await app.run(undoPlay(gameIds[0]));
-  const undone = selectGame(app.getState(), gameIds[0]);
-  await app.importText(earlier);
-  expect(selectGame(app.getState(), gameIds[0])).toEqual(undone);
+  await phone.run(undoPlay(game.id));
+  const undone = phone.find('games', game.id);
+  await phone.importText(earlier);
+  expect(phone.find('games', game.id)).toEqual(undone);
 });
 
 test('waiting taps are written before a form, so neither undoes the other', async () => {
-  const app = await startApp();
-  await app.importText(JSON.stringify({ ...sample, games }));
-  const plays = eventsOf(selectGame(app.getState(), gameIds[0])).length;
-  app.keyValues.faults.isFull = true;
-  await app.run(recordPlay(gameIds[0], 'man_up_save'));
-  app.keyValues.revive();
-  await app.run(editGame(gameIds[0], { notes: 'Windy' }));
-  const restarted = await startApp(app.keyValues.restart());
-  const game = selectGame(restarted.getState(), gameIds[0]);
-  expect([game.notes, eventsOf(game).at(-1).type]).toEqual(['Windy', 'man_up_save']);
-  expect(eventsOf(game)).toHaveLength(plays + 1);
+  const phone = await phoneWith({ ...sample, events: [] });
+  phone.keyValues.faults.isFull = true;
+  await phone.run(recordPlay(game.id, 'save'));
+  phone.keyValues.revive();
+  await phone.run(editGame(game.id, { notes: 'Windy' }));
+  const stored = selectGame((await startApp(phone.keyValues.restart())).getState(), game.id);
+  expect([stored.notes, eventsOf(stored)]).toMatchObject(['Windy', [{ type: 'save' }]]);
 });

@@ -26,14 +26,16 @@ const DEVICE = {
   ],
   seasons: [season('spring', true)],
   games: [
-    gameOf('save/low_left ours B@5:00 goal + C! + clear', {
+    gameOf('save/low_left ours B@5:00 goal + C + clear', {
       seasonId: 'spring',
       location: 'Field 2',
       notes: 'Wet',
       untappedGoals: 2,
       periodFormat: 'halves',
       periodMinutes: 20,
-      overtimeSeconds: 5999,
+      ending: { period: 5, clock: 5999 },
+      untappedGoalsAgainst: 1,
+      isScoreConfirmed: true,
     }),
   ],
   preferences: {
@@ -155,6 +157,28 @@ test('a game holds 2,000 plays and no more', () => {
   expect([withPlays(2000).ok, withPlays(2001).cause]).toEqual([true, limits.eventsPerGame(2000)]);
 });
 
+test.each(['teams', 'goalies', 'seasons', 'games', 'events'])(
+  'a file has a limit on its %s',
+  (kind) =>
+    expect(read({ ...FILE, [kind]: Array(1_000_001).fill(0) }).cause).toMatch(
+      `The file: ${kind} is a list. It is over the limit of`,
+    ),
+);
+
+test.each([
+  ['teams', 'mergedIds'],
+  ['goalies', 'mergedIds'],
+  ['seasons', 'mergedIds'],
+  ['games', 'goalieIds'],
+  ['games', 'timeline'],
+  ['games', 'goalieChanges'],
+  ['games', 'switches'],
+])('%s have a limit on their %s', (kind, field) =>
+  expect(read(withFirst(kind, { [field]: Array(50_001).fill({}) })).cause).toMatch(
+    `${field} is a list. It is over the limit of`,
+  ),
+);
+
 test('a backup too large to import is not written', () =>
   expect(() => fileOf({ teams: [named('x'.repeat(64 * 1024 * 1024))] })).toThrow(
     limits.backupToWrite(64),
@@ -191,7 +215,7 @@ describe('an older backup', () => {
       Array(6).fill({ archived: false, createdAt: AT }),
     );
     const { seasonId, ...game } = DEVICE.games[0];
-    expect(merged.games).toStrictEqual([{ ...game, goalieIds: ['D', 'C', 'A', 'B'] }]);
+    expect(merged.games).toStrictEqual([{ ...game, goalieIds: ['D', 'A', 'B', 'C'] }]);
   });
 
   test('never overwrites the roster or drops a season that the device has', () =>
@@ -205,12 +229,12 @@ describe('an older backup', () => {
   test('has its switches made into lines, for goalies that nothing else names', () => {
     const game = {
       ...older.games[0],
-      goalieChanges: undefined,
+      timeline: undefined,
       teamGoals: 0,
       switches: [{ goalieId: 'E', period: 1 }],
     };
     const merged = merge({ ...older, games: [game], events: [] }, EMPTY);
-    expect([linesOf(merged.games[0]), merged.goalies.at(-1).id]).toEqual(['H1 >E', 'E']);
+    expect([linesOf(merged.games[0]), merged.goalies.at(-1).id]).toEqual(['>E H2 OT', 'E']);
     expect(merged.games[0]).not.toHaveProperty('untappedGoals');
   });
 

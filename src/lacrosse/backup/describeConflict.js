@@ -1,6 +1,6 @@
 import { strings } from '../../strings';
 import { formatDay, formatDayAndTime } from '../dates';
-import { eventsOf, formatScore, isInHalves } from '../game';
+import { eventsOf, formatScore, isInHalves, lastChangeOf } from '../game';
 import { goalieName, seasonLabel, teamName } from '../roster';
 import { EVENT_TYPE_IDS, EVENT_TYPES, gameStats } from '../stats';
 
@@ -73,7 +73,8 @@ export function describeConflict({ kind, fromFile, onDevice }, names) {
     lines: [
       isGame && strings.backup.plays(eventsOf(copy).length),
       ...facts.filter(differs).map(({ label, text }) => `${label}: ${text}`),
-      copy.updatedAt && strings.backup.lastChanged(formatDayAndTime(copy.updatedAt)),
+      copy.updatedAt &&
+        strings.backup.lastChanged(formatDayAndTime(isGame ? lastChangeOf(copy) : copy.updatedAt)),
     ].filter(Boolean),
   });
 

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { byId, idsOf, withoutBlanks } from '../records';
-import { ROSTER_KINDS } from '../roster';
+import { latestAmong, ROSTER_KINDS } from '../roster';
 import { isBenchmarkChosen } from '../stats/benchmarks';
 import { lastBackupAfterImport } from './lastBackup';
 import { pairCopies } from './pairCopies';
@@ -23,6 +23,12 @@ function backupTimeToSet(taken, { preferences, games }) {
   return lastBackupAt === preferences.lastBackupAt ? {} : { lastBackupAt };
 }
 
+/** One copy of a team, goalie or season. The time of its last merge is true of both, so it stays. */
+function chosenCopy({ fromFile, onDevice }, takesFile) {
+  const mergedAt = latestAmong([fromFile.mergedAt, onDevice?.mergedAt]);
+  return withoutBlanks({ ...(takesFile ? fromFile : onDevice), mergedAt });
+}
+
 /**
  * What an import writes: whole `teams`, `goalies`, `seasons` and `games`, some `preferences`, the
  * `merges` that are new to the device, and the `{ id, seasonId }` of its games that change season.
@@ -33,24 +39,26 @@ function backupTimeToSet(taken, { preferences, games }) {
  */
 export function mergeBackup(backup, stored, choices = {}) {
   const { pairs, device, merges } = pairCopies(backup, stored);
-  const taken = (kind) =>
-    pairs
-      .filter((pair) => pair.kind === kind && (choices[pair.key] ?? pair.takesFile))
-      .map((pair) => pair.fromFile);
+  const pairsOf = (kind) => pairs.filter((pair) => pair.kind === kind);
+  const takesFile = (pair) => choices[pair.key] ?? pair.takesFile;
   const notStored = (kind, records) => {
     const storedById = byId(stored[kind]);
     return records.filter((record) => !dequal(record, storedById[record.id]));
   };
   const roster = ROSTER_KINDS.map((kind) => {
-    const kept = new Map([...device[kind], ...taken(kind)].map((record) => [record.id, record]));
+    const chosen = pairsOf(kind).map((pair) => chosenCopy(pair, takesFile(pair)));
+    const kept = new Map([...device[kind], ...chosen].map((record) => [record.id, record]));
     return [kind, notStored(kind, [...kept.values()])];
   });
+  const games = pairsOf('games')
+    .filter(takesFile)
+    .map((pair) => pair.fromFile);
   return {
     ...Object.fromEntries(roster),
-    games: notStored('games', taken('games')),
+    games: notStored('games', games),
     preferences: {
       ...preferencesToTake(backup.preferences, stored),
-      ...backupTimeToSet(taken('games'), stored),
+      ...backupTimeToSet(games, stored),
     },
     merges,
     seasonMoves: device.games

@@ -1,4 +1,5 @@
 import { dequal } from 'dequal/lite';
+import { lastChangeOf } from '../game';
 import { byId, groupBy, idsOf } from '../records';
 import { compareChanges, compareTimes, gamesJoining, idsMeaning } from '../roster';
 import { storedGameOf } from './gameRecords';
@@ -15,24 +16,21 @@ function gamesIn(file) {
   return file.games.map((game) => storedGameOf(game, eventsByGame.get(game.id) ?? []));
 }
 
-/**
- * Adding or deleting a season, or deleting a team, sets or clears a link to it without counting as
- * a change. So where two copies differ in that alone, nobody chose to have no link, and it is kept.
- */
-const lacksOnly = (field, copy, other) =>
-  copy.updatedAt === other.updatedAt && isAlike({ ...copy, [field]: other[field] }, other);
+// Deleting a team or season, or adding a season, changes the links to it and is no edit of the
+// records that have them. So where one of two equally recent copies has no link, nobody chose that.
 
 function withTeamOf(goalie, other) {
-  const isKept = other.teamId && !goalie.teamId && lacksOnly('teamId', goalie, other);
-  return isKept ? { ...goalie, teamId: other.teamId } : goalie;
+  if (goalie.teamId || !other.teamId || goalie.updatedAt !== other.updatedAt) return goalie;
+  const linked = { ...goalie, teamId: other.teamId };
+  // Earlier versions kept no time of an edit, so any other difference may have been one.
+  return isAlike(linked, other) ? linked : goalie;
 }
 
 /** A season that is new to a game's side also takes that copy in, as if it were added there. */
-function withSeasonOf(game, other, newSeasons) {
-  const { seasonId } = other;
-  if (!seasonId || game.seasonId) return game;
+function withSeasonOf(game, { seasonId, updatedAt }, newSeasons) {
+  if (game.seasonId || !seasonId) return game;
   const joins = seasonId in newSeasons && gamesJoining(newSeasons[seasonId], [game]).length > 0;
-  return joins || lacksOnly('seasonId', game, other) ? { ...game, seasonId } : game;
+  return joins || game.updatedAt === updatedAt ? { ...game, seasonId } : game;
 }
 
 /** One side's records, without the differences from the `other` side that are nobody's edit. */
@@ -52,6 +50,15 @@ function evened(side, other, activeSeasonId) {
 }
 
 /**
+ * Positive where copy `a` of a game is the later one. Equally recent copies can still differ, and
+ * both phones must choose alike: the copy in the newer season, and then the one that is finished.
+ */
+const compareGames = (a, b, seasons) =>
+  compareTimes(lastChangeOf(a), lastChangeOf(b)) ||
+  compareTimes(seasons[a.seasonId]?.createdAt, seasons[b.seasonId]?.createdAt) ||
+  Number(!a.isOnlyReopened) - Number(!b.isOnlyReopened);
+
+/**
  * Sets each record of a backup beside the device's copy. Gives the `device` and the `merges` as
  * `withSharedMerges` does, and `pairs` of `{ key, kind, fromFile, onDevice, takesFile }`. A new
  * record has no `onDevice`. The file's copy is taken unless the device's was changed later.
@@ -62,18 +69,14 @@ export function pairCopies(backup, stored) {
   const active = [...backup.seasons, ...stored.seasons].findLast((season) => season.active);
   const file = evened(shared.file, shared.device, active?.id);
   const device = evened(shared.device, shared.file, active?.id);
-
-  // Two equally recent copies of a game may each have been taken in by another season.
   const seasons = byId([...file.seasons, ...device.seasons]);
-  const compareSeasons = (a, b) =>
-    compareTimes(seasons[a.seasonId]?.createdAt, seasons[b.seasonId]?.createdAt);
-  const isChangedLater = (a, b) => (compareChanges(a, b) || compareSeasons(a, b)) > 0;
 
   const pairs = Object.entries(file).flatMap(([kind, records]) => {
+    const compare = kind === 'games' ? compareGames : compareChanges;
     const copies = byId(device[kind]);
     return records.map((fromFile) => {
       const onDevice = copies[fromFile.id];
-      const takesFile = !onDevice || !isChangedLater(onDevice, fromFile);
+      const takesFile = !onDevice || compare(onDevice, fromFile, seasons) <= 0;
       return { key: `${kind}/${fromFile.id}`, kind, fromFile, onDevice, takesFile };
     });
   });

@@ -2,7 +2,6 @@ import { strings } from '../../strings';
 import { LIMITS, MAX_BACKUP_BYTES } from '../input/limits';
 import { UserError } from '../UserError';
 import { groupBy, idsOf, withoutBlanks } from '../records';
-import { eventsOf } from '../game/timeline';
 import { idsMeaning } from '../roster';
 import { faultOf } from './gameRecords';
 import { recoverRoster } from './recoverRoster';
@@ -87,8 +86,8 @@ function refuseBorrowedIds(events, storedGames) {
   if (storedGames.length === 0) return;
   const gameOfEvent = new Map(events.map((event) => [event.id, event.gameId]));
   for (const game of storedGames) {
-    const borrowed = eventsOf(game).find(({ id }) => (gameOfEvent.get(id) ?? game.id) !== game.id);
-    if (borrowed) throw new UserError(strings.backup.borrowedId(borrowed.id));
+    const borrowed = game.tapOrder.find((id) => (gameOfEvent.get(id) ?? game.id) !== game.id);
+    if (borrowed) throw new UserError(strings.backup.borrowedId(borrowed));
   }
 }
 

@@ -44,6 +44,14 @@ const inherit = (into, from) => ({
   mergedAt: latestAmong([into.mergedAt, lastEditOrMerge(from)]),
 });
 
+/** An edit made after a merge stands whole, even if it archived the survivor or cleared a detail. */
+const isEditedSince = (survivor, from, { mergedAt } = {}) =>
+  compareTimes(survivor.updatedAt, latestAmong([mergedAt, lastEditOrMerge(from)])) > 0;
+
+/** A survivor that has taken a record in already lacks only what was changed in it since. */
+const isNewTo = (survivor, from) =>
+  compareTimes(lastEditOrMerge(from), lastEditOrMerge(survivor)) > 0;
+
 /** One side's records after the merges. A survivor that it lacks is taken from the `others`. */
 function mergedList(records, others, survivors) {
   const othersById = byId(others);
@@ -52,10 +60,9 @@ function mergedList(records, others, survivors) {
   return [...groups].map(([id, group]) => {
     const own = group.find((record) => record.id === id);
     const into = own ?? othersById[id];
-    // The other side's survivor already has all but what was changed since.
-    const hasNews = (from) =>
-      own ? from !== own : compareTimes(lastEditOrMerge(from), lastEditOrMerge(into)) > 0;
-    const merged = latestFirst(group.filter(hasNews)).reduce(inherit, into);
+    const passesOn = (from) =>
+      own ? from !== own && !isEditedSince(own, from, othersById[id]) : isNewTo(into, from);
+    const merged = latestFirst(group.filter(passesOn)).reduce(inherit, into);
     return withoutBlanks({ ...merged, mergedIds: mergedIdsOf.get(id) });
   });
 }

@@ -39,4 +39,4 @@ export const uncheckedList = (limit) =>
     .refine((items) => items.length <= limit, strings.rules.tooMany(limit));
 
 /** The length is checked first, because each bad item costs far more memory than its text. */
-export const list = (item, limit = Infinity) => uncheckedList(limit).pipe(z.array(item));
+export const list = (item, limit) => uncheckedList(limit).pipe(z.array(item));
