@@ -77,7 +77,7 @@ test('a form left open keeps the goalie that another tab has put in', async ({ u
   await other.page.goto('/');
   await other.tab('History');
   await other.id('game-row').click();
-  await other.press('Edit game');
+  await other.menu('this game', 'Edit game');
   await other.field('Notes (optional)').fill('Windy');
 
   await user.switchTo('Goalie B');

@@ -3,6 +3,7 @@ import { expect, sampleBackup, test } from './support/fixtures';
 
 test('bad input names its cause and keeps what was typed', async ({ user }) => {
   await user.press('Add goalie');
+  await user.unfold();
   await user.field('Jersey number (optional)').fill('100');
   await user.press('Save goalie');
   await expect(user.text("A name is required. It can't be blank.")).toBeVisible();
@@ -36,16 +37,16 @@ test('a game is edited, reopened and deleted', async ({ user, page }) => {
   await user.startGame();
   await user.press('Save');
   await user.endGame();
-  await user.press('Edit game');
+  await user.menu('this game', 'Edit game');
   await user.field('Notes (optional)').fill('Windy');
   await user.press('Save changes');
   await expect(user.text('Windy')).toBeVisible();
-  await user.press('Reopen game');
+  await user.menu('this game', 'Reopen game');
   await user.confirm();
   await user.press('Save');
   await user.endGame();
   await expect(user.id('saves-of-shots')).toHaveText('2/2');
-  await user.press('Delete game');
+  await user.menu('this game', 'Delete game');
   await user.confirm();
   await expect(user.text('Ready for game day')).toBeVisible();
   await page.reload();
@@ -82,6 +83,7 @@ test('a name that is taken is warned of, and namesakes get their jerseys', async
   await user.press('New game', 'New goalie');
   await user.field('Goalie name').fill('goalie  a');
   await expect(user.text('You already have "Goalie A".')).toBeVisible();
+  await user.unfold();
   await user.field('Jersey number (optional)').fill('30');
   await user.press('Save goalie');
   await expect(user.checkbox('goalie a #30')).toBeChecked();
@@ -102,7 +104,7 @@ test('an archived opponent is restored by its next game, and Edit game respells 
   await user.tab('Home');
   await user.startGame('St.Marys');
   await user.endGame();
-  await user.press('Edit game');
+  await user.menu('this game', 'Edit game');
   await user.field('Opponent').fill('St. Marys');
   await user.press('Save changes', 'Back');
   await expect(user.button(/^vs /)).toHaveText([/^vs St\. Marys/, /^vs St\. Marys/]);
@@ -115,6 +117,7 @@ test("New Game follows the chosen team's last game, and the day's location", asy
   await user.press('New game');
   await user.field('Opponent').fill('Summit');
   await user.checkbox('Goalie B').check();
+  await user.unfold();
   await user.radio('Halves').click();
   await user.field('Minutes in a period (optional)').fill('25');
   await user.field('Location (optional)').fill('Annex');
@@ -128,6 +131,7 @@ test("New Game follows the chosen team's last game, and the day's location", asy
   await user.tab('Home');
 
   await user.press('New game');
+  await user.unfold();
   await expect(user.field('Location (optional)')).toHaveValue('Annex');
   await user.field('Date and time').fill('2031-05-01T10:00');
   await expect(user.field('Location (optional)')).toHaveValue('');
@@ -145,6 +149,7 @@ test("New Game follows the chosen team's last game, and the day's location", asy
 test('New Game warns of a season that has ended', async ({ user }) => {
   await user.importBackup(madeUpBackup(1));
   await user.press('New game');
+  await user.unfold();
   await user.field('Date and time').fill('2026-07-01T10:00');
   await expect(user.text(/^Spring 2026 ended on Jun 30, 2026/)).toBeInViewport();
   await user.field('Date and time').fill('2026-06-30T23:00');

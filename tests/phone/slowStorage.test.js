@@ -71,7 +71,7 @@ describe('with 5 s writes', () => {
   });
 
   test('a late save of Edit game changes only what was edited, and closes nothing', async () => {
-    await tap('Edit game');
+    await tapAll('More for this game', 'Edit game');
     await fillIn('Notes (optional)', 'Windy');
     setFaults({ writeMs: 5000 });
     await tapAll('Save changes', 'Back', 'Resume game', 'Switch goalie', /^Sam/);
@@ -89,7 +89,7 @@ describe('with 5 s writes', () => {
 
   test('a delete that outlasts the time limit is not known, and then shown', async () => {
     setFaults({ writeMs: 20_000 });
-    await tap('Delete game');
+    await tapAll('More for this game', 'Delete game');
     await confirm();
     await wait(10_000);
     expectText('The result is not known yet');
@@ -101,7 +101,7 @@ describe('with 5 s writes', () => {
 
   test('a late delete does not close the screen that is open by then', async () => {
     setFaults({ writeMs: 5000 });
-    await tap('Delete game');
+    await tapAll('More for this game', 'Delete game');
     await confirm();
     await tapAll('Back', 'Home', 'Settings');
     await wait(10_000);

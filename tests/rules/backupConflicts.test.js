@@ -28,7 +28,7 @@ test.each([
       benchmarkGame: 'boys',
       benchmarkLevel: undefined,
     },
-    'Name: Rivers; Kind: Opponent; Game: Boys / men; Level: None; Archived: Yes',
+    'Name: Rivers; Kind: Opponent; Boys or girls: Boys / men; Level: None; Archived: Yes',
   ],
   [
     'Goalie: Ava',
