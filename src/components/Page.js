@@ -46,12 +46,13 @@ export function Page({ title, isTab, actions = [], menu, children }) {
 }
 
 /** A page whose content scrolls above an optional fixed footer. Both stay clear of the keyboard. */
-export function ScrollPage({ children, footer, ...page }) {
+export function ScrollPage({ children, footer, scrollRef, ...page }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <Page {...page}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
       >
