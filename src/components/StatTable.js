@@ -16,6 +16,8 @@ function FigureColumn({ column, layout, onExplain }) {
   const styles = useStyles();
   const { title, cells, isTotal } = column;
   const { scale } = layout;
+  // A word too long for the column would break in two. On a line of its own it ends in "…" instead.
+  const wraps = isTotal || layout.wrapsBetweenWords(title);
   const renderCell = ({ label, entry, isLead, value, detail, testID }) => (
     <TouchableRipple
       key={label}
@@ -46,13 +48,16 @@ function FigureColumn({ column, layout, onExplain }) {
       style={[styles.column, { width: isTotal ? layout.totalWidth : layout.columnWidth }]}
     >
       <View style={styles.head}>
-        <Text
-          numberOfLines={isTotal || layout.wrapsBetweenWords(title) ? undefined : 1}
-          maxFontSizeMultiplier={scale}
-          style={styles.name}
-        >
-          {title}
-        </Text>
+        {(wraps ? [title] : title.match(/\s*\S+/g)).map((part, index) => (
+          <Text
+            key={index}
+            numberOfLines={wraps ? undefined : 1}
+            maxFontSizeMultiplier={scale}
+            style={styles.name}
+          >
+            {part}
+          </Text>
+        ))}
       </View>
       {cells.map(renderCell)}
     </View>

@@ -15,9 +15,9 @@ export function Panel({ style, testID, children }) {
 export const TABLE_INSET = 12;
 
 /** A panel of ruled lines. Its narrower margins leave room for another column of figures. */
-export function TablePanel(props) {
+export function TablePanel({ style, ...props }) {
   const styles = useStyles();
-  return <View {...props} style={[styles.surface, styles.table]} />;
+  return <View {...props} style={[styles.surface, styles.table, style]} />;
 }
 
 /** Paper's list item as a rounded button. `left` and `right` are elements. */

@@ -42,7 +42,7 @@ const AIR = 18;
 // A label longer than this may wrap so that the columns can have their air.
 const LONG_LABEL = 130;
 // One very long word in a name may not widen every column past this.
-const WIDEST_FOR_A_NAME = 84;
+const WIDEST_FOR_A_NAME = 80;
 
 const nameWidth = (name) => COLUMN_GAP + widthOf(name, FONT_SIZES.name);
 const longestWordWidth = (name) => widest(name.replaceAll('-', '- ').split(' '), nameWidth);

@@ -1,7 +1,7 @@
-import { Text, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useSelector } from 'react-redux';
-import { Caption, Figure, Grow, Row, Strong, TablePanel } from '../../components';
+import { Caption, Figure, Row, Strong, TablePanel } from '../../components';
 import {
   formatClock,
   formatGaa,
@@ -15,6 +15,9 @@ import {
 import { selectChosenBenchmark, selectNames } from '../../redux';
 import { strings } from '../../strings';
 import { BOLD, TARGET, themedStyles } from '../../theme';
+
+// With large text the save % moves under the name, so that the name keeps at least this width.
+const LEAST_FOR_NAME = 130;
 
 /** A line of small figures. Each one's target reaches up over the plain text above it. */
 function SmallFigures({ name, column, onExplain }) {
@@ -49,14 +52,15 @@ function SmallFigures({ name, column, onExplain }) {
 
 function Line({ game, column, verdict, onExplain, style }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { stats, periods, minutes, isTotal } = column;
   const name = isTotal ? strings.detail.total : column.title;
   const savePct = formatPercent(stats.savePct);
   const saved = strings.stats.outOf(stats.saves, stats.shots);
   return (
     <View testID={isTotal ? 'game-line' : 'goalie-line'} style={[!isTotal && styles.line, style]}>
-      <Row>
-        <Grow>
+      <Row wrap>
+        <View style={[styles.facts, { flexBasis: LEAST_FOR_NAME * fontScale }]}>
           <Strong style={styles.name}>{name}</Strong>
           {periods && (
             <Caption>
@@ -66,7 +70,7 @@ function Line({ game, column, verdict, onExplain, style }) {
             </Caption>
           )}
           <SmallFigures {...{ name, column, onExplain }} />
-        </Grow>
+        </View>
         <TouchableRipple
           role="button"
           aria-label={strings.table.aboutStat(`${name}, ${strings.stats.savePct}`, savePct, saved)}
@@ -126,6 +130,7 @@ const CAPTION_HEIGHT = 20;
 const useStyles = themedStyles((colors) => ({
   line: { paddingVertical: 6 },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
+  facts: { flexGrow: 1, flexShrink: 1 },
   name: { lineHeight: 20, textAlign: 'left' },
   figure: { minWidth: TARGET, minHeight: TARGET, alignItems: 'flex-end', justifyContent: 'center' },
   smallFigures: { flexDirection: 'row', flexWrap: 'wrap', marginTop: CAPTION_HEIGHT - TARGET },
