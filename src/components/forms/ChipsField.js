@@ -3,19 +3,21 @@ import { Chip, TouchableRipple } from 'react-native-paper';
 import { RADIUS, TARGET, themedStyles, useColors } from '../../theme';
 import { Icon } from '../Icon';
 import { Row } from '../layout';
+import { chosenProps } from '../screenReader';
 import { Caption } from '../Typography';
 import { FieldNote } from './FieldNote';
 
-/** Paper's chip inside a ripple of its own, because it can't tell a browser that it is checked. */
-export function ChoiceChip({ label, isChosen, icon, ...touchable }) {
+/** Paper's own chip cannot tell a browser that it is checked, so a ripple around it takes the tap. */
+export function ChoiceChip({ label, role = 'button', isChosen, icon, ...touchable }) {
   const styles = useStyles();
   const colors = useColors();
   const { ink } = isChosen ? colors.chosen : colors.control;
   return (
     <TouchableRipple
       borderless
-      role="button"
+      role={role}
       aria-label={label}
+      {...(role === 'button' ? chosenProps(isChosen) : { 'aria-checked': isChosen })}
       {...touchable}
       style={[styles.target, isChosen && styles.chosen]}
     >
@@ -41,7 +43,7 @@ function ChipGroup({ label, role, hideLabel, error, hint, children }) {
       <Row wrap role={role} aria-label={label} style={styles.chips}>
         {children}
       </Row>
-      <FieldNote error={error} hint={hint} />
+      <FieldNote label={label} error={error} hint={hint} />
     </View>
   );
 }
@@ -55,7 +57,6 @@ export function ChipsField({ options, value = '', onChange, ...group }) {
           key={option.value}
           role="radio"
           label={option.label}
-          aria-checked={option.value === value}
           isChosen={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -77,7 +78,6 @@ export function CheckChipsField({ options, value: chosen, onChange, children, ..
             role="checkbox"
             label={label}
             icon={isLocked ? 'lock' : box}
-            aria-checked={isChosen}
             isChosen={isChosen}
             disabled={isLocked}
             onPress={() =>

@@ -81,7 +81,7 @@ export function FormPage({
   const navigation = useNavigation();
   const whenFocused = useWhenFocused();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-  const { isDirty, isSubmitting, errors } = form.formState;
+  const { isDirty, isSubmitting, submitCount, errors } = form.formState;
   // Stays set after a save, so that a second tap during the transition cannot save again.
   const isSaving = useRef(false);
   const [blockedExit, setBlockedExit] = useState(null);
@@ -106,7 +106,11 @@ export function FormPage({
   const footer = (
     <>
       {notice}
-      <FieldNote error={Object.keys(errors).length > 0 && strings.forms.fixFields} />
+      {/* The key makes a screen reader say this again each time that a save is refused. */}
+      <FieldNote
+        key={submitCount}
+        error={Object.keys(errors).length > 0 && strings.forms.fixFields}
+      />
       <ActionButton mode="contained" label={saveLabel} loading={isSubmitting} onPress={submit} />
     </>
   );

@@ -6,7 +6,7 @@ import { TextField } from './TextField';
 export function NameField({ records, id, value, ...field }) {
   const others = records.filter((record) => record.id !== id);
   const namesake = value.trim() ? recordNamed(others, value) : undefined;
-  const hint =
+  const warning =
     namesake && strings.forms.duplicate(namesake.name ?? namesake.label, namesake.archived);
-  return <TextField autoCapitalize="words" {...field} value={value} hint={hint} />;
+  return <TextField autoCapitalize="words" {...field} value={value} warning={warning} />;
 }

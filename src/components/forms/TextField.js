@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { FieldNote } from './FieldNote';
 
-export function TextField({ label, error, hint, onChange, inputRef, ...input }) {
+export function TextField({ label, error, warning, hint, onChange, inputRef, ...input }) {
   return (
     <View>
       <TextInput
@@ -16,7 +16,7 @@ export function TextField({ label, error, hint, onChange, inputRef, ...input }) 
         autoCorrect={false}
         {...input}
       />
-      <FieldNote error={error} hint={hint} />
+      <FieldNote {...{ label, error, warning, hint }} />
     </View>
   );
 }

@@ -5,17 +5,18 @@ import { noteShown, problemShown, selectMessages } from '../../redux';
 import { strings } from '../../strings';
 import { RADIUS } from '../../theme';
 import { Row } from '../layout';
+import { useVoiceOver } from '../screenReader';
 import { Body } from '../Typography';
 import { Overlay } from './Overlay';
 import { ConfirmDialog } from './ConfirmDialog';
 
 const NOTE_MS = 4000;
-// Clear of the tab bar and of Home's New game button.
+// A note sits above the tab bar and Home's New game button.
 const NOTE_BOTTOM = 124;
 
 function Note({ text }) {
   const dispatch = useDispatch();
-
+  useVoiceOver(text);
   return (
     <View pointerEvents="none" style={styles.note}>
       <Snackbar
@@ -31,6 +32,7 @@ function Note({ text }) {
 }
 
 function Busy({ text }) {
+  useVoiceOver(text);
   return (
     <Overlay title={text}>
       <Dialog visible dismissable={false} style={styles.dialog}>

@@ -1,5 +1,6 @@
 import { themedStyles, useColors } from '../../theme';
 import { Icon } from '../Icon';
+import { chosenProps } from '../screenReader';
 import { ListRow } from '../surfaces';
 
 /** One line in a sheet's list of choices. */
@@ -9,7 +10,7 @@ export function SheetOption({ icon, label, note, isChosen, onPress }) {
   return (
     <ListRow
       aria-label={[label, note].filter(Boolean).join(', ')}
-      aria-current={isChosen}
+      {...chosenProps(isChosen)}
       title={label}
       description={note}
       descriptionNumberOfLines={4}

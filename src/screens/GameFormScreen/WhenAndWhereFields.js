@@ -23,7 +23,7 @@ export function SeasonWarning() {
   const place = season && startedAt && placeOutside(season, startedAt);
   if (!place) return null;
   const day = formatDay(place === 'after' ? season.endDate : season.startDate);
-  return <FieldNote hint={strings.gameForm.outsideSeason[place](season.label, day)} />;
+  return <FieldNote warning={strings.gameForm.outsideSeason[place](season.label, day)} />;
 }
 
 export function WhenAndWhereFields({ isNewGame }) {
