@@ -1,6 +1,8 @@
 import { DateTime } from 'luxon';
 
-// Three forms: an instant (UTC ISO), a day (YYYY-MM-DD) and a local minute (YYYY-MM-DDTHH:mm).
+// A time is written in one of three ways: as an instant (ISO 8601 in UTC), as a local day
+// (YYYY-MM-DD) or as a local minute (YYYY-MM-DDTHH:mm).
+
 // A fixed locale keeps luxon off Intl, which is slow on phones, and keeps digits Latin.
 const OPTIONS = { locale: 'en-US' };
 const local = (iso) => DateTime.fromISO(iso, OPTIONS);
@@ -18,7 +20,7 @@ export const formatLongDay = (iso) => local(iso).toFormat('cccc, LLLL d, yyyy');
 export const formatTime = (iso) => local(iso).toFormat('h:mm a');
 export const formatDayAndTime = (iso) => `${formatDay(iso)}, ${formatTime(iso)}`;
 
-// Stored instants are UTC ISO, so they sort as text, but for the longer form after year 9999.
+// Instants sort as text, which is fast. Only one after the year 9999 is longer, and must be parsed.
 export const isLater = (a, b) => (a.length === b.length ? a > b : Date.parse(a) > Date.parse(b));
 export const latestOf = (a, b) => (isLater(b, a) ? b : a);
 export const instantAfter = (instant) => new Date(Date.parse(instant) + 1).toISOString();
@@ -40,7 +42,18 @@ export function placeOutside({ startDate, endDate }, iso) {
   return day > endDate ? 'after' : null;
 }
 
-/** What the season form starts with. */
+/**
+ * The season whose dates hold a day or local minute, if any does. Where seasons overlap, the one
+ * already chosen comes first, and then the active one.
+ */
+export function seasonOn(seasons, iso, chosenId) {
+  const holding = seasons.filter((season) => !placeOutside(season, iso));
+  return (
+    holding.find(({ id }) => id === chosenId) ?? holding.find(({ active }) => active) ?? holding[0]
+  );
+}
+
+/** The calendar year around an instant, which is what the form for a new season starts with. */
 export function seasonAround(instant) {
   const today = local(instant);
   return {

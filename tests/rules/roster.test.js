@@ -13,6 +13,7 @@ import {
   rosterNames,
   seasonAround,
   seasonForm,
+  seasonOn,
   splitName,
   teamForm,
   teamName,
@@ -184,6 +185,22 @@ test('a new season is the calendar year, and includes both of its ends', () => {
   const days = ['2025-12-31T23:59', '2026-01-01T00:00', '2026-12-31T23:59', '2027-01-01'];
   expect(days.map((day) => placeOutside(season, day))).toEqual(['before', null, null, 'after']);
   expect([daysInOrder('', '2026-01-01'), daysInOrder('2026-01-01', '')]).toEqual([true, true]);
+});
+
+test.each([
+  ['2026-05-31T23:59', 'fall', 'spring'],
+  ['2026-05-31T23:59', 'year', 'year'],
+  ['2026-06-01T00:00', 'spring', 'year'],
+  ['2026-09-01T00:00', '', 'fall'],
+  ['2027-01-01T00:00', 'fall', undefined],
+  ['', 'fall', undefined],
+])('on %j, a game of the season %j belongs to %j', (minute, chosenId, id) => {
+  const seasons = [
+    { id: 'fall', startDate: '2026-09-01', endDate: '2026-11-30' },
+    { id: 'year', startDate: '2026-01-01', endDate: '2026-12-31' },
+    { id: 'spring', startDate: '2026-03-01', endDate: '2026-05-31', active: true },
+  ];
+  expect(seasonOn(seasons, minute, chosenId)?.id).toBe(id);
 });
 
 test('size is counted in UTF-8 bytes', () => {

@@ -15,13 +15,14 @@ const Submit = createContext(null);
 
 /**
  * Connects a field component, given as `as`, to the value `name` of the FormPage around it.
- * `rechecks` names the fields whose errors may depend on this one.
+ * `onChange` gets the new value and the one before it. `rechecks` names the fields whose errors may
+ * depend on this one.
  */
 export function Field({ as: Component, name, onChange, rechecks, ...props }) {
   const { field, fieldState } = useController({ name, rules: { deps: rechecks } });
   const change = (value) => {
     field.onChange(value);
-    onChange?.(value);
+    onChange?.(value, field.value);
   };
   return (
     <Component

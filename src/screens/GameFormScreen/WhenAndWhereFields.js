@@ -11,7 +11,7 @@ import {
   TextField,
   withBlank,
 } from '../../components';
-import { formatDay, placeOutside } from '../../lacrosse';
+import { formatDay, placeOutside, seasonOn, toDay } from '../../lacrosse';
 import { selectRecord, selectSeasons } from '../../redux';
 import { strings } from '../../strings';
 import { locationOn } from './startingValues';
@@ -26,13 +26,18 @@ export function SeasonWarning() {
   return <FieldNote warning={strings.gameForm.outsideSeason[place](season.label, day)} />;
 }
 
+/** A new day brings its season with it, and for a new game that day's location. */
 export function WhenAndWhereFields({ isNewGame }) {
   const store = useStore();
-  const { getFieldState, setValue } = useFormContext();
+  const { getFieldState, getValues, setValue } = useFormContext();
   const seasons = useSelector(selectSeasons);
-  const followDay = (minute) => {
-    if (!isNewGame || getFieldState('location').isDirty) return;
-    setValue('location', locationOn(store.getState(), minute));
+  const followDay = (minute, before) => {
+    if (toDay(minute) === toDay(before)) return;
+    const season = seasonOn(seasons, minute, getValues('seasonId'));
+    if (season) setValue('seasonId', season.id);
+    if (isNewGame && !getFieldState('location').isDirty) {
+      setValue('location', locationOn(store.getState(), minute));
+    }
   };
   return (
     <>
@@ -50,16 +55,16 @@ export function WhenAndWhereFields({ isNewGame }) {
         onChange={followDay}
       />
       <Field
-        as={TextField}
-        name="location"
-        label={strings.forms.optional(strings.common.location)}
-        autoCapitalize="words"
-      />
-      <Field
         as={PickerField}
         name="seasonId"
         label={strings.common.season}
         options={withBlank(strings.common.noSeason, recordOptions(seasons))}
+      />
+      <Field
+        as={TextField}
+        name="location"
+        label={strings.forms.optional(strings.common.location)}
+        autoCapitalize="words"
       />
     </>
   );
