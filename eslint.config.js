@@ -1,6 +1,7 @@
 const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-config-prettier');
 const globals = require('globals');
+const hermes = require('./eslint.hermes.config');
 
 // Each layer may import only those after it.
 const LAYERS = ['navigation', 'screens', 'components', 'redux', 'storage', 'lacrosse', 'theme'];
@@ -13,6 +14,7 @@ module.exports = [
   { ignores: ['dist/', 'build/', '.expo/', 'test-results/', 'android/', 'ios/'] },
   ...expo,
   prettier,
+  hermes,
   {
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
