@@ -9,7 +9,7 @@ export const home = {
   addGoalie: 'Add goalie',
   recent: 'Recent games',
   backupReminder: (games) =>
-    `${count(games, 'finished game')} since your last backup. A new or reset phone starts empty without one.`,
+    `${count(games, 'finished game')} since your last backup. Only a backup outlasts a lost or reset phone.`,
   noGamesTitle: 'Ready for game day',
   noGames: 'Finished games appear here. First time keeping stats? The Guide takes a minute.',
 };

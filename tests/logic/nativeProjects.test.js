@@ -71,8 +71,22 @@ test('no library merges a permission back into the manifest', () => {
   expect(removed).toEqual(expect.arrayContaining(asked));
 });
 
-test("Android does not copy the app's data to a cloud backup", () => {
-  expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+test("as the privacy statement says, only Android's direct transfer to a new phone copies the data", () => {
+  const application = manifest.application[0].$;
+  expect(application['android:allowBackup']).toBe('false');
+  expect(application['android:dataExtractionRules']).toBeUndefined();
+  // AsyncStorage keeps its files out of iCloud unless this key tells it otherwise.
+  expect(infoPlist).not.toContain('RCTAsyncStorageExcludeFromBackup');
+});
+
+test("the status bar's icons are light from launch, since iOS 27 ignores the call that sets them", () => {
+  expect(infoPlist).toContain(
+    '<key>UIStatusBarStyle</key><string>UIStatusBarStyleLightContent</string>',
+  );
+  expect(infoPlist).toContain('<key>UIViewControllerBasedStatusBarAppearance</key><false/>');
+  expect(generated('android/app/src/main/res/values/styles.xml')).toContain(
+    '<item name="android:windowLightStatusBar">false</item>',
+  );
 });
 
 test("Android's storage cap is raised to 256 MB", () => {
