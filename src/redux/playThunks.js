@@ -1,11 +1,10 @@
 import {
   activeGoalieOf,
   currentPeriodOf,
+  describePlace,
   eventsOf,
   findEntry,
-  isGoaliePlay,
   isShot,
-  periodLabel,
   PLACEMENT_PROMPTS,
   playLabel,
   shotOf,
@@ -18,18 +17,18 @@ import { strings } from '../strings';
 import { FRESH_SESSION, selectIsAtUndoLimit } from './liveSessionSlice';
 import { inAnyStatus, liveStep } from './liveStep';
 import { newPlay } from './newPlay';
-import { selectGoalieName, selectPreferences } from './selectors';
+import { selectNames, selectPreferences } from './selectors';
 import { reversible } from './waysBack';
 
 // The steps that record, place and remove plays.
 
-const presentOf = (game) => ({ goalieId: activeGoalieOf(game), period: currentPeriodOf(game) });
-
-/** A play's goalie and period, such as "Sam · Q3". A Team Goal has only its period. */
-export function selectWhoAndWhen(state, game, play) {
-  const period = periodLabel(play.period, game);
-  return isGoaliePlay(play) ? `${selectGoalieName(state, play.goalieId)} · ${period}` : period;
-}
+/** The goalie and period that a play of this `type` would get now, in words. */
+const describePresent = (state, game, type) =>
+  describePlace(
+    game,
+    { type, goalieId: activeGoalieOf(game), period: currentPeriodOf(game) },
+    selectNames(state),
+  );
 
 export const latestShotOf = (game) => game.timeline.findLast(isShot);
 
@@ -47,14 +46,13 @@ export const recordPlay = liveStep((context, type) => {
   const play = newPlay(context, type);
   if (!play) return null;
   const { game, state } = context;
-  const caption = selectWhoAndWhen(state, game, { type, ...presentOf(game) });
   const repeats = repeatsEndingWith(game.timeline, play);
   const shotsToAskAbout = PLACEMENT_PROMPTS[selectPreferences(state).placementPrompt];
   return {
     changes: [putChange('events', play)],
     toast: repeats
       ? { type, ...repeatWords(repeats), stays: true }
-      : { type, text: playLabel(type), caption },
+      : { type, text: playLabel(type), caption: describePresent(state, game, type) },
     session: {
       ...FRESH_SESSION,
       twinId: repeats && repeats.taps.at(-2).id,
@@ -115,7 +113,7 @@ export const stepBack = liveStep(({ session, state }) => {
     : {
         icon: 'undo-variant',
         text: strings.live.toast.takenBack,
-        detail: selectWhoAndWhen(state, game, presentOf(game)),
+        detail: describePresent(state, game),
       };
   const hasMore = waysBack.length > 0;
   return {

@@ -33,7 +33,9 @@ test.each(['accessibilityTap', 'click'])(
 );
 
 test('a screen reader hears each play once, with the new save %', async () => {
-  await tapAll('Clear', 'Save', 'Save', 'Goal Against', 'Undo Goal Against');
+  await tapAll('Clear', 'Save');
+  await settle();
+  await tapAll('Save', 'Goal Against', 'Undo Goal Against');
   expect(announced()).toEqual([
     'Clear. No shots yet.',
     'Save. Save percentage 100.',

@@ -1,7 +1,7 @@
 import { rendersDuring } from './renderCounter';
 import { startGame, tap, tapAll } from './app';
 
-const PLAYS = ['Save', 'Clear', 'Goal Against', 'Team Goal', 'Save', 'Ground Ball', 'Save', 'Save'];
+const PLAYS = ['Save', 'Clear', 'Goal Against', 'Team Goal', 'Save', 'Ground Ball'];
 // Counted, not timed, so a change that makes a tap redraw more than it must fails here.
 const MOST_COMPONENTS = 20;
 

@@ -18,6 +18,15 @@ const sizeOf = ({ length }) => ['large', 'medium'].find((size) => length <= FITS
 export function Message({ look, icon, text, detail, caption, offerCount, testID, role }) {
   const styles = useStyles();
   const textLines = text.length > FITS.small || !(detail ?? caption) ? 2 : 1;
+  const firstLine = (
+    <FixedText
+      testID={detail ? undefined : testID}
+      numberOfLines={textLines}
+      style={styles[`${look}-${sizeOf(text)}`]}
+    >
+      {text}
+    </FixedText>
+  );
   const secondLine = (
     <FixedText numberOfLines={3 - textLines} style={styles[`${look}-detail`]}>
       {detail ?? caption}
@@ -26,12 +35,14 @@ export function Message({ look, icon, text, detail, caption, offerCount, testID,
   return (
     <View role={role} style={[styles[look], styles[`beside-${offerCount}`]]}>
       {offerCount < 2 && <Icon name={icon} style={styles[`${look}-icon`]} />}
-      <View testID={testID}>
-        <FixedText numberOfLines={textLines} style={styles[`${look}-${sizeOf(text)}`]}>
-          {text}
-        </FixedText>
-        {detail && secondLine}
-      </View>
+      {detail ? (
+        <View testID={testID}>
+          {firstLine}
+          {secondLine}
+        </View>
+      ) : (
+        firstLine
+      )}
       {caption && secondLine}
     </View>
   );

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { View } from 'react-native';
 import { Icon, useDoubleTapGuard } from '../../../components';
 import { useColors } from '../../../theme';
@@ -10,6 +10,19 @@ import { LiveButton } from '../touch/LiveButton';
 /** The width that no offer, one offer and two offers take from the toast. */
 export const OFFERS_WIDTH = [0, 120, 172];
 
+const FirstLine = memo(function FirstLine({ icon, label }) {
+  const styles = useStyles();
+  const { link } = useColors();
+  return (
+    <View style={styles.firstLine}>
+      {icon && <Icon name={icon} size={16} color={link} />}
+      <FixedText numberOfLines={3} style={styles.label}>
+        {label}
+      </FixedText>
+    </View>
+  );
+});
+
 /**
  * A button at the end of the toast. Its second line is either the `object` that completes its name,
  * as in "Put back Save", or what it is `about`. Another offer may take its place, so the second half
@@ -17,7 +30,6 @@ export const OFFERS_WIDTH = [0, 120, 172];
  */
 export function OfferButton({ icon, label, object, about, isAlone, repeats, onPress }) {
   const styles = useStyles();
-  const { link } = useColors();
   const noteId = useId();
   const guardDoubleTap = useDoubleTapGuard();
   const note = object ?? about;
@@ -34,12 +46,7 @@ export function OfferButton({ icon, label, object, about, isAlone, repeats, onPr
       style={isAlone ? styles.alone : styles.paired}
     >
       <View style={styles.face}>
-        <View style={styles.firstLine}>
-          {icon && isAlone && <Icon name={icon} size={16} color={link} />}
-          <FixedText numberOfLines={3} style={styles.label}>
-            {label}
-          </FixedText>
-        </View>
+        <FirstLine icon={isAlone && icon} label={label} />
         {note && (
           <FixedText id={noteId} numberOfLines={2} style={styles.note}>
             {note}

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { shallowEqual, useDispatch } from 'react-redux';
-import { EVENT_TYPES, eventsOf, playLabel } from '../../../lacrosse';
-import { selectToast, selectWhoAndWhen, selectWriteFailure, toastCleared } from '../../../redux';
+import { describePlace, EVENT_TYPES, eventsOf, playLabel } from '../../../lacrosse';
+import { selectNames, selectToast, selectWriteFailure, toastCleared } from '../../../redux';
 import { strings } from '../../../strings';
 import { useLiveGame } from '../liveGame';
 import { Message } from './Message';
@@ -20,7 +20,7 @@ const NO_PLAYS = {
 function lastPlayWords(game, state) {
   const play = eventsOf(game).at(-1);
   if (!play) return NO_PLAYS;
-  const caption = strings.live.lastPlay(selectWhoAndWhen(state, game, play));
+  const caption = strings.live.lastPlay(describePlace(game, play, selectNames(state)));
   return { icon: EVENT_TYPES[play.type].icon, text: playLabel(play.type), caption };
 }
 

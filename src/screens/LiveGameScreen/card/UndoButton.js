@@ -38,7 +38,6 @@ export function UndoButton() {
       onPress={() => act(undoPlay) && playHaptic('undo')}
       style={[styles.button, isOff && styles.off]}
     >
-      <Icon name="undo-variant" size={22} color={isOff ? caption : undo.ink} style={styles.icon} />
       <View style={styles.lines}>
         <FixedText style={[styles.label, isOff && styles.offLabel]}>{strings.live.undo}</FixedText>
         <View style={styles.whatFrame}>
@@ -50,12 +49,13 @@ export function UndoButton() {
           <Value of={otherGoalie} />
         </FixedText>
       </View>
+      <Icon name="undo-variant" size={22} color={isOff ? caption : undo.ink} style={styles.icon} />
     </LiveButton>
   );
 }
 
 const useStyles = themedStyles(({ undo, page, caption }) => ({
-  button: { flex: 1, flexDirection: 'row', backgroundColor: undo.fill },
+  button: { flex: 1, flexDirection: 'row-reverse', backgroundColor: undo.fill },
   off: { backgroundColor: page },
   offLabel: { color: caption },
   icon: { marginLeft: 8, marginRight: 5 },
