@@ -59,7 +59,7 @@ for (const colorScheme of ['light', 'dark']) {
       const fills = [];
       for (const label of ['Save', 'Should-Save Goal']) {
         await user.press(label);
-        const toast = user.id('toast').getByText(label, { exact: true }).locator('../..');
+        const toast = user.id('toast').and(user.text(label)).locator('..');
         fills.push(await toast.evaluate((element) => getComputedStyle(element).backgroundColor));
       }
       expect(contrastOf(fills)).toBeGreaterThanOrEqual(4.5);

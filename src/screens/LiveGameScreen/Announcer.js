@@ -31,7 +31,7 @@ function Spoken() {
 export function Announcer() {
   if (Platform.OS !== 'web') return <Spoken />;
   return (
-    <Text role="status" style={styles.unseen}>
+    <Text role="status" numberOfLines={1} style={styles.unseen}>
       <Value of={announcement} />
     </Text>
   );

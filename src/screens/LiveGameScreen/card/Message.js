@@ -15,7 +15,7 @@ const sizeOf = ({ length }) => ['large', 'medium'].find((size) => length <= FITS
  * The top of the card. `look` is a play's type or one of the theme's toasts. A `detail` is part of
  * the message, and a `caption` only says more about it. Two offers leave no room for the icon.
  */
-export function Message({ look, icon, text, detail, caption, offerCount, testID, role }) {
+export function Message({ look, icon, text, detail, caption, offerCount, testID = 'toast', role }) {
   const styles = useStyles();
   const textLines = text.length > FITS.small || !(detail ?? caption) ? 2 : 1;
   const firstLine = (
@@ -28,7 +28,7 @@ export function Message({ look, icon, text, detail, caption, offerCount, testID,
     </FixedText>
   );
   const secondLine = (
-    <FixedText numberOfLines={3 - textLines} style={styles[`${look}-detail`]}>
+    <FixedText numberOfLines={detail ? 3 - textLines : 1} style={styles[`${look}-detail`]}>
       {detail ?? caption}
     </FixedText>
   );
@@ -78,7 +78,6 @@ const useStyles = liveStyles((colors, sizes) => {
         width: disc,
         lineHeight: disc,
         borderRadius: disc / 2,
-        overflow: 'hidden',
         textAlign: 'center',
         fontSize: disc * 0.62,
         color: name === 'idle' ? ink : fill,

@@ -17,18 +17,6 @@ const NO_PLAYS = {
   caption: strings.live.firstHint,
 };
 
-function lastPlayWords(game, state) {
-  const play = eventsOf(game).at(-1);
-  if (!play) return NO_PLAYS;
-  const caption = strings.live.lastPlay(describePlace(game, play, selectNames(state)));
-  return { icon: EVENT_TYPES[play.type].icon, text: playLabel(play.type), caption };
-}
-
-function LastPlay({ offerCount }) {
-  const words = useLiveGame(lastPlayWords, shallowEqual);
-  return <Message look="idle" testID="last-play" offerCount={offerCount} {...words} />;
-}
-
 /** It is mounted only for the fade, so that a tap starts no animation. */
 function Fade({ children }) {
   const dispatch = useDispatch();
@@ -42,41 +30,54 @@ function Fade({ children }) {
   return <Animated.View style={[styles.fade, fading]}>{children}</Animated.View>;
 }
 
-function failureWords({ headline, isRetrying, isFull, isDamaged }) {
+function lastPlayWords(game, state) {
+  const play = eventsOf(game).at(-1);
+  if (!play) return NO_PLAYS;
+  const caption = strings.live.lastPlay(describePlace(game, play, selectNames(state)));
+  return { icon: EVENT_TYPES[play.type].icon, text: playLabel(play.type), caption };
+}
+
+function failureMessage({ headline, isRetrying, isFull, isDamaged }) {
   const cause = isDamaged ? strings.storage.heldInBrief : strings.storage.keepOpen;
   const caption = isFull ? strings.storage.fullInBrief : cause;
-  return { icon: 'alert', text: headline, caption: isRetrying ? undefined : caption };
+  const words = { icon: 'alert', text: headline, caption: isRetrying ? undefined : caption };
+  return { look: 'failure', role: 'alert', ...words };
 }
+
+const toastMessage = ({ type, icon = EVENT_TYPES[type].icon, text, detail, caption }) => ({
+  look: type ?? 'notice',
+  icon,
+  text,
+  detail,
+  caption,
+});
 
 /** What was just stored, or else why it was not. It fades to a quiet line about the last play. */
 export function Toast({ offerCount }) {
   const toast = useLiveGame((game, state) => selectToast(state, game.id));
-  const failure = useLiveGame((game, state) => selectWriteFailure(state));
-  const [expired, setExpired] = useState(null);
+  const [expired, setExpired] = useState(undefined);
   useEffect(() => {
     if (!toast || toast.stays) return undefined;
     const timer = setTimeout(() => setExpired(toast), TOAST_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const shared = { testID: 'toast', offerCount };
-  if (failure)
-    return <Message look="failure" role="alert" {...shared} {...failureWords(failure)} />;
-  if (!toast) return <LastPlay offerCount={offerCount} />;
-  // It appears at full strength, since a glance cannot wait for a fade-in.
-  const message = (
-    <Message
-      look={toast.type ?? 'notice'}
-      icon={EVENT_TYPES[toast.type]?.icon}
-      {...shared}
-      {...toast}
-    />
-  );
-  if (expired !== toast) return message;
+  // One Message shows all three, so that a tap changes its words and builds nothing. A toast
+  // appears at full strength, since a glance cannot wait for a fade-in.
+  const message = useLiveGame((game, state) => {
+    const failure = selectWriteFailure(state);
+    if (failure) return failureMessage(failure);
+    if (toast && toast !== expired) return toastMessage(toast);
+    return { look: 'idle', testID: 'last-play', ...lastPlayWords(game, state) };
+  }, shallowEqual);
   return (
     <>
-      <LastPlay offerCount={offerCount} />
-      <Fade>{message}</Fade>
+      <Message offerCount={offerCount} {...message} />
+      {toast === expired && message.look === 'idle' && (
+        <Fade>
+          <Message offerCount={offerCount} {...toastMessage(toast)} />
+        </Fade>
+      )}
     </>
   );
 }

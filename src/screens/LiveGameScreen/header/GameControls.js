@@ -30,11 +30,11 @@ function GoalieButton() {
         onPress={() => setOpen(true)}
         style={styles.goalie}
       >
-        <Icon name="swap-horizontal" size={20} color={ink} />
-        <View style={styles.goalieLines}>
-          <View id={nameId} testID="live-goalie">
-            <LongName as={FixedText} name={name} style={styles.name} />
-          </View>
+        <View id={nameId} testID="live-goalie" style={styles.nameLine}>
+          <LongName as={FixedText} name={name} style={styles.name} />
+        </View>
+        <View style={styles.switchLine}>
+          <Icon name="swap-horizontal" size={16} color={ink} />
           <LiveText numberOfLines={1} style={styles.small}>
             {strings.live.switchGoalie}
           </LiveText>
@@ -115,9 +115,10 @@ const useStyles = themedStyles(({ header: { ink, control } }) => {
   const pill = { height: TARGET, borderRadius: RADIUS, backgroundColor: control };
   return {
     row: { height: TARGET },
-    goalie: { ...pill, flex: 1, flexDirection: 'row', gap: SPACE, paddingHorizontal: 8 },
-    goalieLines: { flex: 1, overflow: 'hidden' },
-    name: font(17, ink),
+    goalie: { ...pill, flex: 1, alignItems: 'stretch', paddingLeft: 10, paddingRight: 6 },
+    nameLine: { overflow: 'hidden' },
+    name: { ...font(17, ink), flexShrink: 0 },
+    switchLine: { flexDirection: 'row', alignItems: 'center', gap: 3 },
     small: font(12, ink, { plain: true }),
     periods: { ...pill, flexDirection: 'row' },
     period: { width: TARGET },
