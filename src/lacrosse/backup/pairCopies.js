@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { lastChangeOf } from '../game';
-import { byId, groupBy, idsOf } from '../records';
+import { byId, groupBy, idsOf, oncePerRecord } from '../records';
 import { compareChanges, compareTimes, gamesJoining, idsMeaning } from '../roster';
 import { storedGameOf } from './gameRecords';
 import { withSharedMerges } from './sharedMerges';
@@ -10,11 +10,11 @@ const contentOf = ({ createdAt, updatedAt, mergedAt, mergedIds, ...content }) =>
 /** Whether the user would find no difference between two copies of a record. */
 export const isAlike = (a, b) => dequal(contentOf(a), contentOf(b));
 
-/** The file's copy of each game, in the form that the device stores. */
-function gamesIn(file) {
+/** The file's copy of each game, in the stored form. The preview and the import share this work. */
+const gamesIn = oncePerRecord((file) => {
   const eventsByGame = groupBy(file.events, (event) => event.gameId);
   return file.games.map((game) => storedGameOf(game, eventsByGame.get(game.id) ?? []));
-}
+});
 
 // Deleting a team or season, or adding a season, changes the links to it and is no edit of the
 // records that have them. So where one of two equally recent copies has no link, nobody chose that.

@@ -66,10 +66,12 @@ function readRecords(kind, entries) {
   return (entries ?? []).map((entry, index) => {
     const place = () => strings.backup.place(kind, index + 1);
     const record = withoutBlanks(checked(RECORD_SCHEMAS[kind], entry, place));
-    for (const id of idsMeaning(record)) {
+    const see = (id) => {
       if (seenIds.has(id)) throw new UserError(strings.backup.repeatedId(place(), id));
       seenIds.add(id);
-    }
+    };
+    see(record.id);
+    record.mergedIds?.forEach(see);
     return record;
   });
 }
