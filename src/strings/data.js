@@ -80,7 +80,7 @@ export const settings = {
   opensCage: 'Open the cage by itself',
   prompts: { never: 'Never', goals: 'After goals', shots: 'After every shot' },
   privacy:
-    'Your data lives only on this device. It is kept out of iCloud and Google backups, so a new phone starts empty. Export a backup to move or keep it.',
+    'Your data lives only on this device. It is kept out of iCloud and Google backups, so a new phone may start empty. Export a backup to move or keep it.',
   finishedGames: (games) => count(games, 'finished game'),
   exportCsv: 'Export CSV',
   whichGames: 'Export which games?',
