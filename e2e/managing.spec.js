@@ -175,11 +175,13 @@ test('a date filter uses local days and reaches the CSV', async ({ user }) => {
 
 test('a deleted team leaves no goalie and no filter pointing at it', async ({ user }) => {
   await user.setUp();
-  await user.tab('Roster');
-  await user.add('opponent', 'Summit');
+  await user.playGame('Summit', []);
   await user.tab('History');
   await user.press('Filters');
   await user.pick('Opponent', 'Summit');
+  await user.confirm();
+  await user.id('game-row').click();
+  await user.menu('this game', 'Delete game');
   await user.confirm();
   await expect(user.text('No games match these filters')).toBeVisible();
   await user.tab('Roster');
