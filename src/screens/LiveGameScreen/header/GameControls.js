@@ -10,7 +10,6 @@ import { PeriodSheet } from '../fixing/PeriodSheet';
 import { playHaptic } from '../haptics';
 import { GameId, useLiveAction, useLiveGame } from '../liveGame';
 import { FixedText, font, LiveText } from '../LiveText';
-import { SPACE } from '../sizes';
 import { LiveButton } from '../touch/LiveButton';
 import { UnderCage } from './LiveCage';
 import { SwitchGoalieSheet } from './SwitchGoalieSheet';
