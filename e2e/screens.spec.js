@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { crowdedSeason } from '../tests/support/crowdedSeason';
 import { fullSeason } from '../tests/support/madeUpBackup';
 import { expect, test } from './support/fixtures';
 
@@ -50,16 +51,16 @@ for (const [colorScheme, width, height] of views) {
       await inspect(page, 'live-goal');
       await user.press('Where?');
       await inspect(page, 'live-cage');
-      await user.press('Low right', 'All plays');
+      await user.press('Low right', /^All plays/);
       await inspect(page, 'live-plays');
       await user.id('timeline-play').nth(2).click();
       await inspect(page, 'live-edit');
       await user.press('Delete play');
       await inspect(page, 'live-put-back');
-      await user.press('All plays');
+      await user.press(/^All plays/);
       await user.id('timeline-change').first().click();
       await inspect(page, 'live-change');
-      await user.press('Done', 'Switch goalie');
+      await user.press(/^Remove change/, /^Switch goalie/);
       await inspect(page, 'live-switch');
       await user.press('Close', 'Leave');
       await inspect(page, 'home');
@@ -137,6 +138,26 @@ for (const [colorScheme, width, height] of views) {
       await inspectAt(user.text('Timeline'), 'detail-timeline');
       await user.press(/^Place \d+ shot/);
       await inspect(page, 'detail-place');
+    });
+
+    test('screens with five goalies and two teams are accessible', async ({ user, page }) => {
+      await user.importBackup(crowdedSeason());
+      await page.reload();
+      await user.tab('Roster');
+      await user.press(/^Alexandria/);
+      await inspect(page, 'goalie');
+      await user.press('Back');
+      await user.tab('Trends');
+      await user.press('Season totals');
+      await inspect(page, 'crowded-totals');
+      await user.press('1 game lacks a time');
+      await inspect(page, 'crowded-untimed');
+      await user.press(/^at Northgate/);
+      await inspectAt(user.id('game-line'), 'crowded-detail');
+      await user.press('More for this game');
+      await inspect(page, 'detail-menu');
+      await page.getByRole('menuitem', { name: 'Score and times' }).click();
+      await inspect(page, 'detail-score');
     });
   });
 }

@@ -64,11 +64,13 @@ for (const width of [320, 360, 430]) {
     expect(inGame.filter((names) => !names.includes('Game'))).toEqual([]);
 
     await user.press('Back');
-    await user.tab('Roster');
-    await user.menu('Bo Li #30', 'Season totals');
+    await user.tab('Trends');
+    await user.press('Season totals');
     expect(namesIn(await pagesOf(user, 'More goalies'))).toEqual(GOALIES);
 
-    await user.press('Back', /^Alexandria/);
+    await user.press('Back');
+    await user.tab('Roster');
+    await user.press(/^Alexandria/);
     const seasons = await pagesOf(user, 'Earlier seasons');
     expect(namesIn(seasons)).toEqual(['Career', 'Fall 2025', 'No season', 'Spring 2026']);
   });
@@ -76,8 +78,8 @@ for (const width of [320, 360, 430]) {
 
 test('a swipe that stops inside a column comes to rest on a whole one', async ({ user }) => {
   await user.importBackup(crowdedSeason());
-  await user.tab('Roster');
-  await user.menu('Bo Li #30', 'Season totals');
+  await user.tab('Trends');
+  await user.press('Season totals');
   await user.id('table-columns').evaluate((columns) => columns.scrollBy(60, 0));
   await expect(user.text('2–3 of 5 goalies')).toBeVisible();
   expect((await user.id('stat-table').evaluate(readTable)).faults).toEqual([]);
