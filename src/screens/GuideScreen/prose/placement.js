@@ -10,7 +10,7 @@ export const placement = [
     title: 'Stick side and off-stick',
     text: "Stick side is where the goalie holds the stick's head: the shooter's left for a right-handed goalie. Set the goalie's top hand in Roster, and the shot map uses these words.",
     extra: 'placement',
-    ideas: { stickSide: 7 },
+    ideas: { stickSide: 4 },
   },
   {
     id: 'shotMap',

@@ -5,7 +5,7 @@ export const stayedOut = {
   title: 'The shot stayed out',
   question: 'Who stopped it?',
   ideas: { stopping: 5, pipe: 5, missing: 5, defender: 2, bodyAndGear: 2, hitting: 2, shot: 2 },
-  alongWith: ['easy', 'hard', 'noGoal'],
+  alongWith: ['easy', 'hard', 'noGoal', 'outOfBounds'],
   mainCases: [
     {
       id: 'save',
@@ -41,7 +41,7 @@ export const theyScored = {
   title: 'The other team scored',
   question: 'Was the shot easy to stop?',
   ideas: { scoring: 7, easy: 5, hard: 5, goal: 4 },
-  alongWith: ['shot', 'pipe', 'defender', 'bodyAndGear', 'hitting'],
+  alongWith: ['shot', 'missed', 'pipe', 'defender', 'bodyAndGear', 'hitting'],
   mainCases: [
     {
       id: 'goal_against',
@@ -75,7 +75,7 @@ export const theyScored = {
       id: 'fiveHole',
       when: ['It went between the legs,', 'or in on a bounce'],
       taps: ['goal_against'],
-      note: 'Unless this goalie usually stops that shot.',
+      note: 'That alone does not make it a soft goal.',
     },
     {
       id: 'outAfterAll',
@@ -87,24 +87,24 @@ export const theyScored = {
 
 export const whoseGoal = {
   id: 'whoseGoal',
-  title: 'Your team scored, or a goal was unusual',
+  title: 'You scored, or a goal was unusual',
   question: 'Whose net did it go into?',
   ideas: { ourGoal: 16, oddGoal: 14, accident: 5 },
   alongWith: ['scoring', 'goal', 'defender', 'hitting', 'passing'],
   mainCases: [
     {
       id: 'team_goal',
-      when: ['Theirs,', 'whoever put it in, and during a penalty too'],
+      when: ['Their net,', 'whoever put it in, even in a penalty'],
       taps: ['team_goal'],
     },
     {
       id: 'ownGoal',
-      when: ['Yours, by accident:', 'an own goal, a kick or a stray pass'],
+      when: ['Your net, by accident:', 'an own goal, a kick or a stray pass'],
       taps: ['goal_against'],
     },
     {
       id: 'emptyNet',
-      when: ['Yours, while it was empty'],
+      when: ['Your net,', 'while the goalie was out of it (an empty net)'],
       taps: ['goal_against'],
       note: 'An official box score charges this goal to no goalie. To match it, skip the tap and add the goal to their score in “End game”.',
     },
@@ -112,13 +112,13 @@ export const whoseGoal = {
   otherCases: [
     {
       id: 'goalieScores',
-      when: ['Theirs, by your goalie,', 'who ran the ball up the field'],
+      when: ['Their net, by your goalie,', 'who ran the ball up the field'],
       taps: ['clear', 'team_goal'],
       note: 'For a long shot from your own end, tap only Team Goal. An assist has no button.',
     },
     {
       id: 'twoPoints',
-      when: ['Yours, for two points,', 'as in the pro game'],
+      when: ['Your net, for two points,', 'as in the pro game'],
       taps: ['goal_against'],
       note: 'Add the second point in “End game”.',
     },
@@ -157,32 +157,36 @@ export const penalties = {
   ideas: { unevenSides: 14, foul: 8 },
   alongWith: ['stopping', 'scoring', 'goal', 'easy'],
   mainCases: [
-    { id: 'man_up_save', when: ['Yours,', 'and the goalie makes a save'], taps: ['man_up_save'] },
+    {
+      id: 'man_up_save',
+      when: ['Yours is short,', 'and the goalie makes a save'],
+      taps: ['man_up_save'],
+    },
     {
       id: 'man_down_goal_against',
-      when: ['Yours,', 'and the other team scores'],
+      when: ['Yours is short,', 'and they score with the extra player'],
       taps: ['man_down_goal_against'],
     },
     {
       id: 'theyAreShort',
-      when: ['Theirs:', 'your team has the extra player'],
+      when: ['Theirs is short:', 'the penalty is on them'],
       oneOf: ['save', 'goal_against'],
     },
     {
       id: 'bothAreShort',
-      when: ['Both:', 'each has a player off, so the sides are even'],
+      when: ['Both have a player off,', 'so the sides are even'],
       oneOf: ['save', 'goal_against'],
     },
   ],
   otherCases: [
     {
       id: 'flagDown',
-      when: ['Neither:', 'a flag is down but nobody has left yet, or the player is back'],
+      when: ['Neither:', 'the penalty has not begun (a flag is down), or it is over'],
       oneOf: ['save', 'goal_against'],
     },
     {
       id: 'softWhileShort',
-      when: ['Yours,', 'and an easy shot goes in'],
+      when: ['Yours is short,', 'and an easy shot goes in'],
       taps: ['should_save_goal'],
     },
     {
@@ -232,7 +236,7 @@ export const freePosition = {
   mainCases: [
     {
       id: 'freePositionShot',
-      when: ['The free position', '(8-meter shot), with even sides'],
+      when: ['The free position', 'with even sides. It is also called an 8-meter shot'],
       oneOf: ['save', 'goal_against'],
     },
     {

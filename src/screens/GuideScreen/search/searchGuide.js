@@ -1,8 +1,7 @@
-import SearchableMap from 'minisearch/SearchableMap';
 import { EVENT_TYPES, sum } from '../../../lacrosse';
 import { answers, casesOf } from '../prose/contents';
-import { everydayWords } from './everydayWords';
-import { isTelling, nameIn, readIdeas, stemOf, wordsOf } from './wording';
+import { respell } from './spelling';
+import { isEverydayWord, isTelling, nameIn, readIdeas, stemOf, wordsOf } from './wording';
 
 // Scores are on the scale of the cards' `ideas`, where 2 is a hint.
 const LEAST_SCORE = 2;
@@ -37,35 +36,13 @@ function describe(answer) {
   };
 }
 
-function buildIndex() {
-  const described = answers.map(describe);
-  const listed = [...Object.values(everydayWords), ...answers.map(({ title }) => title)].join(' ');
-  const words = [...new Set(wordsOf(`${listed} ${listed.replaceAll('-', '')}`))];
-  return {
-    described,
-    knownStems: new Set([...words.map(stemOf), ...described.flatMap(({ text }) => [...text])]),
-    spellings: SearchableMap.from(words.map((word) => [word, word])),
-  };
-}
-
+// Built at the first search, so that the Guide opens without it.
 let index;
 
-const isUnknown = (word) => isTelling(word) && !index.knownStems.has(stemOf(word));
+const usersOf = (stem) => index.filter(({ text }) => text.has(stem));
 
-/** The known word that `word` is a slip for. The last word may also be half typed. */
-function respell(word, isLast) {
-  if (!isUnknown(word)) return word;
-  const completions = isLast && word.length > 2 ? [...index.spellings.atPrefix(word).keys()] : [];
-  const slips = word.length > 4 ? [...index.spellings.fuzzyGet(word, 1).keys()] : [];
-  // Two swapped letters are one slip of the thumbs, but two edits to the library.
-  const swaps = [...word].map((_, at) => word.replace(RegExp(`(.{${at}})(.)(.)`), '$1$3$2'));
-  const candidates = [
-    ...completions.sort((a, b) => a.length - b.length),
-    ...swaps.filter((swapped) => !isUnknown(swapped)),
-    ...slips,
-  ];
-  return candidates.find((candidate) => candidate[0] === word[0]) ?? word;
-}
+const isUnknown = (word) =>
+  isTelling(word) && !isEverydayWord(word) && usersOf(stemOf(word)).length === 0;
 
 function ideaScore({ ideas = {}, alongWith = [] }, typedIdeas) {
   const score = sum(typedIdeas.map((idea) => ideas[idea] ?? 0));
@@ -77,8 +54,7 @@ function ideaScore({ ideas = {}, alongWith = [] }, typedIdeas) {
 /** A word that many answers use says little about any of them. */
 function wordScore({ title, text }, stem) {
   if (!text.has(stem)) return 0;
-  const users = index.described.filter((other) => other.text.has(stem));
-  return (title.includes(stem) ? WORD_IN_TITLE : WORD_IN_TEXT) / users.length;
+  return (title.includes(stem) ? WORD_IN_TITLE : WORD_IN_TEXT) / usersOf(stem).length;
 }
 
 /** Typed alone, "pipe" asks what to tap, so the glossary comes first only when a meaning is asked for. */
@@ -90,24 +66,22 @@ function nameScore({ answer, labels, name }, typedName, asksMeaning) {
 
 /** The questions and entries that answer what was `typed`, best first. None if the best is weak. */
 export function searchGuide(typed) {
-  index ??= buildIndex();
-  const words = wordsOf(typed).map((word, at, all) => respell(word, at === all.length - 1));
+  index ??= answers.map(describe);
+  const words = wordsOf(typed).map((word, at, all) =>
+    isUnknown(word) ? respell(word, at === all.length - 1) : word,
+  );
   const { ideas, otherWords } = readIdeas(words);
+  const [stems, name] = [stemsOf(words), nameIn(words)];
   const asksMeaning = /\b(what.?s|what (is|are)|mean|defin)/i.test(typed);
-  const [best, ...others] = index.described
+  const [best, ...others] = index
     .map((described) => {
-      const score =
-        ideaScore(described.answer, ideas) +
-        sum(stemsOf(words).map((stem) => wordScore(described, stem)));
-      return {
-        ...described,
-        score,
-        rank: Math.max(score, nameScore(described, nameIn(words), asksMeaning)),
-      };
+      const { answer } = described;
+      const score = ideaScore(answer, ideas) + sum(stems.map((stem) => wordScore(described, stem)));
+      return { answer, score, rank: Math.max(score, nameScore(described, name, asksMeaning)) };
     })
     .sort((a, b) => b.rank - a.rank);
 
-  // Each word that the Guide has never heard of makes it likelier that the search is about something else.
+  // Each unknown word makes it likelier that the search is about something else.
   if (best.rank < LEAST_SCORE + otherWords.filter(isUnknown).length) return [];
   const least = Math.max(RUNNER_UP.score, RUNNER_UP.share * best.score);
   return [best, ...others.filter(({ rank }) => rank >= least)]

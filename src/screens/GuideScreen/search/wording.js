@@ -7,10 +7,10 @@ const setOf = (words) => new Set(words.split(/\s+/));
 
 // Left out even inside a phrase, so that "let it in" is "let in".
 const SKIPPED = setOf(`a an the it its this that he hes she shes him her his my i im is was are were
-  be been just right really very so totally completely`);
+  be been just right really very so totally completely still anyway though actually barely`);
 
 // These may be part of a phrase, but say nothing alone.
-const FILLER = setOf(`about after all also am and any anyway as at back before but by came can come
+const FILLER = setOf(`about after all also am and any as at back before but by came can come
   count counts did do does down for from get gets go goes going got had has have here how if in into
   made make me mean means meaning define definition no not now of off on one or our out over own
   should some than their them then there they to too up us use we went what whats when where which
@@ -19,15 +19,19 @@ const FILLER = setOf(`about after all also am and any anyway as at back before b
 // These may stand around a name: "what does GGS mean", "when do I use the Save button".
 const ASKING = setOf('what whats when how do does to use mean means meaning define button');
 
+const NEGATIONS = /\b((did|does|do|was|were|is|ca|could|wo|has|have)nt|cannot|never)\b/g;
+
 const END = '.';
 
-/** In lower case and with no punctuation, so that "G.A.A." is "gaa" and "sv%" is "sv percent". */
+/** In one plain form: "G.A.A." is "gaa", "sv%" is "sv percent", and "didn't" is "not". */
 export const wordsOf = (text) =>
   (
     text
       .toLowerCase()
       .replace(/['’](s\b)?/g, '')
       .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1')
+      .replace(NEGATIONS, 'not')
+      .replace(/\b(should|could|would)(ve|a| of)\b/g, '$1 have')
       .replace(/%/g, ' percent ')
       .replace(/\+/g, ' plus ')
       .match(/[a-z]+|\d+/g) ?? []
@@ -51,8 +55,11 @@ export const nameIn = (words) =>
 
 const newNode = () => ({ next: new Map(), ideas: [] });
 
+const everydayStems = new Set();
+
 function grow(node, word) {
   const stem = stemOf(word);
+  everydayStems.add(stem);
   if (!node.next.has(stem)) node.next.set(stem, newNode());
   return node.next.get(stem);
 }
@@ -81,6 +88,11 @@ function buildPhrases() {
 }
 
 let phrases;
+
+export function isEverydayWord(word) {
+  phrases ??= buildPhrases();
+  return everydayStems.has(stemOf(word));
+}
 
 function longestPhraseAt(words, start) {
   let longest;
