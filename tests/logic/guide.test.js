@@ -76,6 +76,20 @@ test.each(answers.filter(({ question }) => question))('$id contrasts its cases',
   expect(new Set(given).size).toBeGreaterThan(1);
 });
 
+/** Every string in the app. One that takes a period or a name is given as its source. */
+const wordingIn = (value) =>
+  typeof value === 'object' ? Object.values(value).flatMap(wordingIn) : String(value);
+
+test('every control that the Guide names is labeled so in the app', () => {
+  const wording = wordingIn(strings);
+  const quoted = JSON.stringify(answers).match(/(?<=“)[^”]+/g);
+  const labels = [...quoted, ...cases.flatMap(({ control }) => control ?? [])];
+  const isInApp = (label) =>
+    wording.includes(label) ||
+    wording.some((text) => text.includes(`\`${label.replace(' Q2', '')} $`));
+  expect(labels.filter((label) => !isInApp(label))).toEqual([]);
+});
+
 test('no two answers or cases share an id', () => {
   const ids = [...answers, ...cases].map(({ id }) => id);
   expect(new Set(ids).size).toBe(ids.length);

@@ -16,7 +16,7 @@ export const page = {
   start: [
     [
       'Two buttons give you the save %.',
-      'Tap Save when the goalie stops a shot, and Goal Against when the other team scores. Team Goal keeps your own score.',
+      'Tap Save when the goalie stops a shot, and Goal Against when the other team scores. When yours does, tap Team Goal.',
     ],
     [
       'One shot gets one tap.',

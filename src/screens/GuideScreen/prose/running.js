@@ -70,7 +70,7 @@ export const wrongPlay = {
       id: 'afterTheEnd',
       when: ['The game has already ended'],
       control: 'Reopen game',
-      note: 'Open the game from History to find it. Fix the play, then end the game again.',
+      note: 'Open the game from History and tap the three dots. Fix the play, then end the game again.',
     },
   ],
 };
@@ -86,13 +86,13 @@ export const wrongLine = {
       id: 'missedSwitch',
       when: ['You missed a goalie switch'],
       control: 'All plays',
-      note: "Tap the new goalie's first play, then “Another goalie was in”, then the name with “from here on”.",
+      note: "Tap the new goalie's first play, then “Another goalie was in”, then “From here on” by that goalie's name.",
     },
     {
       id: 'missedPeriod',
       when: ['You missed Period +'],
       control: 'All plays',
-      note: "Tap the new period's first play, then “It was in another period”.",
+      note: "Tap the new period's first play, then “It was in another period”, then “It was already Q2” or whichever it was.",
     },
     {
       id: 'earlyPeriod',
@@ -127,13 +127,13 @@ export const ending = {
       id: 'fullTime',
       when: ['At full time,', 'or in overtime'],
       control: 'End game',
-      note: 'If the score differs from the scoreboard, set it there with + and −. That changes no save %.',
+      note: 'If the score is wrong, set it there with + and −. A goal added there counts against no goalie.',
     },
     {
       id: 'stoppedEarly',
       when: ['It was stopped early,', 'such as for lightning'],
       control: 'End game',
-      note: 'It counts. For minutes, say when it ended.',
+      note: 'The game still counts. If asked when it ended, give the time on the clock.',
     },
     {
       id: 'tiebreak',
@@ -153,7 +153,7 @@ export const ending = {
       id: 'wrongFinalScore',
       when: ['You ended it with the wrong score or times'],
       control: 'Score and times',
-      note: 'Open the game from History to find it. If your score is 0, the game has no result until you confirm that.',
+      note: 'Open the game from History and tap the three dots. If your score is 0, the game has no result until you confirm that.',
     },
   ],
 };
@@ -166,7 +166,7 @@ export const afterwards = {
   mainCases: [
     {
       id: 'share',
-      when: ['Send a game to someone'],
+      when: ['Send a game to family'],
       control: 'Share',
       note: 'Open the game from History to find it.',
     },
@@ -174,7 +174,7 @@ export const afterwards = {
       id: 'deleteGame',
       when: ['Delete a game for good'],
       control: 'Delete game',
-      note: "It is in that game's menu, with “Edit game”.",
+      note: 'It is under the three dots, with “Edit game”.',
     },
     {
       id: 'backUp',
@@ -184,7 +184,10 @@ export const afterwards = {
     },
     {
       id: 'noSignal',
-      when: ['Recording needs no signal or account.', 'Your games are stored on this phone alone.'],
+      when: [
+        'Recording needs no signal or account.',
+        'Your games are stored on this phone, not online.',
+      ],
     },
   ],
   otherCases: [

@@ -52,7 +52,7 @@ export const benchmarks = [
   },
   {
     id: 'collegeElite',
-    title: "Why is college's elite mark lower than high school's?",
+    title: "Why is college's elite mark the lowest?",
     text: 'It is the top tenth of whole seasons against college shooters, who are far harder to stop. Levels cannot be compared with each other.',
   },
   {
