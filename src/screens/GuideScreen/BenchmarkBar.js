@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { BenchmarkChoice, Caption, ChipsField, Column, Strong } from '../../components';
+import { BenchmarkChoice, Body, Caption, ChipsField, Column, Strong } from '../../components';
 import { formatPercent, goalieName, MIN_SHOTS_FOR_BAND } from '../../lacrosse';
 import { selectNames } from '../../redux';
 import { strings } from '../../strings';
@@ -19,9 +19,9 @@ function Bands({ benchmark, about: { goalieId, savePct = null, shots } }) {
       <Strong>{page.benchmarks.bandsTitle(benchmark.whose)}</Strong>
       <BandsPicture benchmark={benchmark} savePct={hasTooFewShots ? null : savePct} />
       {savePct !== null && (
-        <Caption testID="own-figure">
+        <Body testID="own-figure">
           {hasTooFewShots ? `${figure}. ${strings.benchmarks.tooFewShots}.` : `▼ ${figure}`}
-        </Caption>
+        </Body>
       )}
     </>
   );
