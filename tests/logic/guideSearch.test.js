@@ -34,6 +34,8 @@ describe('words that look like their opposite', () =>
     ["should've saved it", 'should_save_goal'],
     ['in off her stick', 'deflectedIn'],
     ['she saved it and picked it up', 'saveAndPickUp'],
+    ['it went past the goal', 'wide'],
+    ['do i use goal against or should save', 'should_save_goal'],
     ['we got scored on', 'goal_against'],
     ['we scored man up', 'team_goal'],
     ['backup goes in', 'goalieChange'],

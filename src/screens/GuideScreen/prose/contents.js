@@ -17,7 +17,7 @@ import { benchmarks, stats } from './stats';
  * where that play's figure leads. Words in “curly quotes” are labels in the app.
  *
  * `ideas` says how strongly each idea in everydayWords.js points a search to a question or an entry:
- * 2 is a hint, 5 is its usual subject, and 12 or more outweighs whatever else was typed. The ideas
+ * 2 is a hint, 5 is its usual subject, and 12 or more all but settles the matter. The ideas
  * in `alongWith` add to that, but count for nothing alone.
  */
 export const parts = [

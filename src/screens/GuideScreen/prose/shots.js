@@ -41,7 +41,7 @@ export const theyScored = {
   title: 'The other team scored',
   question: 'Was the shot easy to stop?',
   ideas: { scoring: 7, easy: 5, hard: 5, goal: 4 },
-  alongWith: ['shot', 'missed', 'pipe', 'defender', 'bodyAndGear', 'hitting'],
+  alongWith: ['shot', 'missedIt', 'pipe', 'defender', 'bodyAndGear', 'hitting'],
   mainCases: [
     {
       id: 'goal_against',

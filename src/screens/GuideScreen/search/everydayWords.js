@@ -1,8 +1,10 @@
-// What people at a field say for each idea, whatever the Guide calls it. Phrases are parted by
-// commas, and a slash parts the words that may stand in one place: "let/allowed /one in" also means
-// "let in". A period is the end of the search, and a hyphenated word may be typed as one or as two.
-// Regular endings, and the small words that wording.js skips, need no listing. The longest phrase
-// wins, so "missed a play" is a mistake and not a shot that missed.
+// What people at a field say for each idea, whatever the Guide calls it. In each list:
+// - Slashes separate words that can stand in one place, and a leading slash makes the place optional.
+//   So "keep/kept /ball out" includes "kept out".
+// - A period stands for the end of the search.
+// - A hyphenated word may be typed as one word or as two.
+// - Regular endings, and the small words that words.js skips, need no listing.
+// The longest phrase wins, so "missed a play" is a mistake and not a shot that missed.
 
 const GOALIE = 'goalie/keeper/goalkeeper/goaltender/gk';
 const CHILD = 'son/daughter/kid';
@@ -37,8 +39,9 @@ export const everydayWords = {
   missing: `wide, high, miss, miss ., sail, ${WENT}/flew/bounce/shot over/left/right/behind .,
     bad shot, off target/frame/${CAGE}, miss/over/past/above/beside ${CAGE},
     side/top/outside of ${CAGE}, over top, not /even on/at/near/hit/reach ${CAGE}/target/frame,
-    air-ball, nowhere near`,
-  missed: `miss .`,
+    ${WENT}/flew/roll past/by ${CAGE}, ${WENT} in/into side of ${CAGE}, air-ball, nowhere near`,
+  // "She missed it" may be about the shooter or about the goalie.
+  missedIt: `miss .`,
   goal: `goal, point, net`,
   scoring: `score, concede, give/gave up, give/gave one up, let/allow /in/up goal, scored on,
     ${US} ${GOT} scored on, goal against, goal for ${THEM}, ${THEM} /${GOT}/made goal,
@@ -76,7 +79,7 @@ export const everydayWords = {
     play/we short, outnumber, uneven, even strength/sides, advantage, 4/5/6/7 on/v/vs 3/4/5/6/7,
     sent off, eject, serve, releasable, ${PLAYER}/defender/middie off/out .,
     ${PLAYER}/defender/middie sitting/kneeling`,
-  foul: `foul, technical, personal, slash, trip, cross-check, roughness, unsportsmanlike`,
+  foul: `foul, technical, slash, trip, cross-check, roughness, unsportsmanlike`,
   whistle: `whistle, horn, buzzer, bell, wave/waive/call/wipe /goal off/back, disallow, overturn,
     goal /${GOT} taken away/back/off, took /goal away/back goal, took goal away/back/off,
     not count, dead ball/play, time/clock /ran/run out goal/shot, time/clock ran/run out,
@@ -175,7 +178,7 @@ export const everydayWords = {
     airplane, account, log-in, sign in, privacy`,
 
   // Numbers
-  percent: `${RATE}`,
+  percent: RATE,
   savePct: `save/sv/sav ${RATE}/average/avg, sv, svpct`,
   clearPct: `clear ${RATE}`,
   ggs: `ggs, /goalie game score, rating, grade`,

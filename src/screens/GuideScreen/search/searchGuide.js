@@ -1,7 +1,8 @@
 import { EVENT_TYPES, sum } from '../../../lacrosse';
 import { answers, casesOf } from '../prose/contents';
+import { isEverydayWord, readIdeas } from './phrases';
 import { respell } from './spelling';
-import { isEverydayWord, isTelling, nameIn, readIdeas, stemOf, wordsOf } from './wording';
+import { isTelling, nameIn, stemOf, wordsOf } from './words';
 
 // Scores are on the scale of the cards' `ideas`, where 2 is a hint.
 const LEAST_SCORE = 2;
