@@ -55,7 +55,7 @@ test("from Settings, each team's own level is shown", async () => {
 
 test('a figure from the games of two teams is not plotted until a team is chosen', async () => {
   await importTwoTeams();
-  await tapAll('Back', /^Roster/, /^More for Goalie A/, 'Season totals');
+  await tapAll('Back', 'Roster', /^Goalie A/);
   await tapId('stat-savePct');
   expect(bands()).toBeNull();
   await tap('Bears');
