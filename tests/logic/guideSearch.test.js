@@ -70,6 +70,9 @@ test.each(answers.filter(({ formula }) => formula))('$title is found by its name
   expect(searchGuide(stat.title).slice(0, 2)).toContain(stat),
 );
 
+test('the way to the season and career totals is found', () =>
+  expect(['season stats', 'career'].flatMap(idsOnFirstCard)).toEqual(['totals', 'totals']));
+
 test('words that fit two opposite plays show both cards', () =>
   expect(searchGuide('picked off').map(({ id }) => id)).toEqual(['wonBall', 'lostBall']));
 

@@ -1,7 +1,13 @@
 import { strings } from '../../../strings';
 
-/** Ids are those of the rows of Season totals, which link to them. */
+/** A stat's id is that of its row in Season totals, which links to it. */
 export const seasonStats = [
+  {
+    id: 'totals',
+    title: 'Where are the totals?',
+    text: 'Tap a goalie in Roster for each season and the career. “Season totals” in Trends compares goalies.',
+    ideas: { totals: 7 },
+  },
   {
     id: 'games',
     text: 'Finished games in which the goalie had any time in the cage. A start is a game that this goalie began.',

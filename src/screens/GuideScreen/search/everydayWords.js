@@ -192,6 +192,7 @@ export const everydayWords = {
   good: `good, bad, decent, average, normal, typical, ok, okay`,
   low: `low, lower, negative, minus, drop, went/go down`,
   minutes: `minute, playing time, time played, time in ${CAGE}, clock`,
+  totals: `season stats/total/number, whole season, career, totals, trend`,
   gamesPlayed: `gp, gs, game played/started, appearance`,
   record: `record, win, loss`,
   severalGoalies: `two/2/both/multiple/several ${GOALIE}, split`,
