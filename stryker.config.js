@@ -1,13 +1,18 @@
-// Puts faults into the rules one at a time, and counts those that tests/rules catches.
+// Stryker puts faults into the code one at a time, and counts those that the Node tests catch.
+// The scripts in package.json say which folders to mutate. They also leave out the static mutants,
+// those in code that runs only as a module loads, because every suite must be tried on each of them.
 module.exports = {
-  mutate: ['src/lacrosse/**/*.js'],
   // Stryker's default parser plugins clash with those of Expo's Babel preset.
   mutator: { plugins: [] },
   testRunner: 'jest',
-  jest: { configFile: 'jest.rules.config.js' },
+  // Nearly every suite imports every file through an index, so a search for related ones is wasted.
+  jest: { configFile: 'tests/mutants/jest.config.js', enableFindRelatedTests: false },
+  // Each suite loads its modules anew, so a larger young heap saves much garbage collection.
+  testRunnerNodeArgs: ['--max-semi-space-size=128'],
   ignorePatterns: ['build', 'dist', 'test-results'],
+  disableTypeChecks: false,
   tempDirName: 'build/stryker',
-  reporters: ['clear-text'],
+  reporters: ['clear-text', 'progress-append-only'],
   clearTextReporter: { logTests: false, reportTests: false },
-  timeoutMS: 30_000,
+  timeoutMS: 10_000,
 };
