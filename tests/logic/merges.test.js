@@ -115,6 +115,15 @@ describe('while one phone merges a goalie, the other', () => {
     expect(sharedRecords(first)).toEqual(sharedRecords(second));
   });
 
+  test('edits the duplicate: that undoes no rename of the survivor', async () => {
+    await first.run(mergeRecords('goalies', duplicate, ava));
+    await first.run(saveRecord('goalies', { name: 'Ava' }, ava));
+    await second.run(saveRecord('goalies', { archived: true }, duplicate));
+    await swapBackups(first, second);
+    expect(first.find('goalies', ava)).toMatchObject({ name: 'Ava', archived: false });
+    expect(sharedRecords(first)).toEqual(sharedRecords(second));
+  });
+
   test('archives the survivor afterward: she stays archived', async () => {
     await first.run(mergeRecords('goalies', duplicate, ava));
     await second.run(saveRecord('goalies', { archived: true }, ava));

@@ -81,7 +81,7 @@ const STEPS = {
     const into = pick(peers, n);
     await phone.run(mergeRecords(kind, from.id, into.id));
     phone.noteMerge(`${kind}/${from.id}`, `${kind}/${into.id}`);
-    story.mergedIds.push(from.id);
+    story.merges.push({ phone, ids: [from.id, into.id] });
   },
   export: async (phone, _, { files }) => files.push(await phone.exportFile()),
   import: (phone, { n }, { files }) => files.length > 0 && phone.importFile(pick(files, n)),
@@ -104,20 +104,24 @@ async function swap([first, second], { inTurn }) {
   first.expectAsModeled();
 }
 
+/** Whether one phone merged away a record that is also part of a merge on the other. */
+const overlap = (merges) =>
+  merges.some((a) => merges.some((b) => a.phone !== b.phone && b.ids.includes(a.ids[0])));
+
 test('whatever two phones do, no later edit is dropped, and two swaps make them the same', () =>
   fc.assert(
     fc.asyncProperty(fc.array(anyStep, { maxLength: 50, size: 'max' }), async (script) => {
       const phones = (await twoPhonesWith(sample)).map(modeledPhone);
-      const story = { files: [], mergedIds: [] };
+      const story = { files: [], merges: [] };
       for (const [step, { device, does, ...choice }] of script.entries()) {
         await STEPS[does](phones[device], { step, ...choice }, story);
         phones[device].expectAsModeled();
       }
 
       await swap(phones, { inTurn: false });
-      // Where both merged one record, its games may differ with neither copy the later. Each phone
-      // then takes the file's, so they agree only once they take turns.
-      if (new Set(story.mergedIds).size === story.mergedIds.length) {
+      // Merges that overlap can leave two copies with neither the later. Each phone then takes the
+      // file's, so they agree only once they take turns.
+      if (!overlap(story.merges)) {
         expect(sharedRecords(phones[0])).toEqual(sharedRecords(phones[1]));
       }
       await swap(phones, { inTurn: true });
