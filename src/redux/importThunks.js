@@ -9,7 +9,10 @@ import { storeChanges, whileBusy } from './saving';
 import { selectAllRecords } from './selectors';
 import { selectHeldValues, selectMissingValues } from './storageStatusSlice';
 
-/** With a list unreadable, every record in it would look unknown and be dropped or made up. */
+/**
+ * Refuses while the teams, goalies or seasons can't be read. An import would take them for absent,
+ * and so make up new teams and goalies, and take games out of their seasons.
+ */
 function deviceRecords(state) {
   refuseWhileMissing(state, (name) => ROSTER_KINDS.includes(name));
   return selectAllRecords(state);

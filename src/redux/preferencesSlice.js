@@ -32,6 +32,6 @@ export function preferencesReducer(preferences = DEFAULTS, { type, payload }) {
   }
 }
 
-/** A step, so it takes effect before it is stored and a full store never traps a filter on. */
+/** A choice takes effect before it is stored, so a filter can be cleared even if storage is full. */
 export const choosePreferences = (choices) =>
   queueStep({ changes: [patchChange('preferences', PREFERENCES_ID, choices)] });

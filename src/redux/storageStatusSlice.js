@@ -3,15 +3,15 @@ import { gameValueName, isGameValue, valueNameOf } from '../storage';
 import { strings } from '../strings';
 import { gameDeleted, recordsLoaded, stepQueued, stepsStored } from './actions';
 
-// How Redux stands against storage: what could not be read, and what is not written yet.
+// Where Redux and storage differ: what could not be read, and what is not written yet.
 
-/** With the cause, in words for the user. */
+/** The payload is the cause, in words for the user. */
 export const loadFailed = createAction('storage/loadFailed');
 
-/** `{ isRetrying, cause, isFull }`. */
+/** The payload is `{ isRetrying, cause, isFull }`. */
 export const writeFailed = createAction('storage/writeFailed');
 
-/** With the name of a value that a write could not read first. */
+/** The payload is the name of a stored value that a write found unreadable. */
 export const damageFound = createAction('storage/damageFound');
 
 export const damageGone = createAction('storage/damageGone');
@@ -51,7 +51,8 @@ export function storageStatusReducer(state = IN_STEP, { type, payload }) {
       );
     }
     case damageFound.type:
-      // With the preferences unreadable, the choices made since are a whole copy of them.
+      // A missing value stays missing. Preferences are the exception, since the defaults and the
+      // choices made since are enough to store in their place.
       if (state.missing.includes(payload) && payload !== 'preferences') return state;
       return { ...withoutDamage(state, payload), held: [...new Set([...state.held, payload])] };
     case damageGone.type:

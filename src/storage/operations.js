@@ -5,7 +5,7 @@ import { changeGame, changeList, valueNameOf } from './changes';
 import { DamagedError, gameValueName, isGameValue, LIST_KINDS, parseValue } from './storedValues';
 import { TimeoutError } from './timeLimit';
 
-/** In batches, so that no read's time limit includes the wait for thousands of others. */
+/** Works in batches, so that no read's time limit includes the wait for thousands of others. */
 async function mapInBatches(items, work) {
   const results = [];
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
@@ -17,12 +17,13 @@ async function mapInBatches(items, work) {
 /** What the database does with records. Calls must not overlap. */
 export function createOperations(keyValues) {
   const store = createAtomicStore(keyValues);
-  // Remembered because iOS forgets a key that it failed to read, which then looks like no data.
+  // The names of unreadable values are remembered, because iOS forgets a key that it failed to
+  // read, and the next read would look as if nothing had been stored.
   const damaged = new Set();
-  // Saves a tap from parsing and checking the game that the tap before it wrote.
+  // The last value written is kept, so that a tap need not parse what the tap before it wrote.
   let lastWritten = null;
 
-  /** `{ text, value }`, both null where nothing was ever stored. Damage is never taken for that. */
+  /** Gives `{ text, value }`, both null if nothing was ever stored. Throws if it can't be read. */
   async function read(name) {
     const text = await store.read(name).catch((error) => {
       throw error instanceof TimeoutError ? error : new DamagedError(name);
@@ -56,7 +57,7 @@ export function createOperations(keyValues) {
   }
 
   async function changed([name, changes]) {
-    // Even if it reads now, the change was decided without seeing it.
+    // The value may be readable by now, but the app made these changes without having seen it.
     if (damaged.has(name)) throw new DamagedError(name);
     const stored = await read(name);
     const value = isGameValue(name)

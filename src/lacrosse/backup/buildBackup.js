@@ -20,7 +20,7 @@ export function buildBackup({ teams, goalies, seasons, games, preferences }, exp
     games: sorted.map(gameRecordOf),
     events: sorted.flatMap(eventsOf),
   });
-  // A backup that could not be imported would only look like safety.
+  // The user must not be left relying on a file that is too large to import.
   if (isLargerThan(text, MAX_BACKUP_BYTES)) {
     throw new UserError(strings.limits.backupToWrite(LIMITS.backupMegabytes));
   }

@@ -29,7 +29,7 @@ function readJson(text) {
   if (text.length > MAX_BACKUP_BYTES) {
     throw new UserError(strings.limits.backupToRead(LIMITS.backupMegabytes));
   }
-  // Parsed, a few characters such as "[]" take a hundred times the memory.
+  // Once parsed, text such as "[]" takes a hundred times the memory, so its parts are counted first.
   if (
     hasMoreThan(LIMITS.backupRecords, '[{', text) ||
     hasMoreThan(LIMITS.backupValues, ',', text)
@@ -83,7 +83,7 @@ function refuseStrayEvents(events, games) {
     throw new UserError(strings.backup.strayEvent(strings.backup.place('events', stray + 1)));
 }
 
-/** The next backup would repeat the id of a play that two games held. */
+/** If two games held plays with one id, the next backup would be refused for repeating it. */
 function refuseBorrowedIds(events, storedGames) {
   if (storedGames.length === 0) return;
   const gameOfEvent = new Map(events.map((event) => [event.id, event.gameId]));
@@ -102,7 +102,7 @@ function refuseImpossibleGames(games, events) {
   });
 }
 
-/** Older backups carry names on games and events; once recovered, those are the roster's. */
+/** Older backups carry names on games and events. Those are stored only on teams and goalies. */
 function withoutNames(record) {
   if (!record.teamName && !record.opponentName && !record.goalieName) return record;
   const { teamName, opponentName, goalieName, ...fields } = record;
@@ -115,7 +115,7 @@ function readBackup(text, device) {
     readRecords(kind, file[kind]),
   );
   refuseStrayEvents(allEvents, [...games, ...device.games]);
-  // Plays without their game are no whole copy of it, and would only mix with the device's.
+  // A game is imported whole or not at all, so plays whose game is not in the file are left out.
   const gameIds = idsOf(games);
   const events = allEvents.filter((event) => gameIds.has(event.gameId));
   refuseImpossibleGames(games, events);

@@ -7,7 +7,7 @@ export const ROSTER_KINDS = ['teams', 'goalies', 'seasons'];
 
 export const isOwnTeam = (team) => team.kind === 'own';
 
-/** A version 1 name may be all invisible characters. */
+/** Version 1 allowed a name made only of invisible characters, which is shown as "No name". */
 const nameOf = ({ name }) => (looksBlank(name) ? strings.common.unnamed : name);
 
 export const nameWithJersey = (goalie) => strings.common.withJersey(nameOf(goalie), goalie.jersey);
