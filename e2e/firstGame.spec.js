@@ -35,11 +35,12 @@ test("a second press of the keyboard's key leaves the next form ready for typing
   await expect(user.button(/^Resume game/)).toHaveCount(1);
 });
 
-test('an error in a folded field brings it into view, with the focus', async ({ user }) => {
+test('folded fields come into view when opened, and again for an error', async ({ user }) => {
   await user.setUp();
   await user.press('New game');
   await user.field('Opponent').fill('Summit');
   await user.unfold();
+  await expect(user.field('Date and time')).toBeInViewport();
   await user.field('Location (optional)').fill('x'.repeat(201));
   await user.press(/^More options/, 'Start game');
   await expect(user.field('Location (optional)')).toBeFocused();

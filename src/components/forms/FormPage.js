@@ -11,7 +11,8 @@ import { ScrollPage } from '../Page';
 import { useWhenFocused } from '../useWhenFocused';
 import { FieldNote } from './FieldNote';
 
-const Submit = createContext(null);
+/** What a FormPage lets the fields in it do: `{ submit, scrollTo }`. */
+export const PageActions = createContext(null);
 
 /**
  * Connects a field component, given as `as`, to the value `name` of the FormPage around it.
@@ -40,7 +41,7 @@ export function Field({ as: Component, name, onChange, rechecks, ...props }) {
  * keyboard's key saves the form.
  */
 export function MainField({ name, ...props }) {
-  const submit = useContext(Submit);
+  const { submit } = useContext(PageActions);
   const { getValues, setFocus, formState } = useFormContext();
   const startsEmpty = !formState.defaultValues[name];
   useEffect(() => {
@@ -83,7 +84,9 @@ export function FormPage({
   const whenFocused = useWhenFocused();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const { isDirty, isSubmitting, submitCount, errors } = form.formState;
-  // Stays set after a save, so that a second tap during the transition cannot save again.
+  const scrollRef = useRef(null);
+  const scrollTo = (y) => scrollRef.current?.scrollTo({ y });
+  // This stays set after a save, so that a second tap during the transition cannot save again.
   const isSaving = useRef(false);
   const [blockedExit, setBlockedExit] = useState(null);
 
@@ -117,8 +120,8 @@ export function FormPage({
   );
   return (
     <FormProvider {...form}>
-      <ScrollPage title={title} footer={footer}>
-        <Submit value={submit}>{children}</Submit>
+      <ScrollPage title={title} footer={footer} scrollRef={scrollRef}>
+        <PageActions value={{ submit, scrollTo }}>{children}</PageActions>
       </ScrollPage>
       {blockedExit && (
         <ConfirmDialog

@@ -1,11 +1,12 @@
-import { useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { strings } from '../../strings';
-import { useColors } from '../../theme';
+import { GUTTER, useColors } from '../../theme';
 import { useDoubleTapGuard } from '../DoubleTapGuard';
 import { Icon } from '../Icon';
 import { ListRow } from '../surfaces';
+import { PageActions } from './FormPage';
 
 /**
  * A form's optional fields, folded under one line that shows their values. `summary` has each of
@@ -16,6 +17,8 @@ export function MoreOptions({ summary, isEditing, children }) {
   const colors = useColors();
   const guardDoubleTap = useDoubleTapGuard();
   const { errors } = useFormState();
+  const { scrollTo } = useContext(PageActions);
+  const isUnfolding = useRef(false);
   const [isOpen, setOpen] = useState(false);
   if (isEditing) return children;
 
@@ -24,11 +27,17 @@ export function MoreOptions({ summary, isEditing, children }) {
   const values = Object.values(summary).filter(Boolean);
   const toggle = () => {
     Keyboard.dismiss();
+    isUnfolding.current = !isOpen;
     setOpen(!isOpen);
     guardDoubleTap();
   };
+  // On a small screen the fields would unfold out of sight.
+  const bringIntoView = ({ nativeEvent }) => {
+    if (isUnfolding.current) scrollTo(nativeEvent.layout.y - GUTTER);
+    isUnfolding.current = false;
+  };
   return (
-    <>
+    <View style={styles.fields} onLayout={bringIntoView}>
       <ListRow
         aria-label={`${strings.forms.moreOptions}: ${values.join(', ')}`}
         aria-expanded={isOpen}
@@ -40,6 +49,8 @@ export function MoreOptions({ summary, isEditing, children }) {
         onPress={toggle}
       />
       {isOpen && children}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: GUTTER } });
