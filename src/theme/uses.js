@@ -50,11 +50,14 @@ export const usesOf = (roles) => ({
     team: { fill: roles.primary, ink: roles.onPrimary, edge: roles.primary },
   },
   // A goal's toast is solid and every other play's is a tint, so a glance tells them apart even
-  // without color.
+  // without color. A `mark` is the disc behind the icon.
   toasts: {
-    goal: { fill: roles.bad, ink: roles.onBad, edge: roles.onBad },
-    notice: { fill: roles.hairline, ink: roles.ink, edge: roles.softInk },
-    failure: { fill: tones.amber[80], ink: tones.gray[10], edge: tones.gray[10] },
-    idle: { fill: roles.surface, ink: roles.softInk, edge: roles.ground },
+    goal: { fill: roles.bad, ink: roles.onBad },
+    save: { fill: roles.goodTint, ink: roles.onGoodTint, mark: roles.good },
+    won: { fill: roles.primaryTint, ink: roles.onPrimaryTint, mark: roles.primary },
+    lost: { fill: roles.cautionTint, ink: roles.onCautionTint },
+    notice: { fill: roles.hairline, ink: roles.ink, mark: roles.softInk },
+    failure: { fill: tones.amber[80], ink: tones.gray[10] },
+    idle: { fill: roles.surface, ink: roles.softInk, mark: roles.ground },
   },
 });

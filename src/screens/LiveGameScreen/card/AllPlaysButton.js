@@ -20,9 +20,13 @@ const PlayIcon = memo(function PlayIcon({ type }) {
   );
 });
 
+/** The oldest play's icon is reused for the newest, so that a tap builds no view. */
 function LatestPlays() {
-  const plays = useLiveGame(eventsOf).slice(-PLAYS_SHOWN);
-  return plays.map(({ id, type }) => <PlayIcon key={id} type={type} />);
+  const plays = useLiveGame(eventsOf);
+  const first = Math.max(plays.length - PLAYS_SHOWN, 0);
+  return plays
+    .slice(first)
+    .map(({ type }, index) => <PlayIcon key={(first + index) % PLAYS_SHOWN} type={type} />);
 }
 
 /** Shows the newest plays as icons, with the newest of all nearest to Undo. */

@@ -10,16 +10,20 @@ import { LiveButton } from '../touch/LiveButton';
 /** The width that no offer, one offer and two offers take from the toast. */
 export const OFFERS_WIDTH = [0, 120, 172];
 
-const FirstLine = memo(function FirstLine({ icon, label }) {
+/** This is all that stays the same when Where? moves on to another shot. */
+const Face = memo(function Face({ icon, label }) {
   const styles = useStyles();
   const { link } = useColors();
   return (
-    <View style={styles.firstLine}>
-      {icon && <Icon name={icon} size={16} color={link} />}
-      <FixedText numberOfLines={3} style={styles.label}>
-        {label}
-      </FixedText>
-    </View>
+    <>
+      <View style={styles.face} />
+      <View style={styles.firstLine}>
+        {icon && <Icon name={icon} size={16} color={link} />}
+        <FixedText numberOfLines={3} style={styles.label}>
+          {label}
+        </FixedText>
+      </View>
+    </>
   );
 });
 
@@ -45,28 +49,28 @@ export function OfferButton({ icon, label, object, about, isAlone, repeats, onPr
       onPress={press}
       style={isAlone ? styles.alone : styles.paired}
     >
-      <View style={styles.face}>
-        <FirstLine icon={isAlone && icon} label={label} />
-        {note && (
-          <FixedText id={noteId} numberOfLines={2} style={styles.note}>
-            {note}
-          </FixedText>
-        )}
-      </View>
+      <Face icon={isAlone && icon} label={label} />
+      {note && (
+        <FixedText id={noteId} numberOfLines={2} style={styles.note}>
+          {note}
+        </FixedText>
+      )}
     </LiveButton>
   );
 }
 
 const useStyles = liveStyles((colors, { cardSpace }) => {
   const inset = Math.max(cardSpace, 4);
-  const target = { alignItems: 'stretch', paddingVertical: inset, paddingRight: inset };
+  const target = { alignItems: 'stretch', paddingLeft: 3, paddingRight: inset + 3 };
   return {
     alone: { ...target, width: OFFERS_WIDTH[1] },
     paired: { ...target, width: OFFERS_WIDTH[2] / 2 },
     face: {
-      flex: 1,
-      justifyContent: 'center',
-      paddingHorizontal: 3,
+      position: 'absolute',
+      top: inset,
+      right: inset,
+      bottom: inset,
+      left: 0,
       borderRadius: 10,
       backgroundColor: colors.card,
     },

@@ -44,8 +44,10 @@ function failureMessage({ headline, isRetrying, isFull, isDamaged }) {
   return { look: 'failure', role: 'alert', ...words };
 }
 
+const lookOf = ({ shot, tone }) => shot ?? (tone === 'lost' ? 'lost' : 'won');
+
 const toastMessage = ({ type, icon = EVENT_TYPES[type].icon, text, detail, caption }) => ({
-  look: type ?? 'notice',
+  look: type ? lookOf(EVENT_TYPES[type]) : 'notice',
   icon,
   text,
   detail,
