@@ -4,6 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { HEIGHTS, placementAt, SIDES } from '../lacrosse';
 import { strings } from '../strings';
 import { themedStyles, useColors } from '../theme';
+import { chosenProps } from './screenReader';
 import { Caption, Strong } from './Typography';
 
 /** The cage as the shooter sees it: nine zones, each `renderZone(placement)`, inside the pipes. */
@@ -22,12 +23,6 @@ export function CageGrid({ renderZone, style, ...view }) {
   );
 }
 
-/** Tells a screen reader which zone is chosen. A browser reads the first, and a phone the second. */
-export const chosenZoneProps = (isChosen) => ({
-  'aria-current': isChosen,
-  accessibilityState: { selected: isChosen },
-});
-
 /** A cage in which one tap chooses a zone. */
 export function CagePicker({ value, onChange }) {
   const styles = useStyles();
@@ -37,7 +32,7 @@ export function CagePicker({ value, onChange }) {
     return (
       <TouchableRipple
         role="button"
-        {...chosenZoneProps(placement === value)}
+        {...chosenProps(placement === value)}
         onPress={() => onChange(placement)}
         style={[styles.zone, { backgroundColor: fill }]}
       >

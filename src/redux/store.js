@@ -11,7 +11,7 @@ import { goaliesSlice, seasonsSlice, teamsSlice } from './rosterSlices';
 
 import { storageStatusReducer } from './storageStatusSlice';
 
-// Those that answer a tap are plain reducers: Immer would walk and freeze every new event.
+// The slices that a tap changes use plain reducers, because Immer would walk and freeze each game.
 const slicesReducer = combineReducers({
   teams: teamsSlice.reducer,
   goalies: goaliesSlice.reducer,
@@ -23,8 +23,8 @@ const slicesReducer = combineReducers({
   messages: messagesSlice.reducer,
 });
 
-// A tap is drawn once, figures and toast together, as its write answers. A write that takes longer
-// than this does not hold up the figures.
+// The screen hears of a tap when its write finishes, so the figures and the toast are drawn together.
+// If the write takes longer than this timeout, the figures are drawn first.
 const DRAW_ONCE = { type: 'timer', timeout: 50 };
 
 const rootReducer = (state, action) =>
@@ -53,7 +53,7 @@ export function createAppStore(device) {
       }),
   });
   const persistor = persistStore(store);
-  // Even with nothing to write, it would start a timer on every tap.
+  // Unless it is paused, redux-persist would start a timer on every tap.
   persistor.pause();
   return { store, persistor };
 }

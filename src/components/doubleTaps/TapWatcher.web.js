@@ -40,6 +40,7 @@ export function TapWatcher({ taps, ...view }) {
       if (event.target === shield && !taps.isLatestSecondHalf()) shield.remove();
     });
     listen('pointerup', (event) => taps.lift(touchOf(event)));
+    listen('pointercancel', (event) => taps.lift(touchOf(event)));
     listen('mousedown', dropSecondHalf);
     listen('click', dropSecondHalf);
     return () => listening.abort();

@@ -11,7 +11,7 @@ function announcement(game, state) {
   const failure = selectWriteFailure(state);
   if (failure) return failure.headline;
   const toast = selectToast(state, game.id);
-  // While a write is under way, the toast is still the last play's and the figure is the new one's.
+  // During a write the toast still names the play before, while the save % already counts the new one.
   if (!toast || selectHasUnsavedSteps(state)) return '';
   const text = [toast.text, toast.detail].filter(Boolean).join('. ');
   return strings.live.announcement(text, activeStats(game).savePct);

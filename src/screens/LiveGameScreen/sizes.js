@@ -4,16 +4,18 @@ export const LEAST_HEIGHT = 568;
 export const SPACE = 6;
 export const MARGIN = 8;
 
-/**
- * `figures` and `toast` are the heights of those rows, and `cardSpace` is the room inside and around
- * the last play's card. `percentWidth` fits "100.0%". The rest are font sizes.
- */
 export const SIZES = {
   compact: {
+    // These are the heights of rows.
     figures: 60,
     toast: 54,
-    cardSpace: 2,
+    undo: 48,
+    // These are spaces. `percentWidth` fits "100.0%" and leaves room for the cage.
+    cardMargin: 0,
+    cardPadding: 2,
+    offerInset: 4,
     percentWidth: 156,
+    // These are font sizes.
     percent: 40,
     count: 26,
     score: 26,
@@ -23,7 +25,10 @@ export const SIZES = {
   roomy: {
     figures: 88,
     toast: 64,
-    cardSpace: 6,
+    undo: 52,
+    cardMargin: 4,
+    cardPadding: 6,
+    offerInset: 6,
     percentWidth: 180,
     percent: 50,
     count: 32,

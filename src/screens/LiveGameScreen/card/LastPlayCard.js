@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { RADIUS, TARGET } from '../../../theme';
+import { RADIUS } from '../../../theme';
 import { useLiveGame } from '../liveGame';
 import { liveStyles, SELF_CONTAINED } from '../liveStyles';
 import { SPACE } from '../sizes';
@@ -37,14 +37,14 @@ export function LastPlayCard() {
   );
 }
 
-const useStyles = liveStyles((colors, { toast, cardSpace }) => ({
-  card: { marginVertical: cardSpace - 2, borderRadius: RADIUS, backgroundColor: colors.card },
+const useStyles = liveStyles((colors, { toast, undo, cardMargin, cardPadding }) => ({
+  card: { marginVertical: cardMargin, borderRadius: RADIUS, backgroundColor: colors.card },
   top: { height: toast },
   toastRow: { ...SELF_CONTAINED, flexDirection: 'row', justifyContent: 'flex-end' },
   bottom: {
-    height: TARGET + 3 * cardSpace - 2,
+    height: undo,
     flexDirection: 'row',
     gap: SPACE,
-    padding: cardSpace,
+    margin: cardPadding,
   },
 }));

@@ -9,6 +9,8 @@ import { OFFERS_WIDTH } from './OfferButton';
 // The most letters that fit on one line beside the offers, at each size of text.
 const FITS = { large: 12, medium: 18, small: 22 };
 
+const SOLID_LOOKS = ['goal', 'failure'];
+
 const sizeOf = ({ length }) => ['large', 'medium'].find((size) => length <= FITS[size]) ?? 'small';
 
 // From one play to the next, the goalie and the period rarely change.
@@ -33,7 +35,7 @@ export function Message({ look, icon, text, detail, caption, offerCount, testID 
   const secondLine = (
     <SecondLine
       numberOfLines={detail ? 3 - textLines : 1}
-      style={styles[`${look}-second`] ?? styles.second}
+      style={detail || SOLID_LOOKS.includes(look) ? styles[`${look}-detail`] : styles.caption}
     >
       {detail ?? caption}
     </SecondLine>
@@ -80,6 +82,7 @@ const useStyles = liveStyles((colors, sizes) => {
     [`${look}-large`, font(sizes.toastText, ink)],
     [`${look}-medium`, font(17, ink)],
     [`${look}-small`, font(14, ink)],
+    [`${look}-detail`, font(12, ink, { plain: true })],
   ]);
   const rooms = OFFERS_WIDTH.map((width, count) => [
     `beside-${count}`,
@@ -87,8 +90,6 @@ const useStyles = liveStyles((colors, sizes) => {
   ]);
   return {
     ...Object.fromEntries([...looks, ...rooms]),
-    second: font(12, colors.caption, { plain: true }),
-    'goal-second': font(12, colors.toasts.goal.ink, { plain: true }),
-    'failure-second': font(12, colors.toasts.failure.ink, { plain: true }),
+    caption: font(12, colors.caption, { plain: true }),
   };
 });

@@ -59,8 +59,7 @@ export function OfferButton({ icon, label, object, about, isAlone, repeats, onPr
   );
 }
 
-const useStyles = liveStyles((colors, { cardSpace }) => {
-  const inset = Math.max(cardSpace, 4);
+const useStyles = liveStyles((colors, { offerInset: inset }) => {
   const target = { alignItems: 'stretch', paddingLeft: 3, paddingRight: inset + 3 };
   return {
     alone: { ...target, width: OFFERS_WIDTH[1] },

@@ -18,7 +18,7 @@ function whyNoUndo(game, state) {
 /** What Undo would take, or why it can't. */
 const nextUndo = (game, state) => whyNoUndo(game, state) ?? playLabel(eventsOf(game).at(-1).type);
 
-/** Whose play Undo would take, if it is not the goalie's in the cage. */
+/** Names the goalie whose play Undo would take, unless she is the one in the cage. */
 function otherGoalie(game, state) {
   if (whyNoUndo(game, state)) return '';
   const play = eventsOf(game).at(-1);

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { CageGrid, chosenZoneProps, Icon, useDoubleTapGuard } from '../../../components';
+import { CageGrid, Icon, useDoubleTapGuard } from '../../../components';
+import { chosenProps } from '../../../components/screenReader';
 import { shotOf } from '../../../lacrosse';
 import { latestShotOf, placeLatestShot, selectSession, toggleCage } from '../../../redux';
 import { strings } from '../../../strings';
@@ -39,7 +40,7 @@ function Zone({ placement }) {
   return (
     <LiveButton
       label={label}
-      {...chosenZoneProps(isChosen)}
+      {...chosenProps(isChosen)}
       onPress={place}
       style={[styles.zone, isChosen && styles.chosenZone]}
     >

@@ -68,7 +68,12 @@ const useStyles = liveStyles(({ header: { ink } }, sizes) => ({
   team: { flex: 1 },
   teamName: font(13, ink, { plain: true }),
   ownTeam: { textAlign: 'right' },
-  // It is wide enough for "18–18", so that the names never move.
+  // It is wide enough for "18–18", so that the names never move. A wider score spills over.
   scoreFrame: { width: sizes.score * 3, height: 32, marginHorizontal: -2 },
-  score: { ...font(sizes.score, ink, { centered: true }), ...SELF_CONTAINED, lineHeight: 32 },
+  score: {
+    ...font(sizes.score, ink, { centered: true }),
+    ...SELF_CONTAINED,
+    marginHorizontal: -16,
+    lineHeight: 32,
+  },
 }));
