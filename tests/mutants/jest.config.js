@@ -13,6 +13,8 @@ module.exports = {
   runner: '<rootDir>/tests/mutants/runner.js',
   testEnvironment: require.resolve('./environment'),
   setupFiles: ['<rootDir>/tests/mutants/shortProperties.js'],
+  // A test that times out counts as a catch, so this is far above what the slowest one takes.
+  testTimeout: 10_000,
   // Otherwise Jest starts two programs for each mutant, only to list the suites.
   watchman: false,
   haste: { forceNodeFilesystemAPI: true },
