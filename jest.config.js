@@ -53,5 +53,7 @@ const node = (folder) => ({
 module.exports = {
   projects: [node('rules'), node('logic'), phone('ios'), phone('android')],
   testSequencer: '<rootDir>/jest.sequencer.js',
+  // By default Jest leaves one core idle, which on two cores is half of them.
+  maxWorkers: '100%',
   testTimeout: 120_000,
 };

@@ -5,6 +5,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import App from '../../App';
+import { createAppStore, saveRecord } from '../../src/redux';
 import { connectDevice } from '../../src/storage/device';
 import { installFresh, phone } from './asyncStorage';
 import { disk } from './fileSystem';
@@ -23,13 +24,13 @@ export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 export const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 
-/** `describe`, for what exists on one platform only. */
+/** A `describe` block for what exists on only one platform. */
 export const describeOn = (platform, name, tests) => {
   if (Platform.OS === platform) describe(name, tests);
 };
 
 export async function openApp() {
-  // Connected anew, so that nothing in memory outlives a restart.
+  // The device is connected anew, so that nothing in memory outlives a restart.
   render(<App device={connectDevice()} />);
   await settle();
 }
@@ -43,7 +44,8 @@ export async function restartApp() {
 
 const textIn = (node) => (typeof node === 'string' ? node : node.children.map(textIn).join(''));
 
-// A screen reader names a button with no label by all its lines, and the library by any one of them.
+// A screen reader names an unlabeled button by all its lines of text, but the testing library
+// matches only one line at a time.
 const buttonReading = (name) =>
   screen
     .queryAllByRole('button')
@@ -89,7 +91,7 @@ export async function exported(label) {
   return disk.get(shareAsync.mock.lastCall[0]);
 }
 
-/** From Home, and back. */
+/** Exports a backup and gives what it holds. It starts on Home and returns there. */
 export async function backUp() {
   await tap('Settings');
   const backup = JSON.parse(await exported('Export full backup'));
@@ -111,14 +113,19 @@ export async function tapId(testId, index = 0) {
   await settle();
 }
 
+/** Stores a team and a goalie without drawing their forms, which most suites have no need to test. */
+async function storeRoster() {
+  const { dispatch } = createAppStore(connectDevice()).store;
+  await settle();
+  const teamId = await dispatch(saveRecord('teams', { name: 'Riverside', kind: 'own' }));
+  await dispatch(saveRecord('goalies', { name: 'Sam', teamId }));
+}
+
 /** From a fresh install to New Game, with a team, a goalie and an opponent filled in. */
 export async function prepareGame() {
+  await storeRoster();
   await openApp();
-  await tap('Add team');
-  await fillIn('Team name', 'Riverside');
-  await tap('Save team');
-  await fillIn('Goalie name', 'Sam');
-  await tap('Save goalie');
+  await tap('New game');
   await fillIn('Opponent', 'Hilltop');
 }
 
