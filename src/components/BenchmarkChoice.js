@@ -19,7 +19,10 @@ export const BENCHMARK_FIELDS = [
   },
 ];
 
-/** The game and level of the team `teamId`, or with none of the preferences. It takes both to count. */
+/**
+ * Chooses the benchmark of the team `teamId`, or without one the benchmark in the preferences.
+ * Nothing is stored until both boys or girls and a level have been chosen.
+ */
 export function BenchmarkChoice({ teamId }) {
   const dispatch = useDispatch();
   const { game, level } = useSelector((state) => selectBenchmark(state, teamId));

@@ -12,7 +12,7 @@ import {
   TextField,
   withBlank,
 } from '../components';
-import { MainField } from '../components/forms/FormPage';
+import { MainField } from '../components/forms/MainField';
 import { MoreOptions } from '../components/forms/MoreOptions';
 import { goalieForm, isOwnTeam } from '../lacrosse';
 import { saveRecord, selectGoalies, selectRecord, selectTeams, switchGoalie } from '../redux';

@@ -9,7 +9,7 @@ import {
   NameField,
   withBlank,
 } from '../components';
-import { MainField } from '../components/forms/FormPage';
+import { MainField } from '../components/forms/MainField';
 import { MoreOptions } from '../components/forms/MoreOptions';
 import { isOwnTeam, teamForm } from '../lacrosse';
 import { saveRecord, selectRecord, selectTeams } from '../redux';

@@ -2,7 +2,7 @@ import { daysInOrder } from '../../lacrosse';
 import { strings } from '../../strings';
 import { DateField } from './DateField';
 
-/** From and To. A backwards range is passed on too, and so matches no game, with its message. */
+/** The From and To fields. A range that ends before it starts shows an error and matches no game. */
 export function DateRangeFields({ from, to, onChange }) {
   return (
     <>

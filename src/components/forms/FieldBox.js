@@ -8,7 +8,7 @@ import { TextField } from './TextField';
 
 /** Paper's outlined input around `children`, for a value that is picked and not typed. */
 export function FieldBox({ children, ...field }) {
-  // Any value keeps the label up on the outline.
+  // Paper keeps the label up on the outline only while the input has a value, so it gets a space.
   const render = ({ onLayout }) => (
     <Row onLayout={onLayout} style={styles.box}>
       {children}

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { dequal } from 'dequal/lite';
-import { createContext, useContext, useEffect, useRef, useState } from 'react';
-import { FormProvider, useController, useForm, useFormContext } from 'react-hook-form';
+import { createContext, useRef, useState } from 'react';
+import { FormProvider, useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { strings } from '../../strings';
 import { ActionButton } from '../buttons';
@@ -32,34 +32,6 @@ export function Field({ as: Component, name, onChange, rechecks, ...props }) {
       value={field.value}
       onChange={change}
       error={fieldState.error?.message}
-    />
-  );
-}
-
-/**
- * The Field for the one name that a form needs. It takes the focus if it starts empty, and the
- * keyboard's key saves the form.
- */
-export function MainField({ name, ...props }) {
-  const { submit } = useContext(PageActions);
-  const { getValues, setFocus, formState } = useFormContext();
-  const startsEmpty = !formState.defaultValues[name];
-  useEffect(() => {
-    // A browser refuses `autoFocus` while the sheet that opened this form still covers the app.
-    if (startsEmpty) setFocus(name);
-  }, [startsEmpty, setFocus, name]);
-  return (
-    <Field
-      name={name}
-      autoFocus={startsEmpty}
-      enterKeyHint="done"
-      enablesReturnKeyAutomatically
-      // A phone reads the first of these and a browser the second.
-      submitBehavior="submit"
-      blurOnSubmit={false}
-      // A double press of the key in one form ends in the next one's empty name, and does nothing.
-      onSubmitEditing={() => getValues(name) && submit()}
-      {...props}
     />
   );
 }

@@ -13,7 +13,7 @@ const typedNumber = (rule) =>
     return /^\d+$/.test(digits) ? Number(digits) : digits;
   }, rule.optional());
 
-// Only forms check this, because a backup may hold such a name from version 1.
+// Only forms refuse a name of invisible characters, because a version 1 backup may hold one.
 const visible = (rule) => rule.refine((text) => !looksBlank(text), strings.rules.blank);
 
 const orBlank = (rule) => rule.or(z.literal(''));

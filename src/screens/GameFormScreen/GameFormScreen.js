@@ -13,7 +13,7 @@ import { startingValues } from './startingValues';
 import { TeamField } from './TeamField';
 import { SeasonWarning } from './WhenAndWhereFields';
 
-/** New Game, or with `gameId` that game's details. `addedGoalieId` comes back from the goalie form. */
+/** Starts a game, or edits the game `gameId`. The goalie form sends back `addedGoalieId`. */
 export function GameFormScreen({ navigation, route: { params: { gameId, addedGoalieId } = {} } }) {
   const dispatch = useDispatch();
   const store = useStore();

@@ -2,7 +2,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { Keyboard, ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ChoiceChip, Column, pickable, Row, TextField } from '../../components';
-import { MainField } from '../../components/forms/FormPage';
+import { MainField } from '../../components/forms/MainField';
 import { nameKey } from '../../lacrosse';
 import { selectOpponents } from '../../redux';
 import { strings } from '../../strings';

@@ -30,7 +30,7 @@ export function likeLastGameOf(state, teamId) {
   };
 }
 
-/** A tournament stays in one place for the day. Another day's field would be a wrong guess. */
+/** The location of another game on the same day, since a tournament stays in one place. */
 export function locationOn(state, iso) {
   const day = toDay(iso);
   const sameDay = filterGames(selectGames(state), { from: day, to: day });
