@@ -3,16 +3,23 @@ import { useDispatch, useSelector } from 'react-redux';
 import {
   ActionButton,
   CagePicker,
-  Caption,
   ChipsField,
   PlayBadge,
-  Row,
   Sheet,
   SheetButtons,
   useDoubleTapGuard,
 } from '../../components';
-import { findEntry, formatTime, periodLabel, shotOf, unplacedShots } from '../../lacrosse';
-import { placeShot, selectGoalieName } from '../../redux';
+import {
+  describePlace,
+  findEntry,
+  formatTime,
+  playLabel,
+  runningScores,
+  shotOf,
+  timelineOf,
+  unplacedShots,
+} from '../../lacrosse';
+import { placeShot, selectNames } from '../../redux';
 import { strings } from '../../strings';
 
 const WHICH_SHOTS = [
@@ -24,13 +31,19 @@ function PlaceShotsSheet({ game, onClose }) {
   const dispatch = useDispatch();
   const guardDoubleTap = useDoubleTapGuard();
   // The list is fixed as the sheet opens, so that Previous can return to a shot just placed.
-  const [all] = useState(() => unplacedShots(game.timeline));
+  const [all] = useState(() => unplacedShots(timelineOf(game)));
   const lists = { all, goals: all.filter((each) => shotOf(each) === 'goal') };
   const [which, setWhich] = useState('all');
   const [index, setIndex] = useState(0);
   const shots = lists[which];
-  const shot = findEntry(game, shots[index].id);
-  const goalie = useSelector((state) => selectGoalieName(state, shot?.goalieId));
+  // Another browser tab may have removed the shot meanwhile, and then placing it does nothing.
+  const shot = findEntry(game, shots[index].id) ?? shots[index];
+  const score = runningScores(game).get(shot.id);
+  const facts = [
+    playLabel(shot.type),
+    describePlace(game, shot, useSelector(selectNames)),
+    score ? strings.timeline.madeIt(score) : formatTime(shot.createdAt),
+  ];
 
   const choose = (list) => {
     const firstUnplaced = lists[list].findIndex(({ id }) => !findEntry(game, id)?.placement);
@@ -57,6 +70,8 @@ function PlaceShotsSheet({ game, onClose }) {
   return (
     <Sheet
       title={strings.placement.stepTitle(index + 1, shots.length)}
+      subtitle={facts.join(' · ')}
+      badge={<PlayBadge type={shot.type} />}
       step="placing"
       {...{ footer, onClose }}
     >
@@ -69,17 +84,7 @@ function PlaceShotsSheet({ game, onClose }) {
           onChange={choose}
         />
       )}
-      {shot && (
-        <>
-          <Row>
-            <PlayBadge labeled type={shot.type} />
-          </Row>
-          <Caption>
-            {[periodLabel(shot.period, game), goalie, formatTime(shot.createdAt)].join(' · ')}
-          </Caption>
-          <CagePicker value={shot.placement} onChange={place} />
-        </>
-      )}
+      <CagePicker value={shot.placement} onChange={place} />
     </Sheet>
   );
 }
@@ -87,7 +92,7 @@ function PlaceShotsSheet({ game, onClose }) {
 /** Steps through a game's unplaced shots, one tap each, without reopening it. */
 export function PlaceShots({ game }) {
   const [isOpen, setOpen] = useState(false);
-  const unplaced = unplacedShots(game.timeline).length;
+  const unplaced = unplacedShots(timelineOf(game)).length;
   return (
     <>
       {unplaced > 0 && (
