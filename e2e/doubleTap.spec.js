@@ -79,6 +79,11 @@ const WAYS = {
     ...[...gameMenu('Reopen game'), confirm, 'End game', confirm],
     ...[...gameMenu('Delete game'), confirm],
   ],
+  'the totals': [
+    ...[tab('Roster'), /^Goalie A/, 'Share season line', 'Close', 'Edit goalie', 'Save goalie'],
+    ...[first('stat-savePct'), 'Back', 'Back', tab('Trends'), 'Season totals', 'Back'],
+    ...[tab('History'), first('game-row'), ...gameMenu('Score and times'), confirm],
+  ],
   'Roster and Settings': [
     ...[
       tab('Roster'),

@@ -212,3 +212,17 @@ test('the layout follows a window that shrinks', async ({ user, page }) => {
   await page.setViewportSize({ width: 360, height: 568 });
   await expect(user.button('Save')).toBeInViewport({ ratio: 1 });
 });
+
+test("a goalie's long name stays inside Switch goalie", async ({ user }) => {
+  await user.press('Switch goalie', 'New goalie');
+  await user.field('Goalie name').fill('Alexandria Wolfeschlegelstein-Montgomery');
+  await user.press('Save goalie');
+  await expect(user.id('live-goalie')).toContainText('Montgomery');
+  const overflow = await user
+    .button('Switch goalie')
+    .evaluate((button) => [
+      button.scrollWidth - button.clientWidth,
+      button.scrollHeight - button.clientHeight,
+    ]);
+  expect(overflow).toEqual([0, 0]);
+});

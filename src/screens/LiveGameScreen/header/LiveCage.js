@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { CageGrid, Icon, useDoubleTapGuard } from '../../../components';
 import { chosenProps } from '../../../components/screenReader';
 import { shotOf } from '../../../lacrosse';
@@ -22,7 +22,7 @@ export function UnderCage({ style, children }) {
   const isHidden = useLiveGame(isCageOpen);
   return (
     <View style={style}>
-      <View style={isHidden ? styles.hidden : styles.row}>{children}</View>
+      <View style={[styles.row, isHidden && styles.hidden]}>{children}</View>
     </View>
   );
 }
@@ -83,7 +83,8 @@ export function LiveCage() {
 
 const useStyles = liveStyles(({ header, ...colors }, sizes) => ({
   row: { ...SELF_CONTAINED, flexDirection: 'row', alignItems: 'center', gap: SPACE },
-  hidden: { display: 'none' },
+  // A browser can hide the row without laying it out again.
+  hidden: Platform.select({ web: { visibility: 'hidden' }, default: { display: 'none' } }),
   panel: { ...SELF_CONTAINED, flexDirection: 'row', gap: SPACE },
   side: { width: sizes.percentWidth, justifyContent: 'space-between' },
   caption: { height: TARGET, justifyContent: 'center', paddingLeft: MARGIN },
