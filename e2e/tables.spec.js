@@ -28,6 +28,10 @@ function readTable(table) {
     const frame = (
       column.closest('[data-testid="table-columns"]') ?? table
     ).getBoundingClientRect();
+    const labels = table.querySelector('h2').parentElement;
+    const drop =
+      column.firstChild.getBoundingClientRect().bottom - labels.getBoundingClientRect().bottom;
+    if (Math.abs(drop) > 1) faults.push(`The rows of ${name} are not level with their labels`);
     const seen = Math.min(own.right, frame.right) - Math.max(own.left, frame.left);
     if (seen > own.width - 1) inView.push(name);
     else if (seen > 1) faults.push(`The column of ${name}`);

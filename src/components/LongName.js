@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { splitName } from '../lacrosse';
 
 /**
- * A name on one line, in the text component `as`. Short of room it loses its middle, because
- * "… 2028 White" and "… 2028 Blue" differ only at the end. Browsers have no `ellipsizeMode`.
+ * A name on one line, in the text component `as`. If it does not fit it loses its middle, because
+ * "… 2028 White" and "… 2028 Blue" differ only at the end. It is drawn in two parts, since a browser
+ * can shorten text only at its end.
  */
 export function LongName({ as: Text, name, ...text }) {
   const [start, end] = splitName(name);

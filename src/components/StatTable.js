@@ -16,6 +16,7 @@ function FigureColumn({ column, layout, onExplain }) {
   const styles = useStyles();
   const { title, cells, isTotal } = column;
   const { scale } = layout;
+  const width = isTotal ? layout.totalWidth : layout.columnWidth;
   // A word too long for the column would break in two. On a line of its own it ends in "…" instead.
   const wraps = isTotal || layout.wrapsBetweenWords(title);
   const renderCell = ({ label, entry, isLead, value, detail, testID }) => (
@@ -43,10 +44,7 @@ function FigureColumn({ column, layout, onExplain }) {
     </TouchableRipple>
   );
   return (
-    <View
-      testID={column.testID}
-      style={[styles.column, { width: isTotal ? layout.totalWidth : layout.columnWidth }]}
-    >
+    <View testID={column.testID} style={[{ width }, layout.isPaged && !isTotal && styles.paged]}>
       <View style={styles.head}>
         {(wraps ? [title] : title.match(/\s*\S+/g)).map((part, index) => (
           <Text
@@ -174,22 +172,21 @@ export function StatTable({ title, across, rows: allRows, columns: allColumns, o
     columns: columns.map(renderColumn),
     total: total && renderColumn(total),
   };
-  const table =
-    layout.shown < columns.length ? (
-      // New widths would leave the old scroll position in the middle of a column.
-      <PagedColumns
-        key={[layout.columnWidth, layout.shown, columns.length].join()}
-        {...parts}
-        layout={layout}
-        words={strings.table.across[across]}
-      />
-    ) : (
-      <View style={styles.columns}>
-        {parts.labels}
-        {parts.columns}
-        {parts.total}
-      </View>
-    );
+  const table = layout.isPaged ? (
+    // New widths would leave the old scroll position in the middle of a column.
+    <PagedColumns
+      key={[layout.columnWidth, layout.shown, columns.length].join()}
+      {...parts}
+      layout={layout}
+      words={strings.table.across[across]}
+    />
+  ) : (
+    <View style={styles.columns}>
+      {parts.labels}
+      {parts.columns}
+      {parts.total}
+    </View>
+  );
   return (
     <TablePanel testID="stat-table">
       {rows.length > 0 && table}
@@ -208,7 +205,8 @@ const useStyles = themedStyles((colors) => {
     pager: { gap: 0, marginRight: -TABLE_INSET },
     range: { flex: 1, textAlign: 'right' },
     columns: { flexDirection: 'row' },
-    column: { height: '100%' },
+    // A browser puts each paged column in a view of its own, whose height the column must fill.
+    paged: { flexGrow: 1 },
     head: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: 8 },
     cell: { justifyContent: 'center', borderTopWidth: 1, borderTopColor: colors.divider },
     title: { ...REGULAR, fontSize: FONT_SIZES.label, color: colors.caption },

@@ -5,7 +5,7 @@ import { TARGET } from '../theme';
 
 export const FONT_SIZES = { label: 14, name: 13, lead: 18, value: 15, detail: 12 };
 
-// The widest that each kind of character is in Roboto Bold, as a share of the font size.
+// About how wide each kind of character is in Roboto Bold, as a share of the font size.
 const CHARACTER_WIDTHS = [
   [/[ .,:'ijlI]/, 0.29],
   [/[frt-]/, 0.39],
@@ -83,6 +83,7 @@ export function layOutTable({ width, fontScale, labels, columns, total }) {
   return {
     scale,
     shown,
+    isPaged: shown < columns.length,
     columnWidth: Math.round(forColumn * scale),
     totalWidth: Math.round((leastForTotal + Math.min(extra, AIR)) * scale),
     wrapsBetweenWords: (name) => longestWordWidth(name) <= forColumn,

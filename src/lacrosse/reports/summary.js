@@ -7,7 +7,7 @@ import { outcomeOf, scoreOf } from '../game/score';
 import { formatGaa, formatPercent, gameStats, goalieStats } from '../stats/stats';
 import { goaliesWhoPlayed, periodsInCage } from '../game/stints';
 
-// Messages for someone who was not there and knows no abbreviation.
+// These messages are for someone who was not at the game, so they use no abbreviations.
 
 const shotsInWords = (stats) =>
   strings.summary.shots(stats.saves, stats.shots, formatPercent(stats.savePct));

@@ -13,7 +13,7 @@ export const PLACEMENTS = HEIGHTS.flatMap((height) =>
   SIDES.map((side) => placementAt(height, side)),
 );
 
-/** When Live Game opens the cage by itself: the kinds of shot, by preference. */
+/** For each choice in Settings, the kinds of shot after which Live Game opens the cage by itself. */
 export const PLACEMENT_PROMPTS = { never: [], goals: ['goal'], shots: ['goal', 'save'] };
 
 /**
@@ -78,7 +78,7 @@ export function shotMapOf(events) {
   if (placedShots.length === 0) return null;
   const [all, placed] = [events, placedShots].map(statsOf);
   const byZone = groupBy(placedShots, (event) => event.placement);
-  // With only the goals placed, every zone would read 0%.
+  // A zone's save % needs nearly all shots placed. With only the goals, every zone would read 0%.
   const hasSavePct = ['saves', 'goalsAgainst'].every(
     (stat) => placed[stat] >= NEARLY_ALL * all[stat],
   );

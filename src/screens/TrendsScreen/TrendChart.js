@@ -44,7 +44,7 @@ export default function TrendChart({ points, metric, benchmarkValue, tapped, onT
         data={data}
         xKey="order"
         yKeys={['value']}
-        // Left out, an axis would span only its labeled values.
+        // Without a domain, an axis would span only its labeled values.
         domain={{ x: [0, data.length - 1], y: [marks[0], marks.at(-1)] }}
         domainPadding={{ left: 30, right: 30, top: 10, bottom: 10 }}
         xAxis={{
