@@ -29,7 +29,7 @@ function BoxScore({ game, navigation, openScoreAndTimes }) {
   const goalies = columns.filter(({ goalieId }) => goalieId);
   // The total's column has no goalie, which tells the Guide to show the whole game's figure.
   const onExplain = (entry, column = columns.at(-1)) =>
-    navigation.navigate('Guide', { entry, gameId: game.id, goalieId: column.goalieId });
+    navigation.navigate('Guide', { entry, gameId: game.id, goalieId: column?.goalieId });
   const resume = () => navigation.replace('LiveGame', { gameId: game.id });
   return (
     <Column>
