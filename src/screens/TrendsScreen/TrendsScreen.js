@@ -22,16 +22,12 @@ import { TrendBenchmark } from './TrendBenchmark';
 import { TrendCard } from './TrendCard';
 import { useTrendGoalie } from './useTrendGoalie';
 
-function NoTrend({ trend: { games, points }, filters }) {
-  const withoutPoint = games.length - points.length;
-  const words =
-    countFilters(filters) > 0 && games.length === 0
-      ? { title: strings.trends.noGames, body: strings.trends.tryAnother(filters.teamId) }
-      : {
-          title: strings.trends.tooFew,
-          body: withoutPoint > 0 ? strings.trends.withoutPoint(withoutPoint) : undefined,
-        };
-  return <EmptyState icon="chart-line" {...words} />;
+/** Why there are too few points, where it is not simply that too few games have been played. */
+function whyNoTrend({ games, points }, filters) {
+  if (games.length > points.length)
+    return strings.trends.withoutPoint(games.length - points.length);
+  if (games.length > 0 || countFilters(filters) === 0) return undefined;
+  return `${strings.trends.noGames}. ${strings.trends.tryAnother(filters.teamId)}`;
 }
 
 export function TrendsScreen({ navigation }) {
@@ -73,7 +69,11 @@ export function TrendsScreen({ navigation }) {
       {hasTrend ? (
         <TrendCard {...{ trend, metric }} />
       ) : (
-        <NoTrend trend={trend} filters={span.filters} />
+        <EmptyState
+          icon="chart-line"
+          title={strings.trends.tooFew}
+          body={whyNoTrend(trend, span.filters)}
+        />
       )}
       <ActionButton
         icon="table"
