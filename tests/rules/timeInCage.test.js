@@ -200,6 +200,7 @@ describe('the time of a goalie change', () => {
     ['+ ours A B save', ['>A Q2 >A >B B:ours B:save']],
     ['save B ours B +', ['>A A:save A:ours Q2 >B >B']],
     ['+ B save +', []],
+    ['save B', []],
     ['+ save save B C@1:00 +', ['>A Q2 >B B:save B:save >C@60 Q3']],
   ])('in "%s" can go to the nearest break: %j', (script, timelines) => {
     const game = gameOf(script, TWELVES);

@@ -61,21 +61,26 @@ export function withLineAtBreak(game, lineId, period) {
   );
 }
 
-/** The periods whose break a goalie line can reach past the fewest plays, and past no other line. */
+/** The breaks, by the period after each, that a goalie line reaches past the fewest plays. */
 export function nearestBreaks(game, lineId) {
-  const { line, start, plays } = stintFrom(game, lineId);
   const stints = stintsOf(game);
-  const index = stints.findIndex((stint) => stint.line === line);
-  const [before, after] = [stints[index - 1], stints[index + 1]];
-  const passing = (some) =>
-    some.filter((play) => play.period === line.period && isGoaliePlay(play)).length;
-  const canGoBack =
-    before.start.period < line.period ||
-    (before.start.isAtBreak && before.start.period === line.period);
-  const canGoOn = (after?.line.period ?? currentPeriodOf(game)) > line.period;
-  const [back, on] = [canGoBack ? passing(before.plays) : NaN, canGoOn ? passing(plays) : NaN];
-  return [
-    canGoBack && !(on < back) && line.period,
-    canGoOn && !(back < on) && periodAfter(game, line.period),
-  ].filter((period) => period && !(start.isAtBreak && start.period === period));
+  const index = stints.findIndex(({ line }) => line.id === lineId);
+  if (index < 1) return [];
+  const [before, own, after] = stints.slice(index - 1);
+  const { period } = own.line;
+  const playsPassed = ({ plays }) =>
+    plays.filter((play) => play.period === period && isGoaliePlay(play)).length;
+  const isAt = ({ start }, breakPeriod) => start.isAtBreak && start.period === breakPeriod;
+
+  // A line never passes another goalie's, and never takes the whole of the starter's game.
+  const isFirst = before.start.period < period || isAt(before, period);
+  const isLast = (after?.line.period ?? currentPeriodOf(game)) > period;
+  const reachable = [
+    isFirst && (period > 1 || playsPassed(before) === 0) && { period, passes: playsPassed(before) },
+    isLast && { period: periodAfter(game, period), passes: playsPassed(own) },
+  ].filter(Boolean);
+  const fewest = Math.min(...reachable.map(({ passes }) => passes));
+  return reachable
+    .filter((each) => each.passes === fewest && !isAt(own, each.period))
+    .map((each) => each.period);
 }
