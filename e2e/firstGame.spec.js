@@ -45,6 +45,12 @@ test('folded fields come into view when opened, and again for an error', async (
   await user.press(/^More options/, 'Start game');
   await expect(user.field('Location (optional)')).toBeFocused();
   await expect(user.text('Too long: use at most 200 characters.')).toBeInViewport();
+
+  await user.field('Location (optional)').fill('Annex');
+  await user.field('Date and time').fill('');
+  await user.field('Opponent').scrollIntoViewIfNeeded();
+  await user.press('Start game');
+  await expect(user.text('Enter a date and a time.')).toBeInViewport();
 });
 
 test("a goalie added during a game needs only her name and the keyboard's key", async ({

@@ -14,12 +14,13 @@ const INPUT_STYLE = {
 };
 
 /** The phone's picker draws nothing in a browser, whose own input takes the same values. */
-export function DateField({ label, value = '', onChange, error, withTime }) {
+export function DateField({ label, value = '', onChange, error, withTime, inputRef }) {
   const colors = useColors();
   const colorScheme = useColorScheme();
   return (
     <FieldBox label={label} error={error}>
       <input
+        ref={inputRef}
         type={withTime ? 'datetime-local' : 'date'}
         aria-label={label}
         aria-invalid={Boolean(error)}
