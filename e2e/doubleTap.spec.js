@@ -100,14 +100,7 @@ const WAYS = {
       typing('Team name', 'Younger'),
       'Back',
     ],
-    ...[
-      'Keep editing',
-      'Save team',
-      'More for Goalie A #1',
-      menuItem('Season totals'),
-      'Back',
-      tab('Home'),
-    ],
+    ...['Keep editing', 'Save team', 'More for Goalie A #1', menuItem('Edit'), 'Back', tab('Home')],
     ...['Settings', 'Add season', 'Save season', 'Delete all data', 'Cancel', 'Back'],
   ],
 };

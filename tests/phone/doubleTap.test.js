@@ -1,4 +1,5 @@
-import { prepareGame, settle, tap, wait } from './app';
+// These run under both presets, because Live Game reads touches differently on Android.
+import { prepareGame, settle, tap, tapAll, wait } from './app';
 import { screen } from '@testing-library/react-native';
 import { touch } from './touching';
 
@@ -52,4 +53,14 @@ test('a double tap on a play records two, and one on Same save does not bring it
   touch('Count both', { at: 2100 });
   await settle();
   expect(figure('saves')).toHaveTextContent('1');
+});
+
+test('Put back takes quick taps, and one too many does not reach Where?', async () => {
+  await tapAll('Start game', 'Save', 'Clear', 'Undo Clear', 'Undo Save');
+  for (const [index, label] of ['Put back Save', 'Put back Clear', 'Where?'].entries()) {
+    touch(label, { at: 150 * index });
+    await settle();
+  }
+  expect(figure('saves')).toHaveTextContent('1');
+  expect(screen.queryByLabelText('Skip')).toBeNull();
 });

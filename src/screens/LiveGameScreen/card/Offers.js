@@ -64,17 +64,13 @@ function AddTime(slot) {
 
 function WayBack(slot) {
   const act = useLiveAction();
-  const { label, removedType } = useSession(({ waysBack }) => waysBack.at(-1)) ?? {};
+  const waysBack = useSession((session) => session.waysBack);
+  const { label, removedType } = waysBack.at(-1) ?? {};
   const words = removedType
     ? { icon: 'redo-variant', label: strings.live.putBack, object: playLabel(removedType) }
     : { label };
   return (
-    <OfferButton
-      {...slot}
-      {...words}
-      repeats={Boolean(removedType)}
-      onPress={() => act(stepBack)}
-    />
+    <OfferButton {...slot} {...words} repeats={waysBack.length > 1} onPress={() => act(stepBack)} />
   );
 }
 
