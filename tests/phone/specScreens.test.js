@@ -199,6 +199,12 @@ test('Trends needs two finished games, follows the goalie, season and metric, an
   expectEach('guide-benchmark', [/Youth\D*50%60%5High school\D*55%62%8College\D*56%59%10/]);
 });
 
+test('Trends asks for two finished games also in a season that has none', async () => {
+  await openWithGames({ seasonId: null });
+  await tapAll('Trends', /^Season or dates:/, 'Spring 2026');
+  expectText('Play two finished games to see a trend.');
+});
+
 test('a goalie or team that a game uses is archived, which hides it only from new games', async () => {
   await openWithGames(SHARED_GAME);
   await tap('Roster');
