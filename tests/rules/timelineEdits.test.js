@@ -4,7 +4,6 @@ import {
   currentPeriodOf,
   eventsOf,
   formatScore,
-  indexOfPlace,
   lastChangeOf,
   mergeInGame,
   nextChangeTime,
@@ -21,7 +20,7 @@ import {
   withNextPeriodFrom,
   withoutLastPeriod,
   withoutPlay,
-  withPlayAt,
+  withMissedPlay,
   withPlayMovedTo,
 } from '../../src/lacrosse';
 import { gameOf, linesOf, playOn } from '../support/scriptedGame';
@@ -82,8 +81,17 @@ test.each([
 );
 
 describe('a missed play', () => {
-  const withMissed = (game, place) =>
-    withPlayAt(game, indexOfPlace(game, place), { id: 'new', type: 'clear' });
+  const withMissed = (game, place, type = 'clear') =>
+    withMissedPlay(game, place, { id: 'new', type });
+
+  test.each([
+    [{ untappedGoalsAgainst: 1 }, 'goal_against', '1–2'],
+    [{ untappedGoalsAgainst: 1 }, 'team_goal', '2–2'],
+    [{ untappedGoals: 2 }, 'team_goal', '3–1'],
+    [{ untappedGoals: 2 }, 'goal_against', '3–2'],
+  ])('in a game of 1–1 with %j, is no second count of a %s', (fields, type, score) =>
+    expect(formatScore(withMissed(gameOf('ours goal', fields), { period: 1 }, type))).toBe(score),
+  );
 
   test.each([
     ['save + B save', { period: 1 }, '>A A:save A:clear Q2 >B B:save'],

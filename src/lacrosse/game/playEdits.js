@@ -32,23 +32,35 @@ export const withPlayAt = (game, index, event) => ({
   tapOrder: [...game.tapOrder, event.id],
 });
 
-/** A score that was set below the Team Goals tapped must not go negative as those are removed. */
-const withPossibleScore = (game) =>
-  game.untappedGoals < 0
-    ? withoutBlanks({ ...game, ...fieldsForScore(game, scoreOf(game)) })
-    : game;
-
-export const withoutPlay = (game, id) =>
-  withPossibleScore({
-    ...withoutEntry(game, id),
-    tapOrder: game.tapOrder.filter((other) => other !== id),
+/**
+ * A score that was set to the scoreboard's already counts the goals that were missed or tapped
+ * wrongly. So a fix that brings the taps closer to that score leaves the score as it is.
+ */
+function keepingScoreboard(game, next) {
+  if (!game.untappedGoals && !game.untappedGoalsAgainst) return next;
+  const kept = fieldsForScore(next, scoreOf(game));
+  const closer = ['untappedGoals', 'untappedGoalsAgainst'].filter(
+    (field) => Math.abs(kept[field] ?? 0) < Math.abs(game[field]),
+  );
+  return withoutBlanks({
+    ...next,
+    ...Object.fromEntries(closer.map((field) => [field, kept[field]])),
   });
+}
+
+export const withMissedPlay = (game, place, play) =>
+  keepingScoreboard(game, withPlayAt(game, indexOfPlace(game, place), play));
+
+export function withoutPlay(game, id) {
+  const tapOrder = game.tapOrder.filter((other) => other !== id);
+  return keepingScoreboard(game, { ...withoutEntry(game, id), tapOrder });
+}
 
 /** Sets the `type` or `placement` of a play. Only a shot keeps a placement. */
 export function withCorrectedPlay(game, id, fields) {
   const play = playOf({ ...findEntry(game, id), ...fields });
   const placement = isShot(play) ? play.placement : null;
-  return withPossibleScore(withEntryFields(game, id, { ...play, placement }));
+  return keepingScoreboard(game, withEntryFields(game, id, { ...play, placement }));
 }
 
 /** Moves one play to the end of a period, where it is the play of whoever was in the cage then. */

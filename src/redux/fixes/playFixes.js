@@ -4,7 +4,7 @@ import {
   indexOfPlace,
   playLabel,
   withCorrectedPlay,
-  withPlayAt,
+  withMissedPlay,
   withPlayMovedTo,
 } from '../../lacrosse';
 import { strings } from '../../strings';
@@ -27,10 +27,9 @@ function toastFor({ state }, next, id, describe) {
 /** `place` is `{ beforeId }`, another play's, or `{ period }` for the end of one. */
 export const addMissedPlay = liveStep((context, place, type) => {
   const { game } = context;
-  const index = indexOfPlace(game, place);
-  const play = index >= 0 && newPlay(context, type);
+  const play = indexOfPlace(game, place) >= 0 && newPlay(context, type);
   if (!play) return null;
-  const next = withPlayAt(game, index, play);
+  const next = withMissedPlay(game, place, play);
   const toast = toastFor(context, next, play.id, strings.fixes.added);
   return reversible(context, { next, toast, backLabel: strings.fixes.removeIt, undosInARow: 0 });
 });
