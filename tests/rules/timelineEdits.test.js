@@ -136,6 +136,13 @@ describe('a corrected play', () => {
   });
 });
 
+test('a change made at the half stays there when the second quarter loses its only play', () => {
+  const game = gameOf('save + goal B C + save');
+  expect(linesOf(withoutPlay(game, 'p2'))).toBe('>A A:save Q2 Q3 >B >C C:save');
+  expect(linesOf(withPlayMovedTo(game, 'p2', 1))).toBe('>A A:save A:goal Q2 Q3 >B >C C:save');
+  expect(linesOf(withoutPlay(game, 'p1'))).toBe('>A Q2 A:goal >B >C Q3 C:save');
+});
+
 test('each goal has the score that it made', () =>
   expect(Object.fromEntries(runningScores(gameOf('goal save + ours B soft')))).toEqual({
     p1: '0–1',

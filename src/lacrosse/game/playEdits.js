@@ -1,7 +1,8 @@
 import { withoutBlanks } from '../records';
 import { isShot } from '../stats/eventTypes';
 import { fieldsForScore, scoreOf } from './score';
-import { stintsOf } from './stints';
+import { stintFrom, stintsOf } from './stints';
+import { withLineAtBreak } from './timeEdits';
 import {
   findEntry,
   indexOfEntry,
@@ -48,12 +49,21 @@ function keepingScoreboard(game, next) {
   });
 }
 
+/** Once a period has lost its only play, a goalie line at its end would be read as at its start. */
+function keepingBreak(game, next) {
+  const slipped = stintsOf(game).find(({ line, start }) => {
+    const now = start.period > line.period && stintFrom(next, line.id).start;
+    return now.isAtBreak && now.period < start.period;
+  });
+  return slipped ? withLineAtBreak(next, slipped.line.id, slipped.start.period) : next;
+}
+
 export const withMissedPlay = (game, place, play) =>
   keepingScoreboard(game, withPlayAt(game, indexOfPlace(game, place), play));
 
 export function withoutPlay(game, id) {
   const tapOrder = game.tapOrder.filter((other) => other !== id);
-  return keepingScoreboard(game, { ...withoutEntry(game, id), tapOrder });
+  return keepingScoreboard(game, keepingBreak(game, { ...withoutEntry(game, id), tapOrder }));
 }
 
 /** Sets the `type` or `placement` of a play. Only a shot keeps a placement. */
@@ -65,4 +75,4 @@ export function withCorrectedPlay(game, id, fields) {
 
 /** Moves one play to the end of a period, where it is the play of whoever was in the cage then. */
 export const withPlayMovedTo = (game, id, period) =>
-  withEntryMoved(game, indexOfEntry(game, id), indexOfPlace(game, { period }));
+  keepingBreak(game, withEntryMoved(game, indexOfEntry(game, id), indexOfPlace(game, { period })));
