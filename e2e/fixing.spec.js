@@ -92,7 +92,10 @@ test('a starter whose only play was given away can be taken off the game, and br
 
 test('a missed switch says what moved, and can be taken back', async ({ user }) => {
   await user.press(...FIRST_HALF, 'Goal Against', 'Save', 'Period +', 'Save');
-  await otherGoalie(user, 2, 'Goalie B from here on');
+  await user.editPlay(2);
+  await user.press('Another goalie was in');
+  await expect(user.text('“From here on” covers 3 plays.')).toBeVisible();
+  await user.press('Goalie B from here on');
   await expect(user.text('3 plays moved · Start of Q3')).toBeVisible();
   await user.press('Move back');
   await expect(user.id('live-goalie')).toHaveText('Goalie A');

@@ -30,6 +30,7 @@ export const fixes = {
   whoWasIn: 'Who was in goal?',
   fromHereOn: 'From here on',
   thisPlayOnly: 'For this play only',
+  fromHereCovers: (plays) => `“From here on” covers ${count(plays, 'play')}.`,
   notOnGame: 'Not on this game yet',
   anotherPeriod: 'It was in another period',
   whichPeriod: 'Which period was it?',
@@ -99,7 +100,7 @@ export const times = {
   stoppedEarly: 'Stopped early, time not known',
   save: 'Save time',
   refusals: {
-    outOfOrder: 'That is out of order with another time in this game.',
+    outOfOrder: "That is out of order with a goalie change, or with the game's end.",
     leavesNoTime:
       'That leaves no time for a play that was recorded. Check the time, or fix the play.',
   },

@@ -9,7 +9,7 @@ import { strings } from '../../../strings';
  * Lists every goalie but `exceptId`, those on the game first, as `renderGoalie(id, note)`. The last
  * row adds a goalie to the roster.
  */
-export function GoalieChoiceSheet({ game, exceptId, renderGoalie, ...sheet }) {
+export function GoalieChoiceSheet({ game, exceptId, renderGoalie, children, ...sheet }) {
   const navigation = useNavigation();
   const roster = pickable(useSelector(selectGoalies)).map(({ id }) => id);
   const ids = [...new Set([...game.goalieIds, ...roster])].filter((id) => id !== exceptId);
@@ -17,6 +17,7 @@ export function GoalieChoiceSheet({ game, exceptId, renderGoalie, ...sheet }) {
   if (!useIsFocused()) return null;
   return (
     <Sheet {...sheet} contentStyle={SHEET_ROWS}>
+      {children}
       {ids.map((id) => (
         <Fragment key={id}>
           {renderGoalie(id, !game.goalieIds.includes(id) && strings.fixes.notOnGame)}

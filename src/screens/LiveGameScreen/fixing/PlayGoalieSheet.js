@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { ActionButton, Caption, Row, Strong } from '../../../components';
-import { goalieName, isGoaliePlay } from '../../../lacrosse';
+import { goalieName, isGoaliePlay, playsReassigned, withGoalieFrom } from '../../../lacrosse';
 import { givePlayTo, putGoalieInFrom } from '../../../redux';
 import { strings } from '../../../strings';
 import { GAP, themedStyles } from '../../../theme';
@@ -10,6 +10,8 @@ import { useFix } from './useFix';
 export function PlayGoalieSheet({ play, onDone, ...sheet }) {
   const styles = useStyles();
   const { game, names, finishWith } = useFix(onDone);
+  // Whoever is chosen would get the same plays, so they are counted with nobody in the cage.
+  const covered = playsReassigned(game, withGoalieFrom(game, play.id, null));
   const renderGoalie = (id, note) => {
     const name = goalieName(names, id);
     const choice = (label, thunk) => (
@@ -40,7 +42,9 @@ export function PlayGoalieSheet({ play, onDone, ...sheet }) {
       title={strings.fixes.whoWasIn}
       exceptId={play.goalieId}
       {...{ game, renderGoalie }}
-    />
+    >
+      <Caption style={styles.covers}>{strings.fixes.fromHereCovers(covered.length)}</Caption>
+    </GoalieChoiceSheet>
   );
 }
 
@@ -52,5 +56,6 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  covers: { paddingBottom: GAP },
   choice: { flexGrow: 1 },
 }));
