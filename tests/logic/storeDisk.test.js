@@ -215,6 +215,14 @@ describe('a change to what another tab has changed', () => {
   });
 });
 
+test('each of 250 games is stored and read back once, though they go in batches', async () => {
+  const games = Array.from({ length: 250 }, (_, index) => ({ ...game, id: `${index}` }));
+  const disk = diskWith({});
+  await disk.apply(games.map((each) => putChange('games', each)));
+  expect(await disk.afterRestart('games')).toEqual(games);
+  expect(jest.getTimerCount()).toBe(0);
+});
+
 test('a value whose read never answers is called slow, and not damaged', async () => {
   const { keyValues } = diskWith({ 'goalies@0': [ava] });
   const getItem = (key) =>
