@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import {
   nextChangeTime,
   recordNamed,
@@ -6,20 +7,16 @@ import {
   UserError,
   withoutBlanks,
 } from '../lacrosse';
-import { goaliesChange, patchChange, putChange } from '../storage';
+import { changeGame, goaliesChange, patchChange, putChange } from '../storage';
 import { strings } from '../strings';
 import { gameDeleted } from './actions';
 import { rosterAddition, rosterEdits } from './rosterChanges';
 import { attempt, storeChanges, storeWaiting } from './saving';
 import { selectGame, selectOpponents, selectRecord } from './selectors';
 
-/** The change that sets some fields of a game, and counts as its latest change. */
-export const gamePatch = (game, fields) =>
-  patchChange('games', game.id, {
-    ...fields,
-    updatedAt: nextChangeTime(game),
-    isOnlyReopened: undefined,
-  });
+/** The change that marks a game as changed just now. */
+export const lastChangeStamp = (game) =>
+  patchChange('games', game.id, { updatedAt: nextChangeTime(game) });
 
 /** The opponent that the form stands for, and the changes that add, restore or respell it. */
 function resolveOpponent(state, { opponentId, opponentName: name }, newId, game) {
@@ -71,10 +68,15 @@ export const editGame =
         const game = selectGame(state, id);
         if (!game) throw new UserError(strings.storage.gameMissing);
         const resolved = opponent && resolveOpponent(state, opponent, newId, game);
+        const edits = [
+          ...(goalies ? [goaliesChange(id, goalies)] : []),
+          patchChange('games', id, resolved ? { ...fields, opponentId: resolved.id } : fields),
+        ];
+        // A form that was saved as it stood must not make this copy the later one in an import.
+        const isAltered = !dequal(edits.reduce(changeGame, game), game);
         return [
           ...(resolved?.changes ?? []),
-          ...(goalies ? [goaliesChange(id, goalies)] : []),
-          gamePatch(game, resolved ? { ...fields, opponentId: resolved.id } : fields),
+          ...(isAltered ? [...edits, lastChangeStamp(game)] : []),
         ];
       }),
     );

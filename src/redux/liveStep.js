@@ -1,7 +1,7 @@
 import { isInProgress, MAX_LINES } from '../lacrosse';
 import { changesBetween } from '../storage';
 import { strings } from '../strings';
-import { gamePatch } from './gameThunks';
+import { lastChangeStamp } from './gameThunks';
 import { FRESH_SESSION, selectSession } from './liveSessionSlice';
 import { problemShown } from './messagesSlice';
 import { queueStep } from './saving';
@@ -35,7 +35,7 @@ export const liveStep =
     return dispatch(
       queueStep({
         gameId,
-        changes: step.keepsLastChange ? changes : [...changes, gamePatch(game)],
+        changes: step.keepsLastChange ? changes : [...changes, lastChangeStamp(game)],
         toast: step.toast,
         session: step.session ?? { ...FRESH_SESSION, undosInARow: session.undosInARow },
       }),

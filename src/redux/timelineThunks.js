@@ -69,21 +69,15 @@ export const setScore = liveStep(({ game }, score) => {
   return dequal(next, game) ? null : { next };
 }, inAnyStatus);
 
-// Looking into a finished game and ending it again must not make this copy beat a corrected one in
-// an import. So reopening only marks the game, and any real change removes that mark.
+// Reopening and ending record nothing new. If they counted as changes, a copy that was only looked
+// into, or a stale one that was only tidied away, would beat a fuller one in an import.
 
 export const reopenGame = liveStep(
-  ({ game }) => ({
-    next: { ...game, status: STATUS.inProgress, isOnlyReopened: true },
-    keepsLastChange: true,
-  }),
+  ({ game }) => ({ next: { ...game, status: STATUS.inProgress }, keepsLastChange: true }),
   isFinal,
 );
 
 export const endGame = liveStep(({ game }, score) => {
   const scored = withScore(game, score);
-  return {
-    next: { ...scored, status: STATUS.final, isOnlyReopened: undefined },
-    keepsLastChange: game.isOnlyReopened && dequal(scored, game),
-  };
+  return { next: { ...scored, status: STATUS.final }, keepsLastChange: dequal(scored, game) };
 });

@@ -5,7 +5,7 @@ import { sharedRecords } from './phones';
 function editsIn(key, record) {
   if (key.startsWith('games/')) {
     const plays = eventsOf(record).map(({ id, type, period }) => `${id} ${type} ${period}`);
-    return { plays, notes: record.notes, status: record.isOnlyReopened ? 'final' : record.status };
+    return { plays, notes: record.notes };
   }
   const { name, label, archived, gradYear } = record;
   return { name: name ?? label, archived, gradYear };

@@ -44,7 +44,6 @@ const edit =
   };
 const save = (kind, fieldsFor) =>
   edit(kind, (record, n) => saveRecord(kind, fieldsFor(n, record), record.id));
-const end = edit('games', ({ id }) => endGame(id));
 
 const STEPS = {
   tap: edit('games', ({ id }, n) => recordPlay(id, pick(EVENT_TYPE_IDS, n))),
@@ -55,10 +54,7 @@ const STEPS = {
   period: edit('games', ({ id }) => nextPeriod(id)),
   note: edit('games', ({ id }, n) => editGame(id, { notes: `Note ${n}` })),
   reopen: (phone, { index }) => phone.run(reopenGame(pick(phone.records().games, index).id)),
-  end(phone, choice) {
-    const { id, isOnlyReopened } = pick(phone.records().games, choice.index);
-    return isOnlyReopened ? phone.run(endGame(id)) : end(phone, choice);
-  },
+  end: (phone, { index }) => phone.run(endGame(pick(phone.records().games, index).id)),
   renameTeam: save('teams', (n) => ({ name: `Team ${n}` })),
   renameGoalie: save('goalies', (n) => ({ name: `Sam ${n}` })),
   renameSeason: save('seasons', (n) => ({ label: `Year ${n}` })),
@@ -152,4 +148,19 @@ test('waiting taps are written before a form, so neither undoes the other', asyn
   await phone.run(editGame(game.id, { notes: 'Windy' }));
   const stored = selectGame((await startApp(phone.keyValues.restart())).getState(), game.id);
   expect([stored.notes, eventsOf(stored)]).toMatchObject(['Windy', [{ type: 'save' }]]);
+});
+
+test.each([
+  ['ends its stale copy', endGame(game.id)],
+  ['saves Edit game unchanged', editGame(game.id, { goalies: { added: [], removed: [] } })],
+])('a phone that only %s takes the fuller game from the other', async (_, tidying) => {
+  const [scorer, other] = await twoPhonesWith(sample);
+  await scorer.run(recordPlay(game.id, 'save'));
+  const beforeTheEnd = await scorer.backUp();
+  await scorer.run(endGame(game.id));
+  const whole = scorer.find('games', game.id);
+  await other.run(tidying);
+  for (const text of [await other.backUp(), beforeTheEnd]) await scorer.importText(text);
+  await other.importText(await scorer.backUp());
+  expect([scorer, other].map((phone) => phone.find('games', game.id))).toEqual([whole, whole]);
 });

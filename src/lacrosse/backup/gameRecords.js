@@ -60,7 +60,6 @@ export const GAME_SCHEMAS = {
     location: fields.location.nullish(),
     homeAway: fields.homeAway,
     status: fields.status,
-    isOnlyReopened: optionalFlag,
     currentPeriod: period,
     activeGoalieId: id,
     goalieIds: list(id, MAX_LINES),

@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import { lastChangeOf } from '../game';
+import { isFinal, lastChangeOf } from '../game';
 import { byId, groupBy, idsOf, oncePerRecord } from '../records';
 import { compareChanges, compareTimes, gamesJoining, idsMeaning } from '../roster';
 import { storedGameOf } from './gameRecords';
@@ -51,12 +51,12 @@ function evened(side, other, activeSeasonId) {
 
 /**
  * Positive where copy `a` of a game is the later one. Equally recent copies can still differ, and
- * both phones must choose alike: the copy in the newer season, and then the one that is finished.
+ * both phones must choose alike: the copy that is finished, and then the one in the newer season.
  */
 const compareGames = (a, b, seasons) =>
   compareTimes(lastChangeOf(a), lastChangeOf(b)) ||
-  compareTimes(seasons[a.seasonId]?.createdAt, seasons[b.seasonId]?.createdAt) ||
-  Number(!a.isOnlyReopened) - Number(!b.isOnlyReopened);
+  Number(isFinal(a)) - Number(isFinal(b)) ||
+  compareTimes(seasons[a.seasonId]?.createdAt, seasons[b.seasonId]?.createdAt);
 
 /**
  * Sets each record of a backup beside the device's copy. Gives the `device` and the `merges` as
