@@ -16,7 +16,17 @@ export function rosterAddition(kind, fields) {
 /** The changes that set some fields of a record. There are none if it already has those values. */
 export function rosterEdits(kind, record, fields) {
   if (dequal(withoutBlanks({ ...record, ...fields }), record)) return [];
-  return [patchChange(kind, record.id, { ...fields, updatedAt: timeOfChangeTo(record) })];
+  const updatedAt = timeOfChangeTo(record);
+  const isRenamed = ['name', 'label'].some(
+    (field) => field in fields && fields[field] !== record[field],
+  );
+  return [
+    patchChange(kind, record.id, {
+      ...fields,
+      updatedAt,
+      ...(isRenamed && { renamedAt: updatedAt }),
+    }),
+  ];
 }
 
 /** The changes that remove a record that no game uses. A team's goalies go to `intoId`, or to none. */

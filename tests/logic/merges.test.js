@@ -115,6 +115,17 @@ describe('while one phone merges a goalie, the other', () => {
     expect(sharedRecords(first)).toEqual(sharedRecords(second));
   });
 
+  test("then renames the duplicate and changes her jersey: those are the survivor's", async () => {
+    await first.run(mergeRecords('goalies', duplicate, ava));
+    await second.run(saveRecord('goalies', { name: 'Ava Lee' }, duplicate));
+    await second.run(saveRecord('goalies', { jersey: 22 }, duplicate));
+    const beforeTheSwap = await second.backUp();
+    await swapBackups(first, second);
+    await first.importText(beforeTheSwap);
+    expect(first.find('goalies', ava)).toMatchObject({ name: 'Ava Lee', jersey: 22 });
+    expect(sharedRecords(first)).toEqual(sharedRecords(second));
+  });
+
   test('edits the duplicate: that undoes no rename of the survivor', async () => {
     await first.run(mergeRecords('goalies', duplicate, ava));
     await first.run(saveRecord('goalies', { name: 'Ava' }, ava));

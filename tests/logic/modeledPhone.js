@@ -20,20 +20,25 @@ const linksOf = (game) => [
 
 /**
  * A phone, beside a model of what it has heard of: by a record's key, the `latest` edit and the step
- * that made it, and the `merges` as pairs of keys. The model knows nothing of times.
+ * that made it, and the `merges` as pairs of keys. The model knows nothing of times. Its second
+ * argument holds the two sets that both phones of a test share.
  */
-export function modeledPhone(phone) {
+export function modeledPhone(phone, { mergedAway, namesGivenSinceMerge }) {
   const latest = {};
   let merges = [];
-  const noteEdit = (key, step) => {
+  const noteEdit = (key, step, isRename) => {
     latest[key] = { step, edits: editsIn(key, sharedRecords(phone)[key]) };
+    if (isRename && mergedAway.has(key)) namesGivenSinceMerge.add(latest[key].edits.name);
   };
   Object.keys(sharedRecords(phone)).forEach((key) => noteEdit(key, -1));
 
   return {
     ...phone,
     noteEdit,
-    noteMerge: (...keys) => merges.push(keys),
+    noteMerge(fromKey, intoKey) {
+      merges.push([fromKey, intoKey]);
+      mergedAway.add(fromKey);
+    },
     /** A deleted record may come back from a backup, and so may those that were merged into it. */
     noteDeletion(keys) {
       keys.forEach((key) => delete latest[key]);
@@ -65,8 +70,9 @@ export function modeledPhone(phone) {
       }
       for (const [key, record] of Object.entries(held)) {
         const [edits, expected] = [editsIn(key, record), latest[key].edits];
-        // A merge passes details on to its survivor, but never a name.
-        if (record.mergedAt || record.mergedIds) expect(edits.name).toBe(expected.name);
+        // A merge passes details on to its survivor, and a name only if that was given after it.
+        if (record.mergedAt || record.mergedIds)
+          expect([expected.name, ...namesGivenSinceMerge]).toContain(edits.name);
         else expect(edits).toEqual(expected);
       }
       expect(merges.filter((pair) => pair.every((key) => held[key]))).toEqual([]);

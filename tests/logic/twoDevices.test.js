@@ -36,11 +36,12 @@ const pick = (items, index) => items[index % items.length];
 /** A step that edits one of a phone's records, by the thunk that `thunkFor(record, n, phone)` gives. */
 const edit =
   (kind, thunkFor) =>
-  async (phone, { step, index, n }) => {
+  async (phone, { step, index, n, isRename }) => {
     const record = pick(phone.records()[kind], index);
     if (!record) return;
     await phone.run(thunkFor(record, n, phone));
-    if (phone.find(kind, record.id) !== record) phone.noteEdit(`${kind}/${record.id}`, step);
+    if (phone.find(kind, record.id) !== record)
+      phone.noteEdit(`${kind}/${record.id}`, step, isRename);
   };
 const save = (kind, fieldsFor) =>
   edit(kind, (record, n) => saveRecord(kind, fieldsFor(n, record), record.id));
@@ -107,10 +108,15 @@ const overlap = (merges) =>
 test('whatever two phones do, no later edit is dropped, and two swaps make them the same', () =>
   fc.assert(
     fc.asyncProperty(fc.array(anyStep, { maxLength: 50, size: 'max' }), async (script) => {
-      const phones = (await twoPhonesWith(sample)).map(modeledPhone);
+      const shared = { mergedAway: new Set(), namesGivenSinceMerge: new Set() };
+      const phones = (await twoPhonesWith(sample)).map((phone) => modeledPhone(phone, shared));
       const story = { files: [], merges: [] };
       for (const [step, { device, does, ...choice }] of script.entries()) {
-        await STEPS[does](phones[device], { step, ...choice }, story);
+        await STEPS[does](
+          phones[device],
+          { step, isRename: does.startsWith('rename'), ...choice },
+          story,
+        );
         phones[device].expectAsModeled();
       }
 

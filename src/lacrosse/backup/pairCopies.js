@@ -5,7 +5,7 @@ import { compareChanges, compareTimes, gamesJoining, idsMeaning } from '../roste
 import { storedGameOf } from './gameRecords';
 import { withSharedMerges } from './sharedMerges';
 
-const contentOf = ({ createdAt, updatedAt, mergedAt, mergedIds, ...content }) => content;
+const contentOf = ({ createdAt, updatedAt, renamedAt, mergedAt, mergedIds, ...content }) => content;
 
 /** Whether the user would find no difference between two copies of a record. */
 export const isAlike = (a, b) => dequal(contentOf(a), contentOf(b));

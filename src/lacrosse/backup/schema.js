@@ -22,6 +22,7 @@ export const PREFERENCE_FIELDS = {
 
 const rosterHistory = {
   updatedAt: instant.nullish(),
+  renamedAt: instant.nullish(),
   mergedAt: instant.nullish(),
   mergedIds: list(id, LIMITS.rosterRecords).nullish(),
 };

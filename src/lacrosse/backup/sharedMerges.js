@@ -38,11 +38,23 @@ function survivorIds(records) {
   return new Map(pairs.filter(([id, survivorId]) => id !== survivorId));
 }
 
-/** What a record passes on is as recent as its own last change, so an old backup's counts as old. */
-const inherit = (into, from) => ({
-  ...withDetailsOf(into, from),
-  mergedAt: latestAmong([into.mergedAt, lastEditOrMerge(from)]),
-});
+/**
+ * The survivor gains the details that it lacks. If `from` was edited after the merge, on a phone that
+ * had not heard of it, its details replace the survivor's, and so does a name that was given then.
+ * What it passes on is as recent as its own last change, so an old backup's counts as old.
+ */
+function inherit(into, from, survivorCopies) {
+  const { id, name, label, archived, active, createdAt, updatedAt, renamedAt, ...details } = from;
+  const since = latestAmong(survivorCopies.map(lastEditOrMerge));
+  const isSince = (time) => time && compareTimes(time, since) >= 0;
+  const wasNameTaken = renamedAt && survivorCopies.some((copy) => copy.renamedAt === renamedAt);
+  return {
+    ...withDetailsOf(into, from),
+    ...(isSince(updatedAt) && details),
+    ...((isSince(renamedAt) || wasNameTaken) && { name, label, renamedAt }),
+    mergedAt: latestAmong([into.mergedAt, lastEditOrMerge(from)]),
+  };
+}
 
 /** An edit made after a merge stands whole, even if it archived the survivor or cleared a detail. */
 const isEditedSince = (survivor, from, { mergedAt } = {}) =>
@@ -62,7 +74,11 @@ function mergedList(records, others, survivors) {
     const into = own ?? othersById[id];
     const passesOn = (from) =>
       own ? from !== own && !isEditedSince(own, from, othersById[id]) : isNewTo(into, from);
-    const merged = latestFirst(group.filter(passesOn)).reduce(inherit, into);
+    const copies = [own, othersById[id]].filter(Boolean);
+    const merged = latestFirst(group.filter(passesOn)).reduce(
+      (survivor, from) => inherit(survivor, from, copies),
+      into,
+    );
     return withoutBlanks({ ...merged, mergedIds: mergedIdsOf.get(id) });
   });
 }

@@ -1,7 +1,8 @@
 import { instantAfter, isLater, latestOf } from '../dates';
 
-// A team, goalie or season has `updatedAt`, when the user last changed it, and `mergedAt`, when
-// another record was last merged into it. Either may be missing, which counts as the earliest time.
+// A team, goalie or season has `updatedAt` and `renamedAt`, when the user last changed it and its
+// name, and `mergedAt`, when another record was last merged into it. A missing time counts as the
+// earliest.
 
 /** Positive where `a` is the later time, negative where `b` is, and otherwise 0. */
 export function compareTimes(a, b) {

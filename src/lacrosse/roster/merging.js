@@ -5,7 +5,7 @@ export const idsMeaning = (record) => [record.id, ...(record.mergedIds ?? [])];
 
 /** `into`, with the details that only `from` has. It is in use if either of them was. */
 export function withDetailsOf(into, from) {
-  const { createdAt, updatedAt, ...details } = from;
+  const { createdAt, updatedAt, renamedAt, ...details } = from;
   const merged = { ...details, ...into };
   if (into.archived) merged.archived = from.archived;
   if (from.active) merged.active = true;
