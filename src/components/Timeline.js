@@ -62,7 +62,7 @@ function Line({ badge, title, note, score, onPress, style, testID }) {
       <Row style={styles.item}>
         {badge}
         <Grow>
-          <Body numberOfLines={1}>{title}</Body>
+          <Body>{title}</Body>
           {note ? <Caption numberOfLines={1}>{note}</Caption> : null}
         </Grow>
         {score && <Strong>{score}</Strong>}

@@ -63,3 +63,12 @@ test('a switch made by mistake is removed in End game, which gives the starter h
   await confirm();
   expect(minutes()).toEqual(['24:00']);
 });
+
+test('a time of 0:00 is questioned once the goalie has conceded after it', async () => {
+  await openGame();
+  await tapAll('Save', 'Switch goalie', /^Goalie B/, 'Add time');
+  await fillIn('Minutes', '0');
+  await confirm();
+  await tapAll('Goal Against', 'Period +', 'End game');
+  expect(screen.getByTestId('end-change')).toHaveTextContent(/Check time/);
+});

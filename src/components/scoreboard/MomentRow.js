@@ -1,4 +1,4 @@
-import { clockFault, describeMoment, hasTime, periodLabel } from '../../lacrosse';
+import { refusalOfTime, describeMoment, hasTime, periodLabel } from '../../lacrosse';
 import { strings } from '../../strings';
 import { SheetRow } from '../SheetRow';
 
@@ -7,7 +7,7 @@ export function MomentRow({ game, moment, ...row }) {
   const shown = hasTime(moment)
     ? {
         value: describeMoment(game, moment),
-        action: clockFault(game, moment) && strings.times.check,
+        action: refusalOfTime(game, moment) && strings.times.check,
       }
     : { value: periodLabel(moment.period, game), action: strings.times.add };
   return <SheetRow leadsOn {...shown} {...row} />;

@@ -12,8 +12,8 @@ import {
   withTimeline,
 } from './timeline';
 
-/** Why a time that was just typed for one end of a stint is refused, or null if it is not. */
-function refusalOfTime(game, moment) {
+/** Why the time at one end of a stint would be refused if it were typed now, or null. */
+export function refusalOfTime(game, moment) {
   // A clock at either end of its period says that nothing was played between it and the break.
   const isBeyondIt = ({ start, end }, play) =>
     (start === moment && play.period < start.period) ||
