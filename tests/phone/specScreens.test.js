@@ -226,7 +226,8 @@ test('a goalie or team that a game uses is archived, which hides it only from ne
 
 test('a broken file is refused with its cause, and neither it nor a canceled import changes anything', async () => {
   await openWithGames({});
-  const stored = phone.storage.entries();
+  const { storage } = phone;
+  const stored = storage.entries();
   const larger = JSON.stringify(backupOf({}, {}));
   await tap('Settings');
   await pickFile(larger.slice(0, -1));
@@ -237,7 +238,7 @@ test('a broken file is refused with its cause, and neither it nor a canceled imp
   await pickFile(larger);
   expectText(/Games: 1 new, 0 changed, 1 the same/);
   await tap('Cancel');
-  expect(phone.storage.entries()).toEqual(stored);
+  expect(storage.entries()).toEqual(stored);
 });
 
 test('Settings sets the active season, and only one is active', async () => {
