@@ -7,7 +7,7 @@ import {
   withGoalieList,
   withoutBlanks,
   withoutPlay,
-  withPlayAt,
+  withPlayTapped,
   withTimeline,
 } from '../lacrosse';
 import { spliceBetween, withSplice } from './splices';
@@ -64,7 +64,7 @@ export function valueNameOf(change) {
 
 function changeEvents(game, { op, record }) {
   if (op === 'remove') return withoutPlay(game, record.id);
-  if (indexOfEntry(game, record.id) < 0) return withPlayAt(game, game.timeline.length, record);
+  if (indexOfEntry(game, record.id) < 0) return withPlayTapped(game, record);
   return {
     ...game,
     timeline: game.timeline.map((entry) => (entry.id === record.id ? playOf(record) : entry)),

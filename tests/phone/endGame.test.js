@@ -72,3 +72,12 @@ test('a time of 0:00 is questioned once the goalie has conceded after it', async
   await tapAll('Goal Against', 'Period +', 'End game');
   expect(screen.getByTestId('end-change')).toHaveTextContent(/Check time/);
 });
+
+test('a game that goes on after it was stopped is asked for its end again', async () => {
+  await openGame({ periodFormat: 'halves' });
+  await tapAll('Period +', 'End game', 'Ended, Full time');
+  await fillIn('Minutes', '10');
+  await confirm();
+  await tapAll('Keep recording', 'Save', 'End game');
+  expect(screen.getByTestId('end-time')).toHaveTextContent(/Add time/);
+});

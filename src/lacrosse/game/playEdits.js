@@ -33,6 +33,12 @@ export const withPlayAt = (game, index, event) => ({
   tapOrder: [...game.tapOrder, event.id],
 });
 
+/** A tap shows that the game has gone on, so a time that was given for its end is asked for again. */
+export function withPlayTapped(game, event) {
+  const next = withPlayAt(game, game.timeline.length, event);
+  return game.ending ? { ...next, ending: { period: game.ending.period } } : next;
+}
+
 /**
  * A score that was set to the scoreboard's already counts the goals that were missed or tapped
  * wrongly. So a fix that brings the taps closer to that score leaves the score as it is.
