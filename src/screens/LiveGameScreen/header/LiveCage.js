@@ -1,8 +1,15 @@
+import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CageGrid, Icon, useDoubleTapGuard } from '../../../components';
 import { chosenProps } from '../../../components/screenReader';
 import { shotOf } from '../../../lacrosse';
-import { latestShotOf, placeLatestShot, selectSession, toggleCage } from '../../../redux';
+import {
+  latestShotOf,
+  placeLatestShot,
+  selectPreferences,
+  selectSession,
+  toggleCage,
+} from '../../../redux';
 import { strings } from '../../../strings';
 import { TARGET, useColors } from '../../../theme';
 import { playHaptic } from '../haptics';
@@ -51,19 +58,17 @@ function Zone({ placement }) {
   );
 }
 
-/** Takes the whole header but its save %, so that every play and Undo stay where they are and work. */
-export function LiveCage() {
+const CageAndCaption = memo(function CageAndCaption() {
   const styles = useStyles();
   const { ink } = useColors().header;
   const act = useLiveAction();
   const guardDoubleTap = useDoubleTapGuard();
-  if (!useLiveGame(isCageOpen)) return null;
   const skip = () => {
     guardDoubleTap();
     act(toggleCage, false);
   };
   return (
-    <View style={styles.panel}>
+    <>
       <View style={styles.side}>
         <View accessible style={styles.caption}>
           <FixedText style={styles.question}>
@@ -77,6 +82,20 @@ export function LiveCage() {
         </LiveButton>
       </View>
       <CageGrid renderZone={(placement) => <Zone placement={placement} />} style={styles.cage} />
+    </>
+  );
+});
+
+/** Takes the whole header but its save %, so that every play and Undo stay where they are and work. */
+export function LiveCage() {
+  const styles = useStyles();
+  const isOpen = useLiveGame(isCageOpen);
+  // Where shots open the cage by themselves it is kept ready, so that no tap has to build it.
+  const isKept = useLiveGame((game, state) => selectPreferences(state).placementPrompt !== 'never');
+  if (!isOpen && !isKept) return null;
+  return (
+    <View style={[styles.panel, !isOpen && styles.hidden]}>
+      <CageAndCaption />
     </View>
   );
 }
