@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useId, useState } from 'react';
 import { View } from 'react-native';
-import { Icon, LongName, useDoubleTapGuard } from '../../../components';
+import { Icon, useDoubleTapGuard } from '../../../components';
 import { activeGoalieOf, currentPeriodOf, OVERTIME, periodLabel } from '../../../lacrosse';
 import { nextPeriod, selectGoalieName } from '../../../redux';
 import { strings } from '../../../strings';
@@ -14,12 +14,15 @@ import { LiveButton } from '../touch/LiveButton';
 import { UnderCage } from './LiveCage';
 import { SwitchGoalieSheet } from './SwitchGoalieSheet';
 
+const FITS_ONE_LINE = 15;
+
 function GoalieButton() {
   const styles = useStyles();
   const { ink } = useColors().header;
   const nameId = useId();
   const [isOpen, setOpen] = useState(false);
   const name = useLiveGame((game, state) => selectGoalieName(state, activeGoalieOf(game)));
+  const isLong = name.length > FITS_ONE_LINE;
   return (
     <>
       <LiveButton
@@ -29,14 +32,17 @@ function GoalieButton() {
         onPress={() => setOpen(true)}
         style={styles.goalie}
       >
-        <View id={nameId} testID="live-goalie" style={styles.nameLine}>
-          <LongName as={FixedText} name={name} style={styles.name} />
-        </View>
+        <FixedText
+          id={nameId}
+          testID="live-goalie"
+          numberOfLines={isLong ? 2 : 1}
+          style={isLong ? styles.longName : styles.name}
+        >
+          {name}
+        </FixedText>
         <View style={styles.switchLine}>
-          <Icon name="swap-horizontal" size={16} color={ink} />
-          <LiveText numberOfLines={1} style={styles.small}>
-            {strings.live.switchGoalie}
-          </LiveText>
+          <Icon name="swap-horizontal" size={14} color={ink} />
+          <FixedText style={styles.small}>{strings.live.switchGoalie}</FixedText>
         </View>
       </LiveButton>
       {isOpen && <SwitchGoalieSheet onClose={() => setOpen(false)} />}
@@ -115,8 +121,8 @@ const useStyles = themedStyles(({ header: { ink, control } }) => {
   return {
     row: { height: TARGET },
     goalie: { ...pill, flex: 1, alignItems: 'stretch', paddingLeft: 10, paddingRight: 6 },
-    nameLine: { overflow: 'hidden' },
-    name: { ...font(17, ink), flexShrink: 0 },
+    name: font(17, ink),
+    longName: { ...font(14, ink), lineHeight: 15 },
     switchLine: { flexDirection: 'row', alignItems: 'center', gap: 3 },
     small: font(12, ink, { plain: true }),
     periods: { ...pill, flexDirection: 'row' },
