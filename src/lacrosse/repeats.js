@@ -28,9 +28,9 @@ export const kindOfPlay = (play) => shotOf(play) ?? (isGoaliePlay(play) ? 'play'
  */
 export function repeatsEndingWith(timeline, play) {
   const taps = [play];
-  while (lookLikeOne(timeline.at(-taps.length), taps[0])) {
-    taps.unshift(timeline.at(-taps.length));
-  }
+  const joinsRun = (entry) =>
+    lookLikeOne(entry, taps[0]) && msBetween(entry, play) <= SECOND_THOUGHT_MS;
+  while (joinsRun(timeline.at(-taps.length))) taps.unshift(timeline.at(-taps.length));
   if (taps.length === 1) return null;
   return { taps, seconds: Math.max(1, Math.round(msBetween(taps[0], play) / 1000)) };
 }

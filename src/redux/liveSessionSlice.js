@@ -11,8 +11,8 @@ export const FRESH_SESSION = {
   /** Where? gives its place to the way back from an undo or a fix. */
   offersWhere: true,
   isCageOpen: false,
-  /** The play that the latest tap may have recorded a second time. */
-  twinId: null,
+  /** The latest taps, oldest first, if they look like one play. */
+  repeatIds: null,
   /** The goalie whom a break offers to put in. */
   swapId: null,
   /** The goalie line that the last step offers to give a time. */

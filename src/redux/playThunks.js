@@ -55,20 +55,20 @@ export const recordPlay = liveStep((context, type) => {
       : { type, text: playLabel(type), caption: describePresent(state, game, type) },
     session: {
       ...FRESH_SESSION,
-      twinId: repeats && repeats.taps.at(-2).id,
+      repeatIds: repeats && repeats.taps.map(({ id }) => id),
       isCageOpen: shotsToAskAbout.includes(shotOf(play)),
     },
   };
 });
 
-/** Says that the last two taps were one play. The later one stays, with either one's placement. */
-export const keepLaterTap = liveStep((context) => {
+/** Says that a run of taps was one play. The last tap stays, with the latest placement of any. */
+export const keepLastTap = liveStep((context) => {
   const { game, session } = context;
-  const twin = session.twinId && findEntry(game, session.twinId);
-  if (!twin) return null;
-  const kept = eventsOf(game).at(-1);
-  const placement = kept.placement ?? twin.placement;
-  const without = withoutPlay(game, twin.id);
+  if (!session.repeatIds) return null;
+  const taps = session.repeatIds.map((id) => findEntry(game, id));
+  const kept = taps.at(-1);
+  const placement = taps.findLast((tap) => tap.placement)?.placement;
+  const without = taps.slice(0, -1).reduce((rest, { id }) => withoutPlay(rest, id), game);
   return reversible(context, {
     next: placement ? withCorrectedPlay(without, kept.id, { placement }) : without,
     toast: {
@@ -76,7 +76,7 @@ export const keepLaterTap = liveStep((context) => {
       text: playLabel(kept.type),
       detail: strings.live.toast.countedOnce(kindOfPlay(kept)),
     },
-    backLabel: strings.live.countBoth,
+    backLabel: strings.live.countAll(taps.length),
     offersWhere: true,
     isCageOpen: session.isCageOpen && !placement,
   });
@@ -131,7 +131,7 @@ const placing = ({ game, session }, shot, placement) =>
       text: playLabel(shot.type),
       detail: strings.placement.zones[placement] ?? strings.placement.clear,
     },
-    session: { ...FRESH_SESSION, undosInARow: session.undosInARow, twinId: session.twinId },
+    session: { ...FRESH_SESSION, undosInARow: session.undosInARow, repeatIds: session.repeatIds },
   };
 
 /** A placement changes no stat, so it can also be given in a final game. */

@@ -12,7 +12,7 @@ export const live = {
   undoLimit: (limit) => `limit: ${limit} in a row`,
   putBack: 'Put back',
   same: { goal: 'Same goal', save: 'Same save', play: 'Same play' },
-  countBoth: 'Count both',
+  countAll: (taps) => (taps === 2 ? 'Count both' : `Count all ${taps}`),
   whereWas: { goal: 'Where was the goal?', save: 'Where was the save?' },
   allPlays: 'All plays',
   putIn: 'Put in',

@@ -4,7 +4,7 @@ import { remedyFor } from '../../../components';
 import { eventsOf, playLabel } from '../../../lacrosse';
 import { kindOfPlay } from '../../../lacrosse/repeats';
 import {
-  keepLaterTap,
+  keepLastTap,
   latestShotOf,
   selectGoalieName,
   selectSession,
@@ -33,9 +33,7 @@ function Remedy(slot) {
 function SamePlay(slot) {
   const act = useLiveAction();
   const label = useLiveGame((game) => strings.live.same[kindOfPlay(eventsOf(game).at(-1) ?? {})]);
-  return (
-    <OfferButton {...slot} icon="call-merge" label={label} onPress={() => act(keepLaterTap)} />
-  );
+  return <OfferButton {...slot} icon="call-merge" label={label} onPress={() => act(keepLastTap)} />;
 }
 
 function PutIn(slot) {
@@ -103,7 +101,7 @@ export function offersOf(game, state) {
   if (failure && !failure.isRetrying) return ['remedy'];
   const session = selectSession(state, game.id);
   return [
-    session.twinId && 'same',
+    session.repeatIds && 'same',
     session.swapId && 'putIn',
     session.untimedId && 'addTime',
     session.waysBack.length > 0 && 'back',
