@@ -98,7 +98,7 @@ test.each(REVERSIBLE_STEPS)(
 test.each([
   ['Undo with no play', '+ B', [redux.undoPlay]],
   ['a way back that was not offered', 'save', [redux.stepBack]],
-  ['Same goal with no repeated tap', 'goal', [redux.keepLaterTap]],
+  ['Same goal with no repeated tap', 'goal', [redux.keepLastTap]],
   ['a placement with no shot', 'clear', [redux.placeLatestShot, 'low_left']],
   ['switching to the goalie who is in', 'save', [redux.switchGoalie, 'A']],
   ['a swap that no break offered', 'save', [redux.swapAtBreak]],
@@ -180,7 +180,7 @@ describe('two taps that may be one play', () => {
       await live.tap('goal_against');
       await live.step(redux.placeLatestShot, placement);
       await live.tap('should_save_goal');
-      await live.step(redux.keepLaterTap);
+      await live.step(redux.keepLastTap);
       expect(linesOf(live.game())).toBe('>A A:clear A:soft');
       expect(eventsOf(live.game())[1].placement).toBe(placement);
       expect(live.toast().detail).toBe('Counted as one goal');
