@@ -94,6 +94,13 @@ describe('a missing value', () => {
     expect(select(redux.selectPreferences).placementPrompt).toBe('goals');
   });
 
+  test('that is the preferences stops no import, even one that brings a benchmark', async () => {
+    await restartWithout('preferences');
+    const preferences = { benchmarkGame: 'girls', benchmarkLevel: 'youth' };
+    expect(await app.importText(JSON.stringify({ ...sample, preferences }))).toBe(true);
+    expect(spoiledCount()).toBe(1);
+  });
+
   test('is named when an export leaves it out', async () => {
     await restartWithout('seasons', GAME);
     expect(JSON.parse(await app.exportText(redux.exportBackup())).goalies).toHaveLength(4);

@@ -203,6 +203,12 @@ describe('a change to what another tab has changed', () => {
   const seen = gameOf('save clear goal');
   const corrected = withEntryFields(seen, 'p2', { type: 'turnover' });
 
+  test('carries no stale copy of the fields that it does not alter', async () => {
+    const disk = diskWith({ 'game/game@0': { ...seen, homeAway: 'away' } });
+    await disk.apply(changesBetween(seen, corrected));
+    expect(await disk.getAll('games')).toEqual([{ ...corrected, homeAway: 'away' }]);
+  });
+
   test.each([
     ['added a play', gameOf('save clear goal soft'), '>A A:save A:turnover A:goal A:soft'],
     ['corrected the plays around it', gameOf('soft clear save'), '>A A:soft A:turnover A:save'],
@@ -221,6 +227,19 @@ test('each of 250 games is stored and read back once, though they go in batches'
   await disk.apply(games.map((each) => putChange('games', each)));
   expect(await disk.afterRestart('games')).toEqual(games);
   expect(jest.getTimerCount()).toBe(0);
+});
+
+test('a late write is not accepted once a later one to the same value has failed', async () => {
+  const disk = diskWith({ head: headAt(0), 'goalies@0': [ava] }, 'ios');
+  disk.faults.writeMs = 11_000;
+  const late = disk.put('goalies', bo).catch((error) => error);
+  await jest.runAllTimersAsync();
+  disk.keyValues.revive();
+  disk.keyValues.failNextWrite();
+  await expect(disk.put('goalies', cy)).rejects.toThrow('Failed to write');
+  (await late).accept();
+  // Otherwise iOS's cache would show the write that failed.
+  expect(await disk.getAll('goalies')).toEqual([ava]);
 });
 
 test('a value whose read never answers is called slow, and not damaged', async () => {

@@ -161,6 +161,21 @@ test.each([
   expect(live.offers()).toMatchObject({ waysBack: [], undosInARow: 1 });
 });
 
+test('a stored change that does not touch the game leaves its way back', async () => {
+  const live = await liveGame('save');
+  await live.step(redux.undoPlay);
+  await live.run(redux.saveRecord('goalies', { name: 'Di' }));
+  live.dispatch(redux.toastCleared());
+  await live.step(redux.stepBack);
+  expect(linesOf(live.game())).toBe('>A A:save');
+});
+
+test('three goals in a row are named by the last button that was tapped', async () => {
+  const live = await liveGame('');
+  await live.tap('goal_against', 'goal_against', 'should_save_goal');
+  expect(live.toast()).toMatchObject({ text: 'Should-Save Goal', detail: '3 goals in 1 second' });
+});
+
 describe('two taps that may be one play', () => {
   test.each([
     ['goal_against', 'Goal Against ×2'],
