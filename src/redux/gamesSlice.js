@@ -2,7 +2,7 @@ import { byId } from '../lacrosse';
 import { changeGame, gameIdOf } from '../storage';
 import { stepQueued, changesStored, gameDeleted, recordsLoaded } from './actions';
 
-function withChanges(games, changes) {
+function gamesAfter(games, changes) {
   const gameChanges = changes.filter(gameIdOf);
   if (gameChanges.length === 0) return games;
   const next = { ...games };
@@ -18,10 +18,10 @@ function withChanges(games, changes) {
 export function gamesReducer(games = {}, { type, payload }) {
   switch (type) {
     case recordsLoaded.type:
-      return withChanges(byId(payload.games), payload.waitingChanges ?? []);
+      return gamesAfter(byId(payload.games), payload.waitingChanges ?? []);
     case stepQueued.type:
     case changesStored.type:
-      return withChanges(games, payload.changes);
+      return gamesAfter(games, payload.changes);
     case gameDeleted.type: {
       const { [payload]: deleted, ...others } = games;
       return others;

@@ -11,7 +11,7 @@ import {
   withCorrectedPlay,
   withoutPlay,
 } from '../lacrosse';
-import { kindOfPlay, repeatsEndingWith } from '../lacrosse/repeats';
+import { kindOfPlay, repeatsEndingWith } from '../lacrosse/game/repeats';
 import { putChange } from '../storage';
 import { strings } from '../strings';
 import { FRESH_SESSION, selectIsAtUndoLimit } from './liveSessionSlice';

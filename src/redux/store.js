@@ -4,7 +4,7 @@ import { persistReducer, persistStore } from 'redux-persist';
 import { everythingDeleted } from './actions';
 import { gamesReducer } from './gamesSlice';
 import { liveSessionReducer } from './liveSessionSlice';
-import { readStorage } from './loading';
+import { readStorage } from './loadThunks';
 import { messagesSlice } from './messagesSlice';
 import { preferencesReducer } from './preferencesSlice';
 import { goaliesSlice, seasonsSlice, teamsSlice } from './rosterSlices';

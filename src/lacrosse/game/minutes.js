@@ -34,7 +34,7 @@ export function clockFault(game, moment) {
 }
 
 /** Seconds from the first face-off to one end of a stint. */
-export const secondsUntil = (game, moment) =>
+const secondsUntil = (game, moment) =>
   clockFault(game, moment) ? NaN : secondsOnClock(game, moment);
 
 /** Only her own stints count, so an untimed change between two others leaves her time known. */

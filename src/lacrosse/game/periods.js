@@ -1,5 +1,5 @@
 export const OVERTIME = 5;
-export const PERIODS = [1, 2, 3, 4, OVERTIME];
+const PERIODS = [1, 2, 3, 4, OVERTIME];
 export const HALVES = 'halves';
 
 const PERIODS_IN_HALVES = [1, 2, OVERTIME];

@@ -54,7 +54,6 @@ export const shownTimelineOf = (game) =>
 
 export const indexOfEntry = (game, id) => game.timeline.findIndex((entry) => entry.id === id);
 export const findEntry = (game, id) => timelineOf(game)[indexOfEntry(game, id)];
-export const findPlay = findEntry;
 
 /** The index of the line that began a period, or -1 if the game has not reached it. */
 export const indexOfPeriod = (game, period) =>

@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { remedyFor } from '../../../components';
 import { eventsOf, playLabel } from '../../../lacrosse';
-import { kindOfPlay } from '../../../lacrosse/repeats';
+import { kindOfPlay } from '../../../lacrosse/game/repeats';
 import {
   keepLastTap,
   latestShotOf,

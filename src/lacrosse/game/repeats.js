@@ -1,5 +1,5 @@
-import { isGoaliePlay, shotOf } from './stats/eventTypes';
-import { isPlay } from './game/timeline';
+import { isGoaliePlay, shotOf } from '../stats/eventTypes';
+import { isPlay } from './timeline';
 
 const SECOND_THOUGHT_MS = 10_000;
 const DOUBLE_TAP_MS = 1000;

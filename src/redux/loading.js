@@ -1,3 +1,0 @@
-export { discardDamaged, storeHeldCopies } from './damageThunks';
-export { deleteEverything } from './deleteEverything';
-export { readStorage, reload } from './loadThunks';
