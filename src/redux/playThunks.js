@@ -5,13 +5,14 @@ import {
   eventsOf,
   findEntry,
   isShot,
+  kindOfPlay,
   PLACEMENT_PROMPTS,
   playLabel,
+  repeatsEndingWith,
   shotOf,
   withCorrectedPlay,
   withoutPlay,
 } from '../lacrosse';
-import { kindOfPlay, repeatsEndingWith } from '../lacrosse/game/repeats';
 import { putChange } from '../storage';
 import { strings } from '../strings';
 import { FRESH_SESSION, selectIsAtUndoLimit } from './liveSessionSlice';

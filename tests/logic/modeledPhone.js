@@ -1,4 +1,5 @@
-import { eventsOf, idsMeaning, ROSTER_KINDS } from '../../src/lacrosse';
+import { eventsOf, ROSTER_KINDS } from '../../src/lacrosse';
+import { idsMeaning } from '../../src/lacrosse/roster/merging';
 import { sharedRecords } from './phones';
 
 /** What the steps of a test edit in a record. */

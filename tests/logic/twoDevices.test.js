@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { EVENT_TYPE_IDS, eventsOf, idsMeaning, ROSTER_KINDS } from '../../src/lacrosse';
+import { EVENT_TYPE_IDS, eventsOf, ROSTER_KINDS } from '../../src/lacrosse';
+import { idsMeaning } from '../../src/lacrosse/roster/merging';
 import {
   deleteSeason,
   editGame,

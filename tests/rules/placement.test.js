@@ -3,11 +3,11 @@ import {
   eventsOf,
   gameStats,
   PLACEMENT_PROMPTS,
-  PLACEMENTS,
   shotMapOf,
   sideFor,
   unplacedShots,
 } from '../../src/lacrosse';
+import { PLACEMENTS } from '../../src/lacrosse/stats/placement';
 import { strings } from '../../src/strings';
 import { gameOf } from '../support/scriptedGame';
 

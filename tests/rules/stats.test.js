@@ -13,13 +13,13 @@ import {
   isBenchmarkChosen,
   isInProgress,
   outcomeOf,
-  percent,
   playLabel,
   savePctVerdict,
   shotOf,
   statsFromCounts,
   statsOf,
 } from '../../src/lacrosse';
+import { percent } from '../../src/lacrosse/stats/stats';
 import { gameOf } from '../support/scriptedGame';
 
 test.each([

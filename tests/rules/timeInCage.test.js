@@ -14,9 +14,9 @@ import {
   relieverFor,
   starterOf,
   stintsOf,
-  toHundredths,
   withLineAtBreak,
 } from '../../src/lacrosse';
+import { toHundredths } from '../../src/lacrosse/game/minutes';
 import { cageOf, gameOf, linesOf } from '../support/scriptedGame';
 
 const HALVES = { periodFormat: 'halves' };

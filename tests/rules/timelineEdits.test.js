@@ -4,7 +4,6 @@ import {
   currentPeriodOf,
   eventsOf,
   formatScore,
-  lastChangeOf,
   mergeInGame,
   nextChangeTime,
   patchGame,
@@ -17,12 +16,13 @@ import {
   withGoalieFrom,
   withGoalieList,
   withGoaliesReplaced,
+  withMissedPlay,
   withNextPeriodFrom,
   withoutLastPeriod,
   withoutPlay,
-  withMissedPlay,
   withPlayMovedTo,
 } from '../../src/lacrosse';
+import { lastChangeOf } from '../../src/lacrosse/game/game';
 import { gameOf, linesOf, playOn } from '../support/scriptedGame';
 
 test("the spec's fields follow from the timeline", () => {

@@ -8,9 +8,9 @@ import {
   timelineOf,
   withEntryFields,
   withNextPeriod,
-  withPlayAt,
   withSwitch,
 } from '../../src/lacrosse';
+import { withPlayAt } from '../../src/lacrosse/game/playEdits';
 
 const TYPES = { goal: 'goal_against', soft: 'should_save_goal', ours: 'team_goal' };
 const WORDS = Object.fromEntries(Object.entries(TYPES).map(([word, type]) => [type, word]));

@@ -1,8 +1,12 @@
 import { strings } from '../../strings';
 import { formatDay, formatDayAndTime } from '../dates';
-import { eventsOf, formatScore, isInHalves, lastChangeOf } from '../game';
-import { goalieName, seasonLabel, teamName } from '../roster';
-import { EVENT_TYPE_IDS, EVENT_TYPES, gameStats } from '../stats';
+import { lastChangeOf } from '../game/game';
+import { isInHalves } from '../game/periods';
+import { formatScore } from '../game/score';
+import { eventsOf } from '../game/timeline';
+import { goalieName, seasonLabel, teamName } from '../roster/roster';
+import { EVENT_TYPE_IDS, EVENT_TYPES } from '../stats/eventTypes';
+import { gameStats } from '../stats/stats';
 
 // A fact is one thing in which two copies can differ: its label, its value, and that value in words.
 const fact = (label, value, inWords = String) => ({

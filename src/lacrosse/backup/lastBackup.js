@@ -1,6 +1,6 @@
 import { isLater } from '../dates';
-import { isFinal } from '../game';
-import { compareTimes, latestAmong } from '../roster';
+import { isFinal } from '../game/status';
+import { compareTimes, latestAmong } from '../roster/changeTimes';
 
 // The preference `lastBackupAt` is a time up to which every finished game is known to be in a backup.
 

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { byId, idsOf, withoutBlanks } from '../records';
-import { latestAmong, ROSTER_KINDS } from '../roster';
+import { latestAmong } from '../roster/changeTimes';
+import { ROSTER_KINDS } from '../roster/roster';
 import { isBenchmarkChosen } from '../stats/benchmarks';
 import { lastBackupAfterImport } from './lastBackup';
 import { pairCopies } from './pairCopies';

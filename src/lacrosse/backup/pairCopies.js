@@ -1,7 +1,10 @@
 import { dequal } from 'dequal/lite';
-import { isFinal, lastChangeOf } from '../game';
+import { lastChangeOf } from '../game/game';
+import { isFinal } from '../game/status';
+import { compareChanges, compareTimes } from '../roster/changeTimes';
+import { idsMeaning } from '../roster/merging';
+import { gamesJoining } from '../roster/roster';
 import { byId, groupBy, idsOf, oncePerRecord } from '../records';
-import { compareChanges, compareTimes, gamesJoining, idsMeaning } from '../roster';
 import { storedGameOf } from './gameRecords';
 import { withSharedMerges } from './sharedMerges';
 

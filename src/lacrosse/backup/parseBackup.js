@@ -2,7 +2,7 @@ import { strings } from '../../strings';
 import { LIMITS, MAX_BACKUP_BYTES } from '../input/limits';
 import { UserError } from '../UserError';
 import { groupBy, idsOf, withoutBlanks } from '../records';
-import { idsMeaning } from '../roster';
+import { idsMeaning } from '../roster/merging';
 import { faultOf } from './gameRecords';
 import { recoverRoster } from './recoverRoster';
 import {

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
-import { eventsOf } from '../game';
+import { eventsOf } from '../game/timeline';
+import { namesakeGroups, ROSTER_KINDS, rosterNames } from '../roster/roster';
 import { byId } from '../records';
-import { namesakeGroups, ROSTER_KINDS, rosterNames } from '../roster';
 import { isAlike, pairCopies } from './pairCopies';
 
 const countsOf = (kind, total, changed, same) => ({

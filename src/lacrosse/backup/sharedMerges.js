@@ -1,14 +1,9 @@
-import { mergeInGame } from '../game';
+import { mergeInGame } from '../game/game';
+import { compareChanges, compareTimes, lastEditOrMerge, latestAmong } from '../roster/changeTimes';
+import { withDetailsOf } from '../roster/merging';
+import { ROSTER_KINDS } from '../roster/roster';
 import { byId, groupBy, idsOf, withoutBlanks } from '../records';
 import { compareText } from '../reports/filters';
-import {
-  compareChanges,
-  compareTimes,
-  lastEditOrMerge,
-  latestAmong,
-  ROSTER_KINDS,
-  withDetailsOf,
-} from '../roster';
 
 // Before a file is compared with the device, each merge that either of them knows of is made on
 // both. The two sides then call every team, goalie and season by the same id.

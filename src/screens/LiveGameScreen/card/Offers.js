@@ -1,8 +1,7 @@
 import { memo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { remedyFor } from '../../../components';
-import { eventsOf, playLabel } from '../../../lacrosse';
-import { kindOfPlay } from '../../../lacrosse/game/repeats';
+import { eventsOf, kindOfPlay, playLabel } from '../../../lacrosse';
 import {
   keepLastTap,
   latestShotOf,

@@ -1,5 +1,0 @@
-export * from './csv';
-export * from './filters';
-export * from './seasonTotals';
-export * from './summary';
-export * from './trends';

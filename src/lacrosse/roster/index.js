@@ -1,4 +1,0 @@
-export * from './changeTimes';
-export * from './merging';
-export * from './names';
-export * from './roster';

@@ -1,4 +1,0 @@
-export * from './benchmarks';
-export * from './eventTypes';
-export * from './placement';
-export * from './stats';
