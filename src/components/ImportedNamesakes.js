@@ -1,6 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { selectImportedNamesakes } from '../redux';
-import { namesakesShown } from '../redux/messagesSlice';
+import { namesakesShown, selectImportedNamesakes } from '../redux';
 import { strings } from '../strings';
 import { ActionButton } from './buttons';
 import { useDoubleTapGuard } from './DoubleTapGuard';

@@ -1,22 +1,14 @@
-export * from './benchmarkSelectors';
-export * from './exportThunks';
-export * from './filterSelectors';
-export * from './fixes/goalieFixes';
-export * from './fixes/periodFixes';
-export * from './fixes/playFixes';
-export * from './fixes/timeFixes';
-export * from './gameThunks';
-export * from './importThunks';
-export * from './playThunks';
-export * from './timelineThunks';
-export * from './rosterThunks';
-export * from './selectors';
+export {
+  selectBenchmark,
+  selectChosenBenchmark,
+  selectIsBenchmarkChosen,
+} from './benchmarkSelectors';
 export { discardDamaged, storeHeldCopies } from './damageThunks';
 export { deleteEverything } from './deleteEverything';
-export { reload } from './loadThunks';
-export { noteShown, problemShown, selectMessages } from './messagesSlice';
-export { choosePreferences } from './preferencesSlice';
-export { storeWaiting } from './saving';
+export { exportBackup, exportCsv, shareMessage } from './exportThunks';
+export { selectFilteredGames, selectFilters, selectHasSeveralTeams } from './filterSelectors';
+export { deleteGame, editGame, startGame } from './gameThunks';
+export { importBackup, pickBackup } from './importThunks';
 export {
   liveGameOpened,
   selectIsAtUndoLimit,
@@ -25,6 +17,47 @@ export {
   toastCleared,
   toggleCage,
 } from './liveSessionSlice';
+export { reload } from './loadThunks';
+export { namesakesShown, noteShown, problemShown, selectMessages } from './messagesSlice';
+export {
+  deletePlay,
+  keepLastTap,
+  latestShotOf,
+  placeLatestShot,
+  placeShot,
+  recordPlay,
+  stepBack,
+  undoPlay,
+} from './playThunks';
+export { choosePreferences } from './preferencesSlice';
+export {
+  chooseBenchmark,
+  deleteSeason,
+  mergeRecords,
+  retireRecord,
+  saveRecord,
+  setActiveSeason,
+} from './rosterThunks';
+export { storeWaiting } from './saving';
+export {
+  selectGame,
+  selectGameCount,
+  selectGames,
+  selectGamesNotBackedUp,
+  selectGoalieName,
+  selectGoalies,
+  selectHasNamesake,
+  selectImportedNamesakes,
+  selectMayBeInAGame,
+  selectNames,
+  selectOpponents,
+  selectOwnTeams,
+  selectPreferences,
+  selectRecord,
+  selectSeasons,
+  selectTeamName,
+  selectTeams,
+} from './selectors';
 export {
   describeValues,
   selectHasUnsavedSteps,
@@ -34,3 +67,22 @@ export {
   selectWriteFailure,
 } from './storageStatusSlice';
 export { createAppStore } from './store';
+export {
+  endGame,
+  nextPeriod,
+  reopenGame,
+  setScore,
+  swapAtBreak,
+  switchGoalie,
+} from './timelineThunks';
+
+export {
+  correctGoalieLine,
+  givePlayTo,
+  putGoalieInFrom,
+  removeGoalieLine,
+  swapGoalies,
+} from './fixes/goalieFixes';
+export { beginNextPeriodAt, extendEarlierPeriodTo, removeLastPeriod } from './fixes/periodFixes';
+export { addMissedPlay, correctPlay, movePlayToPeriod } from './fixes/playFixes';
+export { moveGoalieLineToBreak, timeEnding, timeGoalieLine } from './fixes/timeFixes';

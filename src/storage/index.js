@@ -1,6 +1,16 @@
 // device.js is left out so that everything here also runs in plain Node.
-export * from './changes';
+export {
+  changeGame,
+  changeList,
+  changesBetween,
+  gameIdOf,
+  goaliesChange,
+  mergeChange,
+  patchChange,
+  putChange,
+  removeChange,
+  valueNameOf,
+} from './changes';
 export { LateWriteError } from './confirmedWrites';
-export * from './database';
-export * from './explainFailure';
+export { explainFailure, isStoreFull } from './explainFailure';
 export { DamagedError, gameIdIn, gameValueName, isGameValue } from './storedValues';

@@ -1,3 +1,3 @@
-export * from './fonts';
-export * from './metrics';
-export * from './themes';
+export { BOLD, FONT_FILES, REGULAR } from './fonts';
+export { GAP, GUTTER, RADIUS, TARGET } from './metrics';
+export { ColorsContext, themedStyles, useColors, useSystemTheme } from './themes';

@@ -1,7 +1,8 @@
 import asyncStorageMock from '@react-native-async-storage/async-storage/jest/async-storage-mock';
 import { startingWith } from '../../src/lacrosse';
 import { deleteEverything } from '../../src/redux';
-import { createDatabase, explainFailure, putChange } from '../../src/storage';
+import { explainFailure, putChange } from '../../src/storage';
+import { createDatabase } from '../../src/storage/database';
 import { strings } from '../../src/strings';
 import { fullSeason, madeUpBackup } from '../support/madeUpBackup';
 import { createMemoryStore, PHONES } from '../support/memoryStore';

@@ -20,7 +20,7 @@ import {
   undoPlay,
 } from '../../src/redux';
 import { activeStats } from '../../src/screens/LiveGameScreen/activeStats';
-import { createDatabase } from '../../src/storage';
+import { createDatabase } from '../../src/storage/database';
 import { madeUpBackup } from '../support/madeUpBackup';
 import { createMemoryStore } from '../support/memoryStore';
 import { startApp } from './startApp';

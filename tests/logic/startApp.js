@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { buildBackup, byId, mergeBackup, parseBackup, previewImport } from '../../src/lacrosse';
-import { createAppStore, importBackup, selectAllRecords } from '../../src/redux';
-import { createDatabase } from '../../src/storage';
+import { createAppStore, importBackup } from '../../src/redux';
+import { selectAllRecords } from '../../src/redux/selectors';
+import { createDatabase } from '../../src/storage/database';
 import { createMemoryStore } from '../support/memoryStore';
 
 const NO_RECORDS = { teams: [], goalies: [], seasons: [], games: [] };

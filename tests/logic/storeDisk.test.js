@@ -1,11 +1,6 @@
 import { withEntryFields, withoutPlay } from '../../src/lacrosse';
-import {
-  changesBetween,
-  createDatabase,
-  explainFailure,
-  patchChange,
-  putChange,
-} from '../../src/storage';
+import { changesBetween, explainFailure, patchChange, putChange } from '../../src/storage';
+import { createDatabase } from '../../src/storage/database';
 import { strings } from '../../src/strings';
 import { createMemoryStore, PHONES } from '../support/memoryStore';
 import { gameOf, linesOf } from '../support/scriptedGame';

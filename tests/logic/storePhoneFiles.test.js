@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import { createDatabase } from '../../src/storage';
+import { createDatabase } from '../../src/storage/database';
 import { connectDevice } from '../../src/storage/device';
 import { Directory, disk, File } from '../phone/fileSystem';
 

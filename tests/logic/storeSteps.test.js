@@ -1,6 +1,7 @@
 import { eventsOf, formatScore } from '../../src/lacrosse';
 import * as redux from '../../src/redux';
-import { createDatabase, putChange } from '../../src/storage';
+import { putChange } from '../../src/storage';
+import { createDatabase } from '../../src/storage/database';
 import { strings } from '../../src/strings';
 import { createMemoryStore } from '../support/memoryStore';
 import { gameOf, linesOf, NAMES } from '../support/scriptedGame';
