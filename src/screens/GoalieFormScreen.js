@@ -5,6 +5,8 @@ import {
   Field,
   FormPage,
   labelOptions,
+  MainField,
+  MoreOptions,
   NameField,
   pickable,
   PickerField,
@@ -12,8 +14,6 @@ import {
   TextField,
   withBlank,
 } from '../components';
-import { MainField } from '../components/forms/MainField';
-import { MoreOptions } from '../components/forms/MoreOptions';
 import { goalieForm, isOwnTeam } from '../lacrosse';
 import { saveRecord, selectGoalies, selectRecord, selectTeams, switchGoalie } from '../redux';
 import { strings } from '../strings';

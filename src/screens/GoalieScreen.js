@@ -1,9 +1,6 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { Figure, Page } from '../components';
-import { HeaderBand } from '../components/HeaderBand';
-import { TotalsList } from '../components/totals/TotalsList';
-import { useShareAction } from '../components/useShareAction';
+import { Figure, HeaderBand, Page, TotalsList, useShareAction } from '../components';
 import { buildSeasonSummary, careerOf, isolated, nameWithJersey, seasonLabel } from '../lacrosse';
 import { selectGames, selectNames, selectRecord } from '../redux';
 import { strings } from '../strings';

@@ -1,9 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Column, Page, SpanFields, useSpan } from '../components';
-import { TotalsList } from '../components/totals/TotalsList';
-import { useShareAction } from '../components/useShareAction';
+import { Column, Page, SpanFields, TotalsList, useShareAction, useSpan } from '../components';
 import {
   buildSeasonSummary,
   describeFilters,

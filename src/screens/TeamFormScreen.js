@@ -6,11 +6,11 @@ import {
   ChipsField,
   Field,
   FormPage,
+  MainField,
+  MoreOptions,
   NameField,
   withBlank,
 } from '../components';
-import { MainField } from '../components/forms/MainField';
-import { MoreOptions } from '../components/forms/MoreOptions';
 import { isOwnTeam, teamForm } from '../lacrosse';
 import { saveRecord, selectRecord, selectTeams } from '../redux';
 import { strings } from '../strings';

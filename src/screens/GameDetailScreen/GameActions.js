@@ -1,8 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { ConfirmDialog, ScoreAndTimesSheet, useWhenFocused, withBlank } from '../../components';
-import { useShareAction } from '../../components/useShareAction';
+import {
+  ConfirmDialog,
+  ScoreAndTimesSheet,
+  useShareAction,
+  useWhenFocused,
+  withBlank,
+} from '../../components';
 import {
   buildSummary,
   eventsOf,

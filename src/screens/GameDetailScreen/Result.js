@@ -1,7 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Figure, Row, Strong } from '../../components';
-import { HeaderBand } from '../../components/HeaderBand';
+import { Figure, HeaderBand, Row, Strong } from '../../components';
 import { formatDayAndTime, formatScore, outcomeOf, teamName } from '../../lacrosse';
 import { selectNames } from '../../redux';
 import { strings } from '../../strings';

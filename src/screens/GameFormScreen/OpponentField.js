@@ -1,8 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Keyboard, ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ChoiceChip, Column, pickable, Row, TextField } from '../../components';
-import { MainField } from '../../components/forms/MainField';
+import { ChoiceChip, Column, MainField, pickable, Row, TextField } from '../../components';
 import { nameKey } from '../../lacrosse';
 import { selectOpponents } from '../../redux';
 import { strings } from '../../strings';

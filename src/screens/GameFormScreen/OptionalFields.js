@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
-import { MoreOptions } from '../../components/forms/MoreOptions';
+import { MoreOptions } from '../../components';
 import { formatDayAndTime, HALVES } from '../../lacrosse';
 import { selectRecord } from '../../redux';
 import { strings } from '../../strings';

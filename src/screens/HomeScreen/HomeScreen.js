@@ -2,14 +2,14 @@ import { shallowEqual, useSelector } from 'react-redux';
 import {
   ActionButton,
   Column,
+  EmptyState,
   GameRow,
   GuideButton,
   Heading,
   ImportButton,
-  EmptyState,
+  ImportedNamesakes,
   ScrollPage,
 } from '../../components';
-import { ImportedNamesakes } from '../../components/ImportedNamesakes';
 import { isFinal, isInProgress } from '../../lacrosse';
 import { selectGames } from '../../redux';
 import { strings } from '../../strings';

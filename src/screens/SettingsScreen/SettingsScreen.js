@@ -8,11 +8,11 @@ import {
   GuideButton,
   Heading,
   ImportButton,
+  ImportedNamesakes,
   labelOptions,
   Panel,
   ScrollPage,
 } from '../../components';
-import { ImportedNamesakes } from '../../components/ImportedNamesakes';
 import { choosePreferences, selectPreferences } from '../../redux';
 import { strings } from '../../strings';
 import { DeleteAllButton } from './DeleteAllButton';

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { CageGrid, Icon, useDoubleTapGuard } from '../../../components';
-import { chosenProps } from '../../../components/screenReader';
+import { CageGrid, chosenProps, Icon, useDoubleTapGuard } from '../../../components';
 import { shotOf } from '../../../lacrosse';
 import {
   latestShotOf,

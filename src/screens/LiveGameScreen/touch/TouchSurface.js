@@ -1,9 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { useIsSecondHalf } from '../../../components/DoubleTapGuard';
-import { touchesOf } from '../../../components/doubleTaps/touches';
-import { useIsCovered } from '../../../components/overlays/Overlay';
+import { touchesOf, useIsCovered, useIsSecondHalf } from '../../../components';
 import { SELF_CONTAINED } from '../liveStyles';
 import { createFingers } from './fingers';
 import { measureWithin } from './hostView';

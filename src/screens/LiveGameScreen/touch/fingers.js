@@ -1,4 +1,4 @@
-import { distance } from '../../../components/doubleTaps/touches';
+import { distance } from '../../../components';
 
 // A finger that is held this long while another one taps is resting, and presses nothing.
 const RESTING_MS = 500;
