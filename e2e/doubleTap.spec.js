@@ -207,3 +207,33 @@ test('Place shots takes every quick Skip', async ({ user, page }) => {
   await tapAt(user.button('Skip'), [0, 150, 300]);
   await expect(page.getByRole('dialog')).toContainText('Shot 4 of 4');
 });
+
+test('no button looks ready at a spot where a second tap would be dropped', async ({
+  user,
+  page,
+}) => {
+  await user.setUp();
+  await user.startGame();
+  // The page looks as the disc appears, since the disc may be gone before the test could ask.
+  await page.evaluate(() => {
+    let tap;
+    window.addEventListener('pointerdown', (event) => (tap = event), true);
+    const under = ([x, y]) =>
+      document.elementFromPoint(tap.pageX + x, tap.pageY + y).dataset.testid;
+    const edge = [
+      [-40, 0],
+      [40, 0],
+      [0, -40],
+      [0, 40],
+      [24, 32],
+    ];
+    const look = () => (window.atTheEdge ??= tap && edge.map(under));
+    new MutationObserver(([{ addedNodes }]) => addedNodes.length > 0 && look()).observe(
+      document.body,
+      { childList: true },
+    );
+  });
+  await expect(user.id('double-tap-shield')).toBeHidden();
+  await user.press('Period +');
+  expect(await page.evaluate(() => window.atTheEdge)).toEqual(Array(5).fill('double-tap-shield'));
+});

@@ -14,8 +14,10 @@ export function shieldSpot({ x, y, at }) {
   const { ms, reach } = DOUBLE_TAP;
   const msLeft = Math.ceil(at + ms - performance.now());
   if (msLeft <= 0) return;
-  shield.style.cssText = `position: fixed; left: ${x - reach}px; top: ${y - reach}px;
-    padding: ${reach}px; border-radius: 50%`;
+  // A touch at exactly the reach is dropped, and a browser counts a disc's edge as outside it.
+  const radius = reach + 1;
+  shield.style.cssText = `position: fixed; left: ${x - radius}px; top: ${y - radius}px;
+    padding: ${radius}px; border-radius: 50%`;
   document.body.append(shield);
   clearTimeout(shieldTimer);
   shieldTimer = setTimeout(() => shield.remove(), Math.min(msLeft, ms));
