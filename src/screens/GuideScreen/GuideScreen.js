@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { KEYBOARD_SCROLLS, Page, TextField } from '../../components';
@@ -26,8 +26,6 @@ function Opening({ params }) {
 export function GuideScreen({ route: { params = NO_PARAMS } }) {
   const scroller = useRef(null);
   const [typed, setTyped] = useState('');
-  // What starts below the screen is drawn a moment later, so that the Guide opens sooner.
-  const isRestDue = useDeferredValue(true, false);
   const search = (text) => {
     setTyped(text);
     scroller.current.scrollTo({ y: 0, animated: false });
@@ -63,8 +61,8 @@ export function GuideScreen({ route: { params = NO_PARAMS } }) {
         {...KEYBOARD_SCROLLS}
       >
         {typed.trim() ? <Answers typed={typed} params={params} /> : <Opening params={params} />}
-        {(params.entry || isRestDue) && <Contents params={params} />}
-        {params.entry && isRestDue && <Start />}
+        <Contents params={params} />
+        {params.entry && <Start />}
       </ScrollView>
     </Page>
   );
