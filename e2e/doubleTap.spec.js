@@ -103,6 +103,11 @@ const WAYS = {
     ...['Keep editing', 'Save team', 'More for Goalie A #1', menuItem('Edit'), 'Back', tab('Home')],
     ...['Settings', 'Add season', 'Save season', 'Delete all data', 'Cancel', 'Back'],
   ],
+  'the first steps': [
+    ...['Settings', 'Delete all data', typing('Type DELETE to confirm', 'DELETE'), confirm, 'Back'],
+    ...['Add team', typing('Team name', 'Riverside'), 'Save team'],
+    ...[typing('Goalie name', 'Sam'), 'Save goalie', typing('Opponent', 'Summit'), 'Start game'],
+  ],
 };
 
 const GAP_MS = 60;
