@@ -1,8 +1,17 @@
-import { exported, expectText, fillIn, restartApp, settle, startGame, tap, tapAll } from './app';
+import {
+  backUp,
+  exported,
+  expectText,
+  fillIn,
+  restartApp,
+  settle,
+  startGame,
+  tap,
+  tapAll,
+} from './app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import { act, screen } from '@testing-library/react-native';
-
 import { AppState } from 'react-native';
 import { phone } from './asyncStorage';
 
@@ -86,6 +95,17 @@ test('a damaged roster stays until it is discarded, and its games then get a goa
   expect(screen.queryByText("Some data couldn't be read")).toBeNull();
   await expectSavesAfterRestart('1');
   expect(screen.getByTestId('live-goalie')).toHaveTextContent('Goalie 1');
+});
+
+test('a placement whose write fails is reported, and stored by Retry', async () => {
+  await tap('Where?');
+  phone.storage.faults.isFull = true;
+  await tap('Mid left');
+  expectText('1 tap not saved');
+  phone.storage.revive();
+  await tap('Retry');
+  await restartApp();
+  expect((await backUp()).events).toMatchObject([{ type: 'save', placement: 'mid_left' }]);
 });
 
 describe('with the store full', () => {

@@ -12,7 +12,7 @@ import {
   tapId,
   wait,
 } from './app';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { phone } from './asyncStorage';
 
 const setFaults = (faults) => Object.assign(phone.storage.faults, faults);
@@ -23,6 +23,17 @@ async function deleteAll() {
   await fillIn('Type DELETE to confirm', 'DELETE');
   await confirm();
 }
+
+test('the figures do not wait for a slow write, and the toast does', async () => {
+  await startGame();
+  setFaults({ writeMs: 800 });
+  fireEvent.press(screen.getByLabelText('Goal Against'));
+  await wait(50);
+  expect(screen.getByTestId('live-score')).toHaveTextContent('0–1');
+  expect(screen.queryByTestId('toast')).toBeNull();
+  await wait(750);
+  expect(screen.getByTestId('toast')).toHaveTextContent('Goal Against');
+});
 
 test('a write that never answers is reported, and Retry stores the taps once storage is back', async () => {
   await startGame();
