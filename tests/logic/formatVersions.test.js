@@ -1,9 +1,18 @@
-import { formatClock, formatPeriods, minutesOf, periodsInCage } from '../../src/lacrosse';
+import {
+  formatClock,
+  formatPeriods,
+  formatScore,
+  minutesOf,
+  outcomeOf,
+  periodsInCage,
+} from '../../src/lacrosse';
 import { exportBackup, recordPlay } from '../../src/redux';
 import backupOne from '../fixtures/version-1/backup.json';
 import storeOne from '../fixtures/version-1/store.json';
 import backupTwo from '../fixtures/version-2/backup.json';
 import storeTwo from '../fixtures/version-2/store.json';
+import backupThree from '../fixtures/version-3/backup.json';
+import storeThree from '../fixtures/version-3/store.json';
 import { createMemoryStore, PHONES } from '../support/memoryStore';
 import { startApp } from './startApp';
 
@@ -21,6 +30,28 @@ async function importing(backup) {
   return startApp(app.keyValues.restart());
 }
 
+const storedCopy = (app, game) => app.records().games.find(({ id }) => id === game.id);
+const minutesIn = (game) => game.goalieIds.map((id) => formatClock(minutesOf([game], id).seconds));
+
+// B went in at the half and came out with 5:30 of its 20 minutes left. Overtime lasted 2:00.
+const SHARED_MINUTES = ['27:30', '14:30'];
+
+test.each([
+  ['store opens', () => opening(storeThree)],
+  ['backup imports', () => importing(backupThree)],
+])('the version 3 %s whole, with the same minutes and results', async (_, open) => {
+  const { version, exportedAt, ...unchanged } = backupThree;
+  const app = await open();
+  expect(await exportOf(app)).toMatchObject(unchanged);
+  const games = backupThree.games.map((game) => storedCopy(app, game));
+  expect(minutesIn(games[0])).toEqual(SHARED_MINUTES);
+  expect(games.map((game) => `${formatScore(game)} ${outcomeOf(game)}`)).toEqual([
+    '4–3 won',
+    '0–1 lost',
+    '0–0 in_progress',
+  ]);
+});
+
 test.each([
   ['store opens', () => opening(storeTwo)],
   ['backup imports', () => importing(backupTwo)],
@@ -32,12 +63,7 @@ test.each([
     games: games.map(({ goalieChanges, overtimeSeconds, ...game }) => game),
     events: events.map(({ position, ...event }) => event),
   });
-  // B went in at the half and came out with 5:30 of its 20 minutes left. Overtime lasted 2:00.
-  const game = app.records().games.find(({ id }) => id === games[0].id);
-  expect(game.goalieIds.map((id) => formatClock(minutesOf([game], id).seconds))).toEqual([
-    '27:30',
-    '14:30',
-  ]);
+  expect(minutesIn(storedCopy(app, games[0]))).toEqual(SHARED_MINUTES);
 });
 
 describe('version 1', () => {
