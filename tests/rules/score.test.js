@@ -24,3 +24,15 @@ test.each([
 ])('a scoreboard of %i–%i over taps of 2–2 stores %j', (team, opponent, fields) => {
   expect(fieldsForScore(gameOf('ours ours goal goal'), { team, opponent })).toEqual(fields);
 });
+
+test.each([
+  [0, true, true],
+  [0, false, undefined],
+  [1, true, undefined],
+])(
+  'with %i goals for us and the box at %s, the stored confirmation is %s',
+  (team, isConfirmed, stored) => {
+    const fields = fieldsForScore(gameOf('goal'), { team, opponent: 1, isConfirmed });
+    expect(fields.isScoreConfirmed).toBe(stored);
+  },
+);

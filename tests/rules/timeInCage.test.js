@@ -246,3 +246,24 @@ describe('the end of a game', () => {
     expect(refusalOfEnding(gameOf(script, TWELVES), ending)).toBe(refusal),
   );
 });
+
+test.each([
+  [90, 'A Q1–OT', '49:30'],
+  [0, 'A Q1–Q4', '48:00'],
+])('an overtime of %i seconds with no play gives %s and %s', (clock, periods, minutes) => {
+  const game = gameOf('save + + + +', endingAt(5, clock));
+  expect([cageOf(game), formatClock(minutesOf([game], 'A').seconds)]).toEqual([periods, minutes]);
+});
+
+test('a stint with a save among our goals needs some time', () => {
+  const game = gameOf('save B@5:00 ours save C', TWELVES);
+  expect(refusalOfLineTime(game, stintsOf(game)[2].line.id, 300)).toBe('leavesNoTime');
+});
+
+test('a game with no play since a break can end at that break', () =>
+  expect(endingsOnOffer(gameOf('save +', TWELVES))[0]).toEqual({ period: 2, clock: 720 }));
+
+test('only the plays of its own period decide which break is nearest to a change', () => {
+  const game = gameOf('save save save + save B save save + +', TWELVES);
+  expect(nearestBreaks(game, firstChange(game).line.id)).toEqual([2]);
+});
