@@ -124,3 +124,26 @@ describe('a picked file', () => {
     expect(shown()).toMatchObject({ problem, busy: null });
   });
 });
+
+describe("an import's preview", () => {
+  const previewOf = (fields) => phone.preview(JSON.stringify({ ...sample, ...fields }));
+
+  test('points only to a new record that has the name of one on the device', () => {
+    const [goalie] = sample.goalies;
+    const named = (id, name) => ({ ...goalie, id, name });
+    const goalies = [named('twin', goalie.name), named('first', 'Robin'), named('second', 'Robin')];
+    expect(previewOf({ goalies }).namesakes).toEqual(['twin']);
+  });
+
+  test('counts the plays that are new, changed and the same', async () => {
+    const [kept, changed, added] = madeUpBackup(2).events;
+    await phone.importText(JSON.stringify({ ...sample, events: [kept, changed] }));
+    const events = [kept, { ...changed, createdAt: kept.createdAt }, added];
+    expect(previewOf({ events }).counts.at(-1)).toEqual({
+      kind: 'events',
+      added: 1,
+      changed: 1,
+      same: 1,
+    });
+  });
+});
