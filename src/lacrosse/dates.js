@@ -23,7 +23,13 @@ export const formatDayAndTime = (iso) => `${formatDay(iso)}, ${formatTime(iso)}`
 // Instants sort as text, which is fast. Only one after the year 9999 is longer, and must be parsed.
 export const isLater = (a, b) => (a.length === b.length ? a > b : Date.parse(a) > Date.parse(b));
 export const latestOf = (a, b) => (isLater(b, a) ? b : a);
-export const instantAfter = (instant) => new Date(Date.parse(instant) + 1).toISOString();
+const instantAfter = (instant) => new Date(Date.parse(instant) + 1).toISOString();
+
+/** The time of a change made now. It is after the `last` one even if the clock has gone back. */
+export function timeOfChangeAfter(last) {
+  const now = new Date().toISOString();
+  return last ? latestOf(now, instantAfter(last)) : now;
+}
 
 /** A test for instants on the local days `from` to `to`, both included. Either may be blank. */
 export function withinDays(from, to) {

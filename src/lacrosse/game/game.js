@@ -1,4 +1,4 @@
-import { instantAfter, latestOf } from '../dates';
+import { latestOf, timeOfChangeAfter } from '../dates';
 import { withoutBlanks } from '../records';
 import { withGoaliesReplaced, withoutLinesOf } from './goalieEdits';
 import { activeGoalieOf, eventsOf, isPeriodLine } from './timeline';
@@ -12,9 +12,8 @@ export const lastChangeOf = (game) =>
     game.updatedAt,
   );
 
-/** The `updatedAt` of a change made now. It moves on even if the clock has gone back. */
-export const nextChangeTime = (game) =>
-  latestOf(new Date().toISOString(), instantAfter(lastChangeOf(game)));
+/** The `updatedAt` of a change made now. */
+export const nextChangeTime = (game) => timeOfChangeAfter(lastChangeOf(game));
 
 /** Quarters and halves agree only on two periods. Past those, the other format would move plays. */
 export const canChangeFormat = (game) => game.timeline.filter(isPeriodLine).length < 2;

@@ -1,5 +1,6 @@
 import { strings } from '../../strings';
-import { formatDay, isLater, withinDays } from '../dates';
+import { formatDay, withinDays } from '../dates';
+import { compareTimes } from '../roster/changeTimes';
 import { isolated, nameKey } from '../roster/names';
 import { goalieName, seasonLabel, teamName } from '../roster/roster';
 import { isFinal } from '../game/status';
@@ -54,11 +55,8 @@ export const countFilters = ({ from, to, ...others }) =>
 
 export const compareText = (a, b) => Number(a > b) - Number(a < b);
 
-const compareStarts = ({ startedAt: a }, { startedAt: b }) =>
-  Number(isLater(a, b)) - Number(isLater(b, a));
-
 export const oldestFirst = (games) =>
-  [...games].sort((a, b) => compareStarts(a, b) || compareText(a.id, b.id));
+  [...games].sort((a, b) => compareTimes(a.startedAt, b.startedAt) || compareText(a.id, b.id));
 
 export function distinctLocations(games) {
   const locations = games.map((game) => game.location).filter(Boolean);

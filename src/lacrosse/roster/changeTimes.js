@@ -1,4 +1,4 @@
-import { instantAfter, isLater, latestOf } from '../dates';
+import { isLater, timeOfChangeAfter } from '../dates';
 
 // A team, goalie or season has `updatedAt` and `renamedAt`, when the user last changed it and its
 // name, and `mergedAt`, when another record was last merged into it. A missing time counts as the
@@ -18,9 +18,6 @@ export const latestAmong = (times) => times.filter(Boolean).sort(compareTimes).a
 
 export const lastEditOrMerge = ({ updatedAt, mergedAt }) => latestAmong([updatedAt, mergedAt]);
 
-/** The time of a change made now to these records. It moves on even if the clock has gone back. */
-export function timeOfChangeTo(...records) {
-  const now = new Date().toISOString();
-  const last = latestAmong(records.map(lastEditOrMerge));
-  return last ? latestOf(now, instantAfter(last)) : now;
-}
+/** The time of a change made now to these records. */
+export const timeOfChangeTo = (...records) =>
+  timeOfChangeAfter(latestAmong(records.map(lastEditOrMerge)));
