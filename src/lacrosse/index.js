@@ -89,6 +89,7 @@ export {
 } from './game/timeEdits';
 export {
   activeGoalieOf,
+  canPlaceEveryEntry,
   currentPeriodOf,
   eventsOf,
   findEntry,

@@ -1,9 +1,8 @@
 import {
+  canPlaceEveryEntry,
   EVENT_TYPES,
   isGoalieLine,
-  isPeriodLine,
   isPlay,
-  periodsOf,
   upgradedGame,
   UserError,
 } from '../lacrosse';
@@ -36,11 +35,10 @@ function isSoundGame(game, name) {
   return (
     hasTexts(game, TEXT_FIELDS.games) &&
     gameValueName(game.id) === name &&
-    isGoalieLine(timeline[0]) &&
+    canPlaceEveryEntry(game) &&
     timeline
       .filter(isGoalieLine)
       .every(({ goalieId }) => goalieId && goalieIds.includes(goalieId)) &&
-    timeline.filter(isPeriodLine).length < periodsOf(game).length &&
     plays.every(({ id, type }) => typeof id === 'string' && EVENT_TYPES[type] !== undefined) &&
     plays.length === tapOrder.length &&
     plays.every(isTapped)

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { strings } from '../../strings';
 import { hasOnlyItsPeriods, upgradedGame, withLinesFollowingPlays } from '../game/olderGames';
-import { HALVES, OVERTIME, periodsOf } from '../game/periods';
+import { HALVES, OVERTIME } from '../game/periods';
 import { MAX_GOALS, scoreOf } from '../game/score';
 import {
   activeGoalieOf,
+  canPlaceEveryEntry,
   currentPeriodOf,
   isGoalieLine,
   isPeriodLine,
@@ -141,11 +142,7 @@ export function storedGameOf({ teamGoals, ...game }, events) {
 
 function isPossibleTimeline(game) {
   const lines = game.timeline.filter((entry) => !isPlay(entry));
-  return (
-    isGoalieLine(game.timeline[0]) &&
-    idsOf(lines).size === lines.length &&
-    lines.filter(isPeriodLine).length < periodsOf(game).length
-  );
+  return canPlaceEveryEntry(game) && idsOf(lines).size === lines.length;
 }
 
 /** Why a backup's game, called `place`, can't have these events. Null if it can. */

@@ -1,5 +1,5 @@
 import { oncePerRecord, withoutBlanks } from '../records';
-import { periodAfter } from './periods';
+import { periodAfter, periodsOf } from './periods';
 
 // A game's `timeline` is its plays, goalie lines and period lines, in the order that they happened,
 // and it starts with a goalie line. Nothing else says who was in the cage or what period it was.
@@ -14,6 +14,11 @@ export const PERIOD_LINE = { type: 'period' };
 export const isGoalieLine = (entry) => entry?.type === 'goalie';
 export const isPeriodLine = (entry) => entry.type === 'period';
 export const isPlay = (entry) => !isGoalieLine(entry) && !isPeriodLine(entry);
+
+/** Whether every entry gets a goalie and a period that the game's format has. */
+export const canPlaceEveryEntry = (game) =>
+  isGoalieLine(game.timeline[0]) &&
+  game.timeline.filter(isPeriodLine).length < periodsOf(game).length;
 
 /** The fields of a game that has only just begun. */
 export const startingWith = (goalieId) => ({
