@@ -89,6 +89,15 @@ test('a swipe that stops inside a column comes to rest on a whole one', async ({
   expect((await user.id('stat-table').evaluate(readTable)).faults).toEqual([]);
 });
 
+test('a double tap on an arrow ends on whole columns', async ({ user }) => {
+  await user.importBackup(crowdedSeason());
+  await user.tab('Trends');
+  await user.press('Season totals');
+  await user.button('More goalies').dblclick({ delay: 100 });
+  await expect(user.text(/^(3–4|4–5) of 5 goalies/)).toBeVisible();
+  expect((await user.id('stat-table').evaluate(readTable)).faults).toEqual([]);
+});
+
 test('the long figures of 150 games are whole', async ({ user }) => {
   await user.importBackup(fullSeason(150));
   await user.tab('Roster');
