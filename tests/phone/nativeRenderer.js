@@ -1,4 +1,5 @@
 // React Native's real renderer and event system, with only the native side replaced.
+import { act } from 'react';
 import { Platform } from 'react-native';
 
 /** `[left, top, width, height]` by test id. */
@@ -64,12 +65,19 @@ const nativeCalls = {
 global.nativeFabricUIManager = new Proxy(nativeCalls, {
   get: (calls, name) => (name in calls ? calls[name] : () => ({})),
 });
-global.IS_REACT_ACT_ENVIRONMENT = false;
 
-export const renderNatively = (element) =>
-  jest
-    .requireActual('react-native/Libraries/Renderer/implementations/ReactFabric-dev')
-    .render(element, 1, null, true, {});
+/**
+ * Draws `element` and runs its effects before returning. Outside `act`, React spreads that work
+ * over as many real ticks as the machine needs, and fake timers do not wait for those.
+ */
+export function renderNatively(element) {
+  const { render } = jest.requireActual(
+    'react-native/Libraries/Renderer/implementations/ReactFabric-dev',
+  );
+  act(() => {
+    render(element, 1, null, true, {});
+  });
+}
 
 /** Fingers on the screen, each named for the view that it landed on. `now` stamps their touches. */
 export function createHand(now = () => performance.now()) {

@@ -4,8 +4,11 @@ const ReactNative = require('react-native');
 // React records a stack trace for each element that it creates, and Jest makes those 100 frames deep.
 Error.stackTraceLimit = 10;
 
-// React reads the clock around every component, and the preset's mock would remember each call.
-performance.now = Date.now;
+// React's scheduler keeps this clock even under fake timers, and puts work off once 5 ms have
+// passed on it. Each reading takes that long, so a test that races React fails on every machine.
+const REACT_TIME_SLICE_MS = 5;
+let schedulerTime = 0;
+performance.now = () => (schedulerTime += REACT_TIME_SLICE_MS);
 
 // Each of React Native's exports is a getter that calls `require`, which is slow under Jest.
 for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(ReactNative))) {
