@@ -87,6 +87,7 @@ test.each(['', '  ?!', 'the of and', 'xylophone', '([', 'where to buy a helmet',
 test('any text can be searched for', () =>
   fc.assert(
     fc.property(fc.string({ unit: 'grapheme' }), (typed) => searchGuide(typed).length <= 3),
+    { seed: 2027, numRuns: 100 },
   ));
 
 test('the cards use every idea, and no other', () => {
