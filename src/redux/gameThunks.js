@@ -1,5 +1,6 @@
 import { dequal } from 'dequal/lite';
 import {
+  eventsOf,
   nextChangeTime,
   recordNamed,
   startingWith,
@@ -38,9 +39,12 @@ function resolveOpponent(state, { opponentId, opponentName: name }, newId, game)
 export const startGame =
   ({ opponentName, activeGoalieId, ...details }) =>
   async (dispatch, getState, { newId }) => {
-    const id = newId();
+    const { id = newId() } = details;
     const saved = await dispatch(
       storeChanges((state) => {
+        // An earlier save of the same form may have landed late. Only an unused game is replaced.
+        const landed = selectGame(state, id);
+        if (landed && eventsOf(landed).length > 0) return [];
         const opponent = resolveOpponent(state, { ...details, opponentName }, newId);
         const game = withoutBlanks({
           id,

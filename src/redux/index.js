@@ -38,7 +38,7 @@ export {
   saveRecord,
   setActiveSeason,
 } from './rosterThunks';
-export { storeWaiting } from './saving';
+export { newRecordId, storeWaiting } from './saving';
 export {
   selectGame,
   selectGameCount,

@@ -35,12 +35,17 @@ function additionOf(state, kind, fields) {
   ];
 }
 
+/** The record is there already if an earlier save of the same form landed late. */
 const addRecord =
   (kind, fields) =>
   async (dispatch, getState, { newId }) => {
-    const id = newId();
+    const { id = newId() } = fields;
     const added = await dispatch(
-      storeChanges((state) => additionOf(state, kind, { id, ...fields })),
+      storeChanges((state) =>
+        selectRecord(state, kind, id)
+          ? editsTo(state, kind, id, fields)
+          : additionOf(state, kind, { id, ...fields }),
+      ),
     );
     if (added && kind === 'seasons') {
       dispatch(noteShown(strings.seasonForm.added(selectGameCount(getState(), kind, id))));

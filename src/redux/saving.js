@@ -131,6 +131,12 @@ export const storeChanges =
       }),
     );
 
+/** The id for a record that a form is about to add. */
+export const newRecordId =
+  () =>
+  (dispatch, getState, { newId }) =>
+    newId();
+
 /** Covers the app with `message` while a thunk runs, so that nothing can be started meanwhile. */
 export const whileBusy = (message, thunk) => async (dispatch) => {
   dispatch(busyShown(message));

@@ -6,6 +6,7 @@ import {
   importBackup,
   problemShown,
   selectMessages,
+  startGame,
 } from '../../src/redux';
 import { TimeoutError, withTimeLimit } from '../../src/storage/timeLimit';
 import { madeUpBackup } from '../support/madeUpBackup';
@@ -89,6 +90,15 @@ describe.each(PHONES)('on %s', (platform) => {
       note: expect.stringContaining('now shows what is stored'),
     });
   });
+});
+
+test('starting a game again leaves it as it is once it has plays', async () => {
+  const phone = await phoneWith(sample);
+  const before = phone.records();
+  const { teamId, goalieIds, activeGoalieId, startedAt } = sample.games[0];
+  const form = { id: gameId, teamId, goalieIds, activeGoalieId, startedAt, opponentName: 'Summit' };
+  expect(await phone.run(startGame(form))).toBe(gameId);
+  expect(phone.records()).toEqual(before);
 });
 
 test('time spent suspended does not count toward the limit', async () => {

@@ -80,10 +80,11 @@ describe('when storage is full', () => {
     expect([notice(), phone.records().games]).toMatchObject([null, [{ id: 'other' }]]);
   });
 
+  const newSeason = { label: 'Fall', startDate: '2027-09-01', endDate: '2027-11-30' };
   test.each([
     ['a new game', redux.startGame(form), null, 'Not saved'],
     ['an edited game', redux.editGame('game', { notes: 'Windy' }), null, 'Not saved'],
-    ['a new season', redux.saveRecord('seasons', sample.seasons[0]), null, 'Not saved'],
+    ['a new season', redux.saveRecord('seasons', newSeason), null, 'Not saved'],
     ['a renamed goalie', redux.saveRecord('goalies', { name: 'Di' }, 'D'), null, 'Not saved'],
     ['a deleted goalie', redux.retireRecord('goalies', 'D'), false, 'Nothing was deleted'],
     ['a deleted season', redux.deleteSeason(seasonId), false, 'Nothing was deleted'],

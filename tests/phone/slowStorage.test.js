@@ -18,6 +18,17 @@ import { phone } from './asyncStorage';
 const setFaults = (faults) => Object.assign(phone.storage.faults, faults);
 const live = (name) => screen.getByTestId(`live-${name}`);
 
+/** A save takes effect with its one `setItem`, whatever it has written before that. */
+function delayLastWriteOfNextSave(writeMs) {
+  const { setItem } = phone.storage;
+  jest.spyOn(phone.storage, 'setItem').mockImplementationOnce((...args) => {
+    setFaults({ writeMs });
+    const answer = setItem(...args);
+    phone.storage.revive();
+    return answer;
+  });
+}
+
 async function deleteAll() {
   await tap('Delete all data');
   await fillIn('Type DELETE to confirm', 'DELETE');
@@ -70,6 +81,40 @@ test('a start that lands but reports an error makes one game on retry', async ()
   await tapAll('Start game', 'OK', 'Start game');
   await restartApp();
   expect((await backUp()).games).toHaveLength(2);
+});
+
+describe.each([
+  ['games', ['New game'], 'Opponent', 'Start game'],
+  ['teams', ['Roster', 'Add team'], 'Team name', 'Save team'],
+  ['goalies', ['Roster', 'Add goalie'], 'Goalie name', 'Save goalie'],
+  ['seasons', ['Settings', 'Add season'], 'Season name', 'Save season'],
+])('a form that adds to the %s outlasts the time limit', (kind, way, field, save) => {
+  test.each([
+    ['before', 0],
+    ['after', 10_000],
+  ])('saving it again %s its write lands adds only one', async (_, pauseMs) => {
+    await startGame();
+    await tap('Leave');
+    const before = (await backUp())[kind];
+    await tapAll(...way);
+    await fillIn(field, 'Sumit');
+    delayLastWriteOfNextSave(30_000);
+    await tap(save);
+    await wait(20_000);
+    expectText('The result is not known yet');
+    await wait(pauseMs);
+    await tap('OK');
+    await fillIn(field, 'Summit');
+    await tap(save);
+    await wait(20_000);
+
+    await restartApp();
+    const backup = await backUp();
+    const added = backup[kind].filter(({ id }) => !before.some((record) => record.id === id));
+    const nameOf = ({ name, label, opponentId }) =>
+      name ?? label ?? backup.teams.find(({ id }) => id === opponentId).name;
+    expect(added.map(nameOf)).toEqual(['Summit']);
+  });
 });
 
 describe('with 5 s writes', () => {

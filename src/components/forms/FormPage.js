@@ -4,6 +4,8 @@ import { dequal } from 'dequal/lite';
 import { createContext, useRef, useState } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { newRecordId } from '../../redux';
 import { strings } from '../../strings';
 import { ActionButton } from '../buttons';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
@@ -37,10 +39,10 @@ export function Field({ as: Component, name, onChange, rechecks, ...props }) {
 }
 
 /**
- * A screen that creates or edits a record. `onSave(values, edited)` gets every value and those that
- * the user changed, since the others may be stale by now. It resolves to the record's id, or to
- * null if it was not stored, and then the form stays as typed. `onSaved(id)` leaves the screen.
- * A `notice` stays in view above the button.
+ * A screen that creates or edits a record. `onSave(values, edited)` gets every value, with an `id`
+ * for a new record, and those that the user changed, since the others may be stale by now. It
+ * resolves to the record's id, or to null if it was not stored, and then the form stays as typed.
+ * `onSaved(id)` leaves the screen. A `notice` stays in view above the button.
  */
 export function FormPage({
   title,
@@ -54,6 +56,9 @@ export function FormPage({
 }) {
   const navigation = useNavigation();
   const whenFocused = useWhenFocused();
+  const dispatch = useDispatch();
+  // A save that was given up on may still land, so every try is for the same record.
+  const [newId] = useState(() => dispatch(newRecordId()));
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const { isDirty, isSubmitting, submitCount, errors } = form.formState;
   const scrollRef = useRef(null);
@@ -72,7 +77,8 @@ export function FormPage({
     Keyboard.dismiss();
     const isEdited = (name) => !dequal(form.getValues(name), form.formState.defaultValues[name]);
     const edited = Object.keys(form.getValues()).filter(isEdited);
-    const id = await onSave(values, Object.fromEntries(edited.map((name) => [name, values[name]])));
+    const edits = Object.fromEntries(edited.map((name) => [name, values[name]]));
+    const id = await onSave({ id: newId, ...values }, edits);
     if (id) whenFocused(() => (onSaved ? onSaved(id) : navigation.goBack()));
     else isSaving.current = false;
   };
