@@ -8,11 +8,11 @@ import { gameOf } from '../support/scriptedGame';
 const RIGHT_TAPS = {
   save: 'save stuck outAfterAll saveAndHold',
   goal_against: `goal_against inAfterAll deflectedIn hardShot fiveHole ownGoal emptyNet twoPoints
-    unseenGoal`,
+    unseenGoal theirGoalAfterAll`,
   should_save_goal: 'should_save_goal softWhileShort',
   man_up_save: 'man_up_save',
   man_down_goal_against: 'man_down_goal_against goalWhileShort',
-  team_goal: 'team_goal unseenTeamGoal',
+  team_goal: 'team_goal unseenTeamGoal ourGoalAfterAll',
   clear: 'clear',
   failed_clear: 'failed_clear giveaway creaseCount',
   turnover: 'turnover',

@@ -45,6 +45,33 @@ describe('words that look like their opposite', () =>
     ['goalie picked off a pass', 'interception'],
   ]));
 
+describe('who scored', () => {
+  const OURS = ['we', 'our team', 'my team', 'our side', 'our boys', 'our girls', 'our middie'];
+  const THEIRS = ['they', 'their team', 'the other team', 'the other side', 'their attacker'];
+  const SCORED = ['scored', 'got a goal', 'just got another goal', 'got one', 'put it in the net'];
+  const CONCEDED = ['got scored on', 'was scored on', 'gave up a goal', 'let one in'];
+
+  test.each([
+    ['whoseGoal', OURS, SCORED],
+    ['whoseGoal', ['our goalie', 'my son'], ['scored', 'got a goal']],
+    ['whoseGoal', ['their goalie', 'the other team', 'the other side'], CONCEDED],
+    ['theyScored', [...THEIRS, 'their goalie'], SCORED],
+    ['theyScored', ['we', 'our team', 'our goalie', 'my daughter'], CONCEDED],
+  ])('%s comes first for %j', (id, subjects, deeds) => {
+    const searches = subjects.flatMap((who) => deeds.map((deed) => `${who} ${deed}`));
+    expect(searches.filter((typed) => searchGuide(typed)[0]?.id !== id)).toEqual([]);
+  });
+
+  test.each(['the visitors scored', 'the home team scored', 'blue got a goal'])(
+    '"%s" names no side, so its card has an ordinary goal for each',
+    (typed) =>
+      expect([
+        expect.arrayContaining(['goal_against', 'ourGoalAfterAll']),
+        expect.arrayContaining(['team_goal', 'theirGoalAfterAll']),
+      ]).toContainEqual(idsOnFirstCard(typed)),
+  );
+});
+
 describe('slips and other spellings', () =>
   testFinds([
     ['CROSS-BAR', 'pipe'],

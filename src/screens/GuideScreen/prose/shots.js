@@ -82,6 +82,7 @@ export const theyScored = {
       when: ['The goalie kept it out after all,', 'easy or not'],
       taps: ['save'],
     },
+    { id: 'ourGoalAfterAll', when: ['It was your team that scored'], taps: ['team_goal'] },
   ],
 };
 
@@ -110,6 +111,7 @@ export const whoseGoal = {
     },
   ],
   otherCases: [
+    { id: 'theirGoalAfterAll', when: ['Your net, by the other team'], taps: ['goal_against'] },
     {
       id: 'goalieScores',
       when: ['Their net, by your goalie,', 'who ran the ball up the field'],

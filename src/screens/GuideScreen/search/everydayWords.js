@@ -20,6 +20,21 @@ const SENT = 'put/knock/kick/tip/deflect/bat/push/rake/threw/throw';
 const CHANGE = 'change/switch/swap/sub/replace/rotate';
 const RATE = 'percent/percentage/pct/perc/rate/ratio';
 
+// Whose goal it was depends on both who is named and what they did, so each side gets the same phrases.
+const SIDE = `team/side/boy/attack/offense/middie/${PLAYER}`;
+const OUR_SIDE = [`${US}/team`, `our ${SIDE}`];
+const THEIR_SIDE = [THEM, `their/other/opposing ${SIDE}`];
+const SCORED = [
+  'score',
+  `/${GOT}/made /another goal/point`,
+  `${GOT} one .`,
+  `put/shot/${GOT} /one/ball in .`,
+  `put/shot/${GOT} /one/ball in ${CAGE}`,
+];
+const CONCEDED = [`/${GOT} scored on .`, 'give/gave up goal', 'allow goal', 'let /one/goal in .'];
+const sentences = (subjects, deeds) =>
+  subjects.flatMap((who) => deeds.map((deed) => `${who} ${deed}`)).join(', ');
+
 export const everydayWords = {
   // Shots
   shot: `shot, shoot, rip`,
@@ -44,8 +59,10 @@ export const everydayWords = {
   missedIt: `miss .`,
   goal: `goal, point, net`,
   scoring: `score, concede, give/gave up, give/gave one up, let/allow /in/up goal, scored on,
-    ${US} ${GOT} scored on, goal against, goal for ${THEM}, ${THEM} /${GOT}/made goal,
-    other team /${GOT}/made goal, other team score, ${WENT}/${CREPT} in/into/past/by/through/thru,
+    ${sentences([...THEIR_SIDE, `their ${GOALIE}`], SCORED)},
+    ${sentences([...OUR_SIDE, `/our ${GOALIE}/${CHILD}`], CONCEDED)},
+    ${US} ${GOT} scored on, goal against, goal for ${THEM},
+    ${WENT}/${CREPT} in/into/past/by/through/thru,
     let /one/ball/shot in/through/by/past, not stop/save/block/reach, miss save .,
     ${GOALIE} miss /ball ., ${SENT}/bounce/drop /ball in/into ${CAGE}, bounce in, ${SENT} /ball in,
     in off, in ., in/into ${CAGE}, back of ${CAGE}, beat, beaten, cross/over /goal line, bar down,
@@ -60,9 +77,10 @@ export const everydayWords = {
     not /${GOALIE} fault, screen, point blank, close range, up close, doorstep, break-away,
     fast break, one on one, 1 on/v 1, quick stick, top corner/shelf, five-hole, 5 hole,
     between/through/thru legs, nutmeg, ${GOALIE} not see/saw`,
-  ourGoal: `team goal, ${US} /${GOT}/made goal/point, we score, we ${GOT} one, our score,
-    goal/point/score for ${US}, our team/attack/offense/middie/${PLAYER} score, team score,
-    ${GOALIE}/${CHILD} score, ${GOALIE} goal, coast to coast, assist`,
+  ourGoal: `${sentences(OUR_SIDE, SCORED)},
+    ${sentences(['their/other/opposing team/side', `their ${GOALIE}`], CONCEDED)},
+    goal/point/score for ${US}, ${GOALIE}/${CHILD} score, ${GOALIE} goal,
+    ${GOALIE}/${CHILD} ${GOT}/made goal, coast to coast, assist`,
   oddGoal: `own ${CAGE}, /score on ourselves/himself/herself/themselves/itself,
     own player/team score/${SENT}, in himself/herself/ourselves, empty/open ${CAGE},
     no/nobody ${GOALIE}, nobody in ${CAGE}, ${GOALIE} out of ${CAGE}, ${GOALIE} not in ${CAGE},
