@@ -47,8 +47,15 @@ describe('words that look like their opposite', () =>
 
 describe('who scored', () => {
   const OURS = ['we', 'our team', 'my team', 'our side', 'our boys', 'our girls', 'our middie'];
-  const THEIRS = ['they', 'their team', 'the other team', 'the other side', 'their attacker'];
-  const SCORED = ['scored', 'got a goal', 'just got another goal', 'got one', 'put it in the net'];
+  const THEIRS = ['they', 'their team', 'the other team', 'the other side', 'the opposing team'];
+  const SCORED = [
+    'scored',
+    'got a goal',
+    'just got another goal',
+    'got one',
+    'got it in',
+    'put it in the net',
+  ];
   const CONCEDED = ['got scored on', 'was scored on', 'gave up a goal', 'let one in'];
 
   test.each([
@@ -56,6 +63,7 @@ describe('who scored', () => {
     ['whoseGoal', ['our goalie', 'my son'], ['scored', 'got a goal']],
     ['whoseGoal', ['their goalie', 'the other team', 'the other side'], CONCEDED],
     ['theyScored', [...THEIRS, 'their goalie'], SCORED],
+    ['theyScored', ['their attacker'], ['scored', 'got a goal', 'put it in the net']],
     ['theyScored', ['we', 'our team', 'our goalie', 'my daughter'], CONCEDED],
   ])('%s comes first for %j', (id, subjects, deeds) => {
     const searches = subjects.flatMap((who) => deeds.map((deed) => `${who} ${deed}`));

@@ -20,16 +20,17 @@ const SENT = 'put/knock/kick/tip/deflect/bat/push/rake/threw/throw';
 const CHANGE = 'change/switch/swap/sub/replace/rotate';
 const RATE = 'percent/percentage/pct/perc/rate/ratio';
 
-// Whose goal it was depends on both who is named and what they did, so each side gets the same phrases.
-const SIDE = `team/side/boy/attack/offense/middie/${PLAYER}`;
-const OUR_SIDE = [`${US}/team`, `our ${SIDE}`];
-const THEIR_SIDE = [THEM, `their/other/opposing ${SIDE}`];
+// Whose goal it was depends on who is named and on what they did. Every pair of the two becomes a
+// phrase, so a longer list here slows the first search. A goal by anyone else is read as theirs.
+const OUR_TEAM = [`${US}/team`, 'our team/side'];
+const OUR_PLAYERS = 'our girl/boy/guy/kid/player/attack/attacker/offense/middie';
+const THEIR_TEAM = ['their/other/opposing team/side', 'their goalie'];
 const SCORED = [
   'score',
-  `/${GOT}/made /another goal/point`,
-  `${GOT} one .`,
-  `put/shot/${GOT} /one/ball in .`,
-  `put/shot/${GOT} /one/ball in ${CAGE}`,
+  `/${GOT}/made goal/point`,
+  'got another goal',
+  'got one .',
+  'put/shot/got /one in ./net/goal',
 ];
 const CONCEDED = [`/${GOT} scored on .`, 'give/gave up goal', 'allow goal', 'let /one/goal in .'];
 const sentences = (subjects, deeds) =>
@@ -59,9 +60,9 @@ export const everydayWords = {
   missedIt: `miss .`,
   goal: `goal, point, net`,
   scoring: `score, concede, give/gave up, give/gave one up, let/allow /in/up goal, scored on,
-    ${sentences([...THEIR_SIDE, `their ${GOALIE}`], SCORED)},
-    ${sentences([...OUR_SIDE, `/our ${GOALIE}/${CHILD}`], CONCEDED)},
-    ${US} ${GOT} scored on, goal against, goal for ${THEM},
+    ${sentences(['they/opponent', ...THEIR_TEAM], SCORED)},
+    ${sentences([...OUR_TEAM, `/our ${GOALIE}/${CHILD}`], CONCEDED)},
+    ${US} ${GOT} scored on, goal against, goal for ${THEM}, ${THEM} goal,
     ${WENT}/${CREPT} in/into/past/by/through/thru,
     let /one/ball/shot in/through/by/past, not stop/save/block/reach, miss save .,
     ${GOALIE} miss /ball ., ${SENT}/bounce/drop /ball in/into ${CAGE}, bounce in, ${SENT} /ball in,
@@ -77,8 +78,8 @@ export const everydayWords = {
     not /${GOALIE} fault, screen, point blank, close range, up close, doorstep, break-away,
     fast break, one on one, 1 on/v 1, quick stick, top corner/shelf, five-hole, 5 hole,
     between/through/thru legs, nutmeg, ${GOALIE} not see/saw`,
-  ourGoal: `${sentences(OUR_SIDE, SCORED)},
-    ${sentences(['their/other/opposing team/side', `their ${GOALIE}`], CONCEDED)},
+  ourGoal: `${sentences([...OUR_TEAM, OUR_PLAYERS], SCORED)},
+    ${sentences(THEIR_TEAM, CONCEDED)},
     goal/point/score for ${US}, ${GOALIE}/${CHILD} score, ${GOALIE} goal,
     ${GOALIE}/${CHILD} ${GOT}/made goal, coast to coast, assist`,
   oddGoal: `own ${CAGE}, /score on ourselves/himself/herself/themselves/itself,
