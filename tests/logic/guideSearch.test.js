@@ -56,15 +56,27 @@ describe('who scored', () => {
     'got it in',
     'put it in the net',
   ];
-  const CONCEDED = ['got scored on', 'was scored on', 'gave up a goal', 'let one in'];
+  const CONCEDED = [
+    'got scored on',
+    'was scored on',
+    'was scored on again',
+    'gave up a goal',
+    'let one in',
+  ];
 
   test.each([
     ['whoseGoal', OURS, SCORED],
-    ['whoseGoal', ['our goalie', 'my son'], ['scored', 'got a goal']],
+    ['whoseGoal', ['we'], ['got one back', 'get one']],
+    ['whoseGoal', ['our goalie', 'my son', 'our man', 'our men'], ['scored', 'got a goal']],
     ['whoseGoal', ['their goalie', 'the other team', 'the other side'], CONCEDED],
     ['theyScored', [...THEIRS, 'their goalie'], SCORED],
+    [
+      'theyScored',
+      [...OURS, ...THEIRS, 'our goalie'],
+      ['got a goal against', 'got a goal against us'],
+    ],
     ['theyScored', ['their attacker'], ['scored', 'got a goal', 'put it in the net']],
-    ['theyScored', ['we', 'our team', 'our goalie', 'my daughter'], CONCEDED],
+    ['theyScored', ['we', 'our team', 'our goalie', 'our kid', 'my daughter'], CONCEDED],
   ])('%s comes first for %j', (id, subjects, deeds) => {
     const searches = subjects.flatMap((who) => deeds.map((deed) => `${who} ${deed}`));
     expect(searches.filter((typed) => searchGuide(typed)[0]?.id !== id)).toEqual([]);

@@ -21,9 +21,10 @@ const CHANGE = 'change/switch/swap/sub/replace/rotate';
 const RATE = 'percent/percentage/pct/perc/rate/ratio';
 
 // Whose goal it was depends on who is named and on what they did. Every pair of the two becomes a
-// phrase, so a longer list here slows the first search. A goal by anyone else is read as theirs.
+// phrase, so a longer list here slows the first search.
 const OUR_TEAM = [`${US}/team`, 'our team/side'];
-const OUR_PLAYERS = 'our girl/boy/guy/kid/player/attack/attacker/offense/middie';
+const OUR_PLAYERS = `our boy/attack/offense/middie/${PLAYER}`;
+const ANY_OF_OURS = [...OUR_TEAM, OUR_PLAYERS, `/our ${GOALIE}/${CHILD}`];
 const THEIR_TEAM = ['their/other/opposing team/side', 'their goalie'];
 const SCORED = [
   'score',
@@ -32,7 +33,12 @@ const SCORED = [
   'got one .',
   'put/shot/got /one in ./net/goal',
 ];
-const CONCEDED = [`/${GOT} scored on .`, 'give/gave up goal', 'allow goal', 'let /one/goal in .'];
+const CONCEDED = [
+  `/${GOT} scored on ./again`,
+  'give/gave up goal',
+  'allow goal',
+  'let /one/goal in .',
+];
 const sentences = (subjects, deeds) =>
   subjects.flatMap((who) => deeds.map((deed) => `${who} ${deed}`)).join(', ');
 
@@ -61,7 +67,7 @@ export const everydayWords = {
   goal: `goal, point, net`,
   scoring: `score, concede, give/gave up, give/gave one up, let/allow /in/up goal, scored on,
     ${sentences(['they/opponent', ...THEIR_TEAM], SCORED)},
-    ${sentences([...OUR_TEAM, `/our ${GOALIE}/${CHILD}`], CONCEDED)},
+    ${sentences(ANY_OF_OURS, [...CONCEDED, `${GOT} goal against ./us`])},
     ${US} ${GOT} scored on, goal against, goal for ${THEM}, ${THEM} goal,
     ${WENT}/${CREPT} in/into/past/by/through/thru,
     let /one/ball/shot in/through/by/past, not stop/save/block/reach, miss save .,
@@ -79,7 +85,7 @@ export const everydayWords = {
     fast break, one on one, 1 on/v 1, quick stick, top corner/shelf, five-hole, 5 hole,
     between/through/thru legs, nutmeg, ${GOALIE} not see/saw`,
   ourGoal: `${sentences([...OUR_TEAM, OUR_PLAYERS], SCORED)},
-    ${sentences(THEIR_TEAM, CONCEDED)},
+    ${sentences(THEIR_TEAM, CONCEDED)}, we ${GOT} one,
     goal/point/score for ${US}, ${GOALIE}/${CHILD} score, ${GOALIE} goal,
     ${GOALIE}/${CHILD} ${GOT}/made goal, coast to coast, assist`,
   oddGoal: `own ${CAGE}, /score on ourselves/himself/herself/themselves/itself,
